@@ -1,0 +1,18 @@
+import type { AxiosInstance } from 'axios';
+
+import type { CollectionName, CollectionResponse } from '@/state/referenceStore';
+
+export async function fetchReferenceCollection(
+  client: AxiosInstance,
+  name: CollectionName,
+  etag: string | undefined,
+): Promise<CollectionResponse> {
+  const response = await client.get<unknown>(`/${name}`, {
+    headers: { 'If-None-Match': etag },
+    validateStatus: (status) => status === 200 || status === 304,
+  });
+  if (response.status === 304) return { status: 'not_modified' };
+  // A captive portal answers 200 with an HTML page, which must not replace the stored copy.
+  if (!Array.isArray(response.data)) throw new Error(`GET /${name} did not return an array`);
+  return { status: 'modified', items: response.data, etag: response.headers.etag };
+}
