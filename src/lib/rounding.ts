@@ -15,3 +15,8 @@ export function roundDown(value: number, decimals = 0): number {
   const scale = 10 ** decimals;
   return Math.floor(removeBinaryError(value * scale)) / scale;
 }
+
+/** Returns the decimal count that keeps two significant digits of a positive `value`. */
+export function countDecimalsForTwoDigits(value: number): number {
+  return Math.max(0, 1 - Math.floor(Math.log10(value)));
+}

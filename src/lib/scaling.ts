@@ -1,0 +1,98 @@
+import type { IngredientsById } from './ingredient';
+import { calculateTotalWeight, RECIPE_LIMITS, type RecipeContent, type RecipeLine } from './recipe';
+import { countDecimalsForTwoDigits, removeBinaryError, roundDown, roundHalfUp } from './rounding';
+
+export const SCALE_FACTOR_LIMITS = { min: 0.01, max: 100 } as const;
+
+export type ScaleMode = 'count' | 'total' | 'factor';
+
+export interface ScaleTarget {
+  mode: ScaleMode;
+  /** A piece count, a total weight in grams or a factor, according to `mode`. */
+  value: number;
+}
+
+export type RecipeBound = 'line_weight' | 'yield_count';
+
+export type ScaleResult =
+  | {
+      status: 'ok';
+      factor: number;
+      recipe: RecipeContent;
+      /** A recipe that exceeds a bound can be shown and printed, but not saved. */
+      exceededBound: RecipeBound | null;
+    }
+  | { status: 'factor_too_small' | 'factor_too_large' };
+
+/** Rounds to 0.1 g. A weight that would become 0 keeps two significant digits. */
+export function roundWeight(weightG: number): number {
+  const roundedG = roundHalfUp(weightG, 1);
+  if (roundedG > 0 || weightG === 0) return roundedG;
+  return roundHalfUp(weightG, countDecimalsForTwoDigits(weightG));
+}
+
+/** Rounds down to 0.01 g, so that rounding never takes a dose over its limit. Never becomes 0. */
+export function roundPreservativeWeight(weightG: number): number {
+  const roundedG = roundDown(weightG, 2);
+  if (roundedG > 0 || weightG === 0) return roundedG;
+  return roundDown(weightG, countDecimalsForTwoDigits(weightG));
+}
+
+export function scaleWeight(weightG: number, factor: number): number {
+  return roundWeight(weightG * factor);
+}
+
+export function calculateUnitWeight(recipe: Pick<RecipeContent, 'lines' | 'yieldCount'>): number {
+  return roundWeight(calculateTotalWeight(recipe.lines) / recipe.yieldCount);
+}
+
+export function calculateScaleFactor(recipe: RecipeContent, target: ScaleTarget): number {
+  switch (target.mode) {
+    case 'count':
+      return target.value / recipe.yieldCount;
+    case 'total':
+      return target.value / calculateTotalWeight(recipe.lines);
+    case 'factor':
+      return target.value;
+  }
+}
+
+export function scaleLines(
+  lines: readonly RecipeLine[],
+  factor: number,
+  ingredientsById: IngredientsById,
+): RecipeLine[] {
+  return lines.map((line) => {
+    const role = line.ingredientRefId && ingredientsById.get(line.ingredientRefId)?.role;
+    const round = role === 'preservative' ? roundPreservativeWeight : roundWeight;
+    return { ...line, weightG: round(line.weightG * factor) };
+  });
+}
+
+function findExceededBound(recipe: RecipeContent): RecipeBound | null {
+  if (recipe.lines.some((line) => line.weightG > RECIPE_LIMITS.lineWeightG)) return 'line_weight';
+  return recipe.yieldCount > RECIPE_LIMITS.yieldCount ? 'yield_count' : null;
+}
+
+/** Scales the lines and the yield. Every other field, `preservativePpm` included, is copied. */
+export function scaleRecipe(
+  recipe: RecipeContent,
+  target: ScaleTarget,
+  ingredientsById: IngredientsById,
+): ScaleResult {
+  const factor = calculateScaleFactor(recipe, target);
+  if (removeBinaryError(factor) < SCALE_FACTOR_LIMITS.min) return { status: 'factor_too_small' };
+  if (removeBinaryError(factor) > SCALE_FACTOR_LIMITS.max) return { status: 'factor_too_large' };
+
+  const scaledRecipe = {
+    ...recipe,
+    yieldCount: Math.max(1, roundHalfUp(recipe.yieldCount * factor)),
+    lines: scaleLines(recipe.lines, factor, ingredientsById),
+  };
+  return {
+    status: 'ok',
+    factor,
+    recipe: scaledRecipe,
+    exceededBound: findExceededBound(scaledRecipe),
+  };
+}

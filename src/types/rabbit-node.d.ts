@@ -1,0 +1,3 @@
+declare module 'rabbit-node' {
+  export function zg2uni(zawgyiText: string): string;
+}
