@@ -2,8 +2,7 @@ import { removeBinaryError } from './rounding';
 import { removeInvisibleCharacters, toLatinDigits } from './text';
 
 export type ParsedNumber =
-  | { status: 'ok'; value: number }
-  | { status: 'empty' | 'ambiguous' | 'invalid' };
+  { status: 'ok'; value: number } | { status: 'empty' | 'ambiguous' | 'invalid' };
 
 export interface NumberRules {
   /** Inclusive. Without it, the value must be greater than 0. */
@@ -14,8 +13,7 @@ export interface NumberRules {
 }
 
 export type ValidatedNumber =
-  | ParsedNumber
-  | { status: 'not_integer' | 'not_positive' | 'below_min' | 'above_max' };
+  ParsedNumber | { status: 'not_integer' | 'not_positive' | 'below_min' | 'above_max' };
 
 const PLAIN_NUMBER = /^(\d+(\.\d*)?|\.\d+)$/;
 const THOUSANDS_GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;

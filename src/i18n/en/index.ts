@@ -1,1 +1,2 @@
 export { default as common } from './common.json';
+export { default as validation } from './validation.json';
