@@ -1,0 +1,93 @@
+import type { AxiosInstance } from 'axios';
+import { jwtDecode } from 'jwt-decode';
+
+import type { SecureStore } from '@/services/services';
+
+import { describeApiError } from './apiError';
+import type { Profile } from './types';
+
+export type SessionEndReason = 'expired' | 'account_deleted';
+
+export interface TokenPair {
+  accessToken: string;
+  refreshToken: string;
+}
+
+export interface TokenManager {
+  /** Refreshes first when needed; concurrent callers share one refresh request. */
+  getAccessToken(): Promise<string>;
+  /** Discards `accessToken`, which the server refused, unless it was already replaced. */
+  invalidateAccessToken(accessToken: string): void;
+  setTokens(tokens: TokenPair): Promise<void>;
+  /** Deletes both tokens for good, and returns the refresh token so that it can be revoked. */
+  clearTokens(): Promise<string | null>;
+}
+
+interface TokenManagerOptions {
+  userId: string;
+  publicClient: AxiosInstance;
+  secureStore: SecureStore;
+  now(): number;
+  onRole(role: Profile['role']): void;
+  onSessionEnd(reason: SessionEndReason): void;
+}
+
+export function createTokenManager(options: TokenManagerOptions): TokenManager {
+  const { publicClient, secureStore, now } = options;
+  const storageKey = `refreshToken.${options.userId}`;
+  let access: { token: string; expiresAt: number } | null = null;
+  let refreshInFlight: Promise<string> | null = null;
+  let isCleared = false;
+
+  function assertNotCleared(): void {
+    if (isCleared) throw new Error(`The session of user ${options.userId} has ended.`);
+  }
+
+  async function setTokens({ accessToken, refreshToken }: TokenPair): Promise<void> {
+    assertNotCleared();
+    await secureStore.setItem(storageKey, refreshToken);
+    const { exp, role } = jwtDecode<{ exp: number; role: Profile['role'] }>(accessToken);
+    // A new token looks expired only when the phone's clock is ahead; a 401 then marks its expiry.
+    access = { token: accessToken, expiresAt: exp * 1000 > now() ? exp * 1000 : Infinity };
+    options.onRole(role);
+  }
+
+  async function refreshTokens(): Promise<string> {
+    const refreshToken = await secureStore.getItem(storageKey);
+    assertNotCleared();
+    if (refreshToken === null) {
+      options.onSessionEnd('expired');
+      throw new Error(`The secure store has no value for ${storageKey}.`);
+    }
+    try {
+      const { data } = await publicClient.post<TokenPair>('/auth/refresh', { refreshToken });
+      await setTokens(data);
+      return data.accessToken;
+    } catch (error) {
+      const { status, code } = describeApiError(error);
+      if (status === 401 && !isCleared) {
+        options.onSessionEnd(code === 'account_deleted' ? 'account_deleted' : 'expired');
+      }
+      throw error;
+    }
+  }
+
+  return {
+    setTokens,
+    async getAccessToken() {
+      assertNotCleared();
+      if (access && access.expiresAt > now()) return access.token;
+      refreshInFlight ??= refreshTokens().finally(() => (refreshInFlight = null));
+      return refreshInFlight;
+    },
+    invalidateAccessToken(accessToken) {
+      if (access?.token === accessToken) access = null;
+    },
+    async clearTokens() {
+      isCleared = true;
+      const refreshToken = await secureStore.getItem(storageKey);
+      await secureStore.deleteItem(storageKey);
+      return refreshToken;
+    },
+  };
+}

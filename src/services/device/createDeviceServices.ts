@@ -1,0 +1,24 @@
+import { getAdapter } from 'axios';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { createMMKV } from 'react-native-mmkv';
+
+import type { Services } from '../services';
+import { resolveApiBaseUrl } from './apiBaseUrl';
+import { appStateMonitor } from './appState';
+import { createNetworkMonitor } from './network';
+
+export function createDeviceServices(): Services {
+  return {
+    apiBaseUrl: resolveApiBaseUrl(Constants.expoConfig?.extra?.apiBaseUrl, !__DEV__),
+    appVersion: Constants.expoConfig?.version ?? '',
+    httpAdapter: getAdapter('xhr'),
+    now: Date.now,
+    createId: randomUUID,
+    openStorage: (id) => createMMKV({ id }),
+    secureStore: { getItem: getItemAsync, setItem: setItemAsync, deleteItem: deleteItemAsync },
+    network: createNetworkMonitor(),
+    appState: appStateMonitor,
+  };
+}

@@ -1,0 +1,36 @@
+import type { AxiosAdapter } from 'axios';
+
+import type { KeyValueStorage } from './keyValueStorage';
+
+export type Unsubscribe = () => void;
+
+export interface SecureStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  deleteItem(key: string): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  /** The operating system's report; the API can still be unreachable while it is true. */
+  isOnline(): boolean;
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface AppStateMonitor {
+  isForeground(): boolean;
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+/** Everything that the app takes from its environment. The entry point supplies it. */
+export interface Services {
+  apiBaseUrl: string;
+  appVersion: string;
+  httpAdapter: AxiosAdapter;
+  /** Milliseconds since the Unix epoch. */
+  now(): number;
+  createId(): string;
+  openStorage(storageId: string): KeyValueStorage;
+  secureStore: SecureStore;
+  network: NetworkMonitor;
+  appState: AppStateMonitor;
+}

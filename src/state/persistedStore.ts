@@ -1,0 +1,25 @@
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+
+const FORMAT_VERSION = 1;
+
+/** A store whose whole state is one storage value, written on each `setState`. For small state. */
+export function createPersistedStore<State extends object>(
+  storage: KeyValueStorage,
+  key: string,
+  initialState: State,
+): StoreApi<State> {
+  return createStore<State>()(
+    persist(() => initialState, {
+      name: key,
+      version: FORMAT_VERSION,
+      storage: createJSONStorage(() => ({
+        getItem: (name) => storage.getString(name) ?? null,
+        setItem: (name, value) => storage.set(name, value),
+        removeItem: (name) => storage.remove(name),
+      })),
+    }),
+  );
+}
