@@ -25,7 +25,10 @@ export function createFakeApi({ isOnline, now }) {
   const requests = [];
 
   function on(route, handler) {
-    routes.unshift({ pattern: new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`), handler });
+    routes.unshift({
+      pattern: new RegExp(`^${route.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`),
+      handler,
+    });
   }
 
   async function adapter(config) {

@@ -1,0 +1,29 @@
+import { getAdapter } from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { createMMKV } from 'react-native-mmkv';
+
+import { appStateMonitor } from '@/services/device/appState';
+import { createNetworkMonitor } from '@/services/device/network';
+import type { Services } from '@/services/services';
+
+import { version } from '../../package.json';
+import { localSecureStore } from './secureStore';
+
+declare global {
+  /** Set by the end-to-end tests, so that one export serves any API port. */
+  var MONTSAYA_API_URL: string | undefined;
+}
+
+export function createPreviewServices(): Services {
+  return {
+    apiBaseUrl: globalThis.MONTSAYA_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? '',
+    appVersion: version,
+    httpAdapter: getAdapter('xhr'),
+    now: () => Date.now(),
+    createId: randomUUID,
+    openStorage: (id) => createMMKV({ id }),
+    secureStore: localSecureStore,
+    network: createNetworkMonitor(),
+    appState: appStateMonitor,
+  };
+}
