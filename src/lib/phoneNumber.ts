@@ -18,7 +18,7 @@ export function normalizePhoneNumber(text: string): string | null {
   return isMyanmarMobile ? phoneNumber.number : null;
 }
 
-/** Groups an E.164 number for display: "+95 9 791 234 567". */
+/** Groups a result of `normalizePhoneNumber` for display: "+95 9 791 234 567". */
 export function formatPhoneNumber(e164Number: string): string {
-  return parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number;
+  return e164Number.replace(/^(\+95)(9)(\d{3})(\d+)(\d{3})$/, '$1 $2 $3 $4 $5');
 }
