@@ -1,4 +1,4 @@
-import { buildLine } from '@test/recipeFixtures';
+import { buildLine } from '@test/fixtures/recipes';
 
 import { calculateBakersPercents } from './bakersPercent';
 

@@ -1,4 +1,4 @@
-import { buildLine, buildRecipe } from '@test/recipeFixtures';
+import { buildLine, buildRecipe } from '@test/fixtures/recipes';
 
 import { calculateLineCost, calculateRecipeCost } from './cost';
 import { convertToGrams } from './units';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { buildLine, buildRecipe } from '@test/recipeFixtures';
+import { buildLine, buildRecipe } from '@test/fixtures/recipes';
 
 import { roundPreservativeWeight, scaleRecipe, scaleWeight } from './scaling';
 
