@@ -1,0 +1,10 @@
+import { useTranslation } from 'react-i18next';
+
+import { createFieldSchemas, type FieldSchemas } from './fieldSchemas';
+import { useFormatter } from './useFormatter';
+
+export function useFieldSchemas(): FieldSchemas {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  return createFieldSchemas(t, formatter);
+}
