@@ -1,0 +1,137 @@
+import type { Recipe, RecipeContent } from '@/lib/recipe';
+
+import { createObjectGuard } from './records/guards';
+import { memoizeByIdentity } from './records/memoize';
+import { pickRecipeContent, RECIPE_FIELDS } from './records/recipeContent';
+import type { IndexEntry } from './records/recordIndex';
+import {
+  createRecordStore,
+  type RecordState,
+  type RecordStore,
+  type RecordStoreDependencies,
+} from './records/recordStore';
+import {
+  findVisibleRevision,
+  getSyncState,
+  listRevisionIds,
+  type StoredRecord,
+  type SyncState,
+} from './records/storedRecord';
+
+export const MAX_RECIPE_COUNT = 10_000;
+
+type IndexedFields = Pick<RecipeContent, 'name' | 'productType'>;
+
+export interface RecipeSummary extends IndexedFields {
+  id: string;
+  updatedAt: string;
+  syncState: SyncState;
+}
+
+export interface SavedRecipe extends Recipe {
+  revisionId: string;
+  syncState: SyncState;
+  rejectionCode?: string;
+}
+
+/** Every action throws SaveError on a full disk or at the limit, and then has changed nothing. */
+export interface RecipeActions {
+  /** Returns the new recipe's id. */
+  createRecipe(content: RecipeContent): string;
+  /**
+   * Replaces the revision that the form was opened with. If another device has changed the recipe
+   * since then, both revisions are kept as a conflict.
+   */
+  saveRecipe(base: Pick<SavedRecipe, 'id' | 'revisionId'>, content: RecipeContent): void;
+  /** Sets `fields` on the current revision; an undefined value clears its field. */
+  updateRecipe(id: string, fields: Partial<RecipeContent>): void;
+  deleteRecipe(id: string): void;
+}
+
+export interface RecipeStore extends RecipeActions {
+  records: RecordStore<RecipeContent, IndexedFields>;
+  getRecipe(id: string): SavedRecipe | undefined;
+  /** Latest change first. A summary keeps its identity until its recipe changes. */
+  getSummaries(): readonly RecipeSummary[];
+}
+
+const buildSavedRecipe = memoizeByIdentity(
+  (record: StoredRecord<RecipeContent>, id: string): SavedRecipe | undefined => {
+    const revision = findVisibleRevision(record);
+    return (
+      revision && {
+        ...revision.content,
+        id,
+        updatedAt: revision.updatedAt,
+        revisionId: revision.id,
+        syncState: getSyncState(record),
+        rejectionCode: record.rejectionCode,
+      }
+    );
+  },
+);
+
+const buildSummary = memoizeByIdentity(
+  ({ key, updatedAt, syncState, summary }: IndexEntry<IndexedFields>): RecipeSummary | null =>
+    summary && {
+      id: key,
+      name: summary.name,
+      productType: summary.productType,
+      updatedAt,
+      syncState,
+    },
+);
+
+function compareByLatestChange(first: RecipeSummary, second: RecipeSummary): number {
+  if (first.updatedAt === second.updatedAt) return first.id < second.id ? -1 : 1;
+  return first.updatedAt > second.updatedAt ? -1 : 1;
+}
+
+const buildSummaries = memoizeByIdentity((entries: RecordState<IndexedFields>['entries']) =>
+  Array.from(entries.values(), (entry) => buildSummary(entry))
+    .filter((summary) => summary !== null)
+    .sort(compareByLatestChange),
+);
+
+export function createRecipeStore(dependencies: RecordStoreDependencies): RecipeStore {
+  const records = createRecordStore<RecipeContent, IndexedFields>(
+    {
+      kind: 'recipe',
+      limit: MAX_RECIPE_COUNT,
+      isContent: createObjectGuard(RECIPE_FIELDS),
+      isSummary: createObjectGuard<IndexedFields>({
+        name: RECIPE_FIELDS.name,
+        productType: RECIPE_FIELDS.productType,
+      }),
+      summarize: ({ name, productType }) => ({ name, productType }),
+    },
+    dependencies,
+  );
+
+  function getRecipe(id: string): SavedRecipe | undefined {
+    const record = records.read(id);
+    return record && buildSavedRecipe(record, id);
+  }
+
+  return {
+    records,
+    getRecipe,
+    getSummaries: () => buildSummaries(records.state.getState().entries),
+    createRecipe(content) {
+      const id = dependencies.createId();
+      records.save(id, pickRecipeContent(content), []);
+      return id;
+    },
+    saveRecipe(base, content) {
+      records.save(base.id, pickRecipeContent(content), [base.revisionId]);
+    },
+    updateRecipe(id, fields) {
+      const recipe = getRecipe(id);
+      if (!recipe) throw new Error(`No recipe has id ${id}.`);
+      records.save(id, pickRecipeContent({ ...recipe, ...fields }), [recipe.revisionId]);
+    },
+    deleteRecipe(id) {
+      if (getRecipe(id)) records.save(id, null, listRevisionIds(records.read(id)));
+    },
+  };
+}
