@@ -7,6 +7,8 @@ import type { TokenManager } from '@/api/tokenManager';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services, Unsubscribe } from '@/services/services';
 import { subscribeToResume } from '@/services/subscribeToResume';
+import { createPriceStore, type PriceStore } from '@/state/priceStore';
+import { createRecipeStore, type RecipeStore } from '@/state/recipeStore';
 
 /** The stores and clients of one signed-in user. */
 export interface UserRuntime {
@@ -15,6 +17,8 @@ export interface UserRuntime {
   tokens: TokenManager;
   api: AxiosInstance;
   queryClient: QueryClient;
+  recipes: RecipeStore;
+  prices: PriceStore;
   /** Starts the background work, and returns the function that stops it. */
   start(): Unsubscribe;
   /** Deletes everything that this phone holds for the user. */
@@ -29,6 +33,9 @@ export function createUserRuntime(
   const storage = services.openStorage(`user.${userId}`);
   const api = createAuthorizedClient(services, tokens);
   const queryClient = createQueryClient();
+  const recordDependencies = { storage, now: services.now, createId: services.createId };
+  const recipes = createRecipeStore(recordDependencies);
+  const prices = createPriceStore(recordDependencies);
 
   return {
     userId,
@@ -36,6 +43,8 @@ export function createUserRuntime(
     tokens,
     api,
     queryClient,
+    recipes,
+    prices,
     start() {
       const stopFunctions = [
         subscribeToResume(services, () => void queryClient.invalidateQueries()),
