@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+
+import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, spacing } from '@/theme';
+
+import { createStyles } from './createStyles';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconComponent;
+  /** `ink` is for chips on an accent background. */
+  variant?: 'accent' | 'ink';
+  role?: 'button' | 'radio' | 'checkbox';
+  /** Shares a row's width with its siblings. */
+  flex?: boolean;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  selected = false,
+  icon,
+  variant = 'accent',
+  role = 'button',
+  flex,
+  disabled,
+  testID,
+}: ChipProps): ReactNode {
+  const styles = useStyles();
+  const selectedTone = variant === 'ink' ? 'onInverse' : 'onFill';
+  const tone = selected ? selectedTone : 'secondary';
+
+  return (
+    <Touchable
+      role={role}
+      aria-label={label}
+      {...(role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected })}
+      disabled={disabled}
+      testID={testID}
+      onPress={() => onPress()}
+      style={[
+        styles.chip,
+        (selected || variant === 'ink') && styles.outlined,
+        selected && styles[variant],
+        flex && styles.flex,
+      ]}
+    >
+      {icon && <Icon icon={icon} size="small" tone={tone} />}
+      <Text variant="chip" tone={tone} align="center" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingHorizontal: 15,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+  },
+  outlined: { paddingHorizontal: 14, borderWidth: OUTLINE_WIDTH, borderColor: colors.outline },
+  accent: { backgroundColor: colors.accent },
+  ink: { backgroundColor: colors.inverse },
+  flex: { flex: 1, paddingHorizontal: spacing.xs },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { GUTTER, spacing } from '@/theme';
+
+import { Chip, type ChipProps } from './Chip';
+import { Field, type FieldProps } from './Field';
+import type { IconComponent } from './Icon';
+import { Row } from './Row';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconComponent;
+}
+
+export interface ChipGroupProps<Value> extends FieldProps {
+  options: readonly ChipOption<Value>[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+  /** `scroll` extends through the gutter to the screen's edges; `segmented` has equal widths. */
+  layout?: 'scroll' | 'segmented' | 'wrap';
+  variant?: ChipProps['variant'];
+  accessibilityLabel?: string;
+}
+
+/** A single choice among a few options. */
+export function ChipGroup<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  layout = 'scroll',
+  variant,
+  accessibilityLabel,
+  ...fieldProps
+}: ChipGroupProps<Value>): ReactNode {
+  const chips = (
+    <Row
+      role="radiogroup"
+      aria-label={accessibilityLabel ?? fieldProps.label}
+      align="stretch"
+      wrap={layout === 'wrap'}
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          icon={option.icon}
+          variant={variant}
+          selected={option.value === value}
+          flex={layout === 'segmented'}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+
+  return (
+    <Field {...fieldProps}>
+      {layout === 'scroll' ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.scrollContent}
+        >
+          {chips}
+        </ScrollView>
+      ) : (
+        chips
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, marginHorizontal: -GUTTER },
+  scrollContent: { gap: spacing.sm, paddingHorizontal: GUTTER },
+});

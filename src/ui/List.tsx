@@ -1,0 +1,45 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+import { GUTTER, spacing } from '@/theme';
+
+import { Divider } from './Divider';
+import { FAB_CLEARANCE } from './Fab';
+
+interface ListProps<Item> extends FlashListProps<Item> {
+  /** `gap` separates cards; `divider` separates rows. */
+  separator?: 'gap' | 'divider' | 'none';
+  /** Lets the last item scroll clear of the screen's Fab. */
+  hasFab?: boolean;
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+const SEPARATORS = { gap: Gap, divider: Divider, none: undefined };
+
+/** A virtualised list inside the gutter, for a Screen or Sheet with `body="list"`. */
+export function List<Item>({
+  separator = 'gap',
+  hasFab,
+  ...listProps
+}: ListProps<Item>): ReactNode {
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // The default anchors the first visible item, which hides an item inserted above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ItemSeparatorComponent={SEPARATORS[separator]}
+      contentContainerStyle={{
+        paddingTop: spacing.xs,
+        paddingHorizontal: GUTTER,
+        paddingBottom: hasFab ? FAB_CLEARANCE : spacing.xl,
+      }}
+      {...listProps}
+    />
+  );
+}
+
+function Gap(): ReactNode {
+  return <View style={{ height: spacing.md }} />;
+}

@@ -1,0 +1,36 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { Card, CARD_PADDING } from './Card';
+import { Divider } from './Divider';
+import { Field } from './Field';
+
+interface ListGroupProps {
+  /** A label above the card. */
+  title?: string;
+  children: ReactNode;
+  testID?: string;
+}
+
+/** A card with a divider between each pair of children. */
+export function ListGroup({ title, children, testID }: ListGroupProps): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Field label={title}>
+      <Card gap="none" padding="none" style={styles.card} testID={testID}>
+        {rows.map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xxs, paddingHorizontal: CARD_PADDING },
+});

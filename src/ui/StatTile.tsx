@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radii, spacing } from '@/theme';
+
+import { createStyles } from './createStyles';
+import { Text } from './Text';
+
+interface StatTileProps {
+  label: string;
+  value: string;
+  unit?: string;
+  testID?: string;
+}
+
+/** A secondary figure. Tiles share the width of their Row. */
+export function StatTile({ label, value, unit, testID }: StatTileProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible testID={testID} style={styles.tile}>
+      <Text variant="numberLarge" align="center" maxFontSizeMultiplier={1.2}>
+        {value}
+        {unit ? <Text variant="captionStrong"> {unit}</Text> : null}
+      </Text>
+      <Text variant="caption" tone="secondary" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.surfaceMuted,
+    borderRadius: radii.button,
+  },
+}));

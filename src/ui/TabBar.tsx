@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durationsMs, radii, spacing } from '@/theme';
+
+import { createStyles } from './createStyles';
+import { Icon, type IconComponent } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const INDICATOR_HEIGHT = 32;
+
+export interface Tab<Key> {
+  key: Key;
+  label: string;
+  icon: IconComponent;
+}
+
+interface TabBarProps<Key> {
+  tabs: readonly Tab<Key>[];
+  activeKey: Key;
+  onSelect: (key: Key) => void;
+}
+
+export function TabBar<Key extends string>({
+  tabs,
+  activeKey,
+  onSelect,
+}: TabBarProps<Key>): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const activeIndex = tabs.findIndex((tab) => tab.key === activeKey);
+
+  return (
+    <View style={styles.background}>
+      <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.sm }]}>
+        <View role="tablist" style={styles.tabs}>
+          <Animated.View
+            style={[
+              styles.indicatorSlot,
+              {
+                width: `${100 / tabs.length}%`,
+                transform: [{ translateX: `${100 * activeIndex}%` }],
+                transitionProperty: 'transform',
+                transitionDuration: isMotionReduced ? 0 : durationsMs.fade,
+                transitionTimingFunction: 'ease-out',
+              },
+            ]}
+          >
+            <View style={styles.indicator} />
+          </Animated.View>
+          {tabs.map(({ key, label, icon }) => (
+            <Touchable
+              key={key}
+              role="tab"
+              aria-label={label}
+              aria-selected={key === activeKey}
+              onPress={() => onSelect(key)}
+              style={styles.tab}
+            >
+              <View style={styles.icon}>
+                <Icon icon={icon} tone={key === activeKey ? 'onFill' : 'tabIdle'} />
+              </View>
+              <Text
+                variant="captionStrong"
+                tone={key === activeKey ? 'tabActive' : 'tabIdle'}
+                align="center"
+                maxFontSizeMultiplier={1.1}
+              >
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  background: { backgroundColor: colors.background },
+  bar: {
+    paddingTop: 10,
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.tabBar,
+    borderTopLeftRadius: radii.result,
+    borderTopRightRadius: radii.result,
+  },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs },
+  icon: { height: INDICATOR_HEIGHT, justifyContent: 'center' },
+  indicatorSlot: { position: 'absolute', top: 0, left: 0, alignItems: 'center' },
+  indicator: {
+    width: 50,
+    height: INDICATOR_HEIGHT,
+    backgroundColor: colors.accent,
+    borderRadius: radii.pill,
+  },
+}));

@@ -1,0 +1,66 @@
+import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { fontFamilies, typeScale, type TextVariant } from '@/theme';
+
+import { useTheme } from './ThemeProvider';
+import { TONE_COLORS, type Tone } from './tones';
+import { getFontStyle, hasMyanmarScript, splitScriptRuns } from './typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: 'left' | 'center' | 'right';
+  /** Takes the remaining width of a row, and wraps inside it. */
+  flex?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'default',
+  align,
+  flex,
+  style,
+  children,
+  ...textProps
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  const isMyanmar = containsMyanmarText(children);
+  const isMixedNumber = isMyanmar && typeScale[variant].font === 'number';
+
+  return (
+    <NativeText
+      {...textProps}
+      style={[
+        getFontStyle(variant, isMyanmar),
+        { color: colors[TONE_COLORS[tone]], textAlign: align },
+        flex && { flex: 1 },
+        style,
+      ]}
+    >
+      {isMixedNumber ? Children.map(children, applyNumberFont) : children}
+    </NativeText>
+  );
+}
+
+function containsMyanmarText(children: ReactNode): boolean {
+  return Children.toArray(children).some((child) =>
+    isValidElement<PropsWithChildren>(child)
+      ? containsMyanmarText(child.props.children)
+      : hasMyanmarScript(String(child)),
+  );
+}
+
+/** Keeps Latin digits in the number font when they stand beside a Burmese unit. */
+function applyNumberFont(child: ReactNode): ReactNode {
+  if (typeof child !== 'string' && typeof child !== 'number') return child;
+  return splitScriptRuns(String(child)).map((run, index) =>
+    /\d/.test(run) ? (
+      <NativeText key={index} style={{ fontFamily: fontFamilies.number }}>
+        {run}
+      </NativeText>
+    ) : (
+      run
+    ),
+  );
+}

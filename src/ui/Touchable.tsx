@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { CONTROL_SHADOW_OFFSET, durationsMs } from '@/theme';
+
+import { useTheme } from './ThemeProvider';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESSED_OPACITY = 0.6;
+const DISABLED_OPACITY = 0.45;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
+  /** Draws the control shadow and moves into it. A flat control only fades, which suits list rows. */
+  raised?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** The only component that implements press feedback. */
+export function Touchable({ raised, style, ...pressableProps }: TouchableProps): ReactNode {
+  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
+  const restingStyle = [style, isDimmed && { opacity: DISABLED_OPACITY }];
+
+  if (raised) return <RaisedTouchable {...pressableProps} style={restingStyle} />;
+  return (
+    <Pressable
+      role="button"
+      {...pressableProps}
+      style={({ pressed }) => [restingStyle, pressed && { opacity: PRESSED_OPACITY }]}
+    />
+  );
+}
+
+function RaisedTouchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+  const { colors, shadows } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const [isPressed, setIsPressed] = useState(false);
+  const offset = isPressed && !isMotionReduced ? CONTROL_SHADOW_OFFSET : 0;
+  const pressedShadow = `0px 0px 0px ${colors.outline}`;
+
+  return (
+    <AnimatedPressable
+      role="button"
+      {...pressableProps}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[
+        style,
+        shadows.control !== undefined && { boxShadow: offset ? pressedShadow : shadows.control },
+        isPressed && isMotionReduced && { opacity: PRESSED_OPACITY },
+        {
+          transform: [{ translateX: offset }, { translateY: offset }],
+          transitionProperty: ['transform', 'boxShadow', 'opacity'],
+          transitionDuration: isPressed ? durationsMs.pressIn : durationsMs.pressOut,
+        },
+      ]}
+    />
+  );
+}
