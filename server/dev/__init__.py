@@ -1,0 +1,1 @@
+"""Development entry points and stand-ins. Production runs without this package."""

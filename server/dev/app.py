@@ -1,0 +1,15 @@
+"""The development entry point: `flask --app dev.app` and `celery --app dev.app:celery`."""
+
+from flask_cors import CORS
+
+from dev.code_sender import LoggingCodeSender
+from dev.settings import DevelopmentSettings
+from montsaya.app import create_app
+from montsaya.request_logging import configure_logging
+
+configure_logging()
+app = create_app(DevelopmentSettings(), LoggingCodeSender())
+celery = app.extensions["celery"]
+
+# The browser preview is served from another origin. Phones send no Origin header.
+CORS(app, expose_headers=["ETag", "Retry-After"], max_age=3600)

@@ -1,0 +1,8 @@
+from alembic import context
+
+from montsaya.extensions import db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=db.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

@@ -1,0 +1,1 @@
+"""The Mont Saya API."""

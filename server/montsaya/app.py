@@ -1,0 +1,87 @@
+"""The app factory. Entry points pass in the adapters for external services."""
+
+from pathlib import Path
+from typing import Any
+
+from flask import Flask
+from flask.json.provider import DefaultJSONProvider
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from montsaya import health
+from montsaya.api import OPENAPI_CONFIG, Api
+from montsaya.auth import routes as auth_routes
+from montsaya.auth.code_sender import CodeSender
+from montsaya.auth.commands import editor_commands
+from montsaya.background import REDIS_TIMEOUTS, create_celery
+from montsaya.caching import add_default_headers
+from montsaya.errors import register_error_handlers
+from montsaya.extensions import compress, db, limiter, migrate
+from montsaya.request_logging import register_request_logging
+from montsaya.settings import Settings
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MAX_JSON_BYTES = 2 * 1024 * 1024
+
+BLUEPRINTS = [
+    health.blueprint,
+    auth_routes.blueprint,
+]
+
+COMMANDS = [
+    editor_commands,
+]
+
+
+class Utf8JsonProvider(DefaultJSONProvider):
+    # An escaped Burmese character takes 6 bytes, against 3 in UTF-8.
+    ensure_ascii = False
+    sort_keys = False
+
+
+def create_app(settings: Settings, code_sender: CodeSender) -> Flask:
+    app = Flask("montsaya", static_folder=None)
+    app.json = Utf8JsonProvider(app)
+    app.config.update(create_config(settings))
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+    app.extensions["settings"] = settings
+    app.extensions["code_sender"] = code_sender
+    app.extensions["celery"] = create_celery(app, settings)
+
+    register_request_logging(app)
+    app.after_request(add_default_headers)
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    compress.init_app(app)
+    limiter.init_app(app)
+
+    api = Api(app)
+    for blueprint in BLUEPRINTS:
+        api.register_blueprint(blueprint)
+    for command in COMMANDS:
+        app.cli.add_command(command)
+    # Comes after Api(), whose handler for HTTPException it replaces.
+    register_error_handlers(app)
+    return app
+
+
+def create_config(settings: Settings) -> dict[str, Any]:
+    return {
+        **OPENAPI_CONFIG,
+        "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
+        "SQLALCHEMY_DATABASE_URI": settings.database_url,
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_pre_ping": True,
+            # Keeps phone numbers and users' text out of logged exceptions.
+            "hide_parameters": True,
+            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},
+        },
+        "COMPRESS_ALGORITHM": ["br", "gzip"],
+        "RATELIMIT_STORAGE_URI": settings.redis_url,
+        "RATELIMIT_STORAGE_OPTIONS": {
+            **REDIS_TIMEOUTS,
+            "key_prefix": f"{settings.redis_prefix}:limits",
+        },
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+    }

@@ -1,0 +1,1 @@
+"""Sign-in by SMS code, sessions and the profile."""
