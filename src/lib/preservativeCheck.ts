@@ -110,7 +110,9 @@ function checkGroups(recipe: PreservativeInput, data: ReferenceData): GroupCheck
 }
 
 function sumLimitRatios(groups: readonly GroupCheck[], basis: 'ppm' | 'acidPpm'): number {
-  return sumBy(groups, (group) => (group.limitPpm === null ? 0 : group[basis] / group.limitPpm));
+  return removeBinaryError(
+    sumBy(groups, (group) => (group.limitPpm === null ? 0 : group[basis] / group.limitPpm)),
+  );
 }
 
 /** Checks the saved dose and the preservative lines of a recipe against GB 2760. */
@@ -119,9 +121,7 @@ export function checkPreservatives(
   data: ReferenceData,
 ): PreservativeCheck {
   const groups = checkGroups(recipe, data);
-  const limitRatio = removeBinaryError(
-    Math.max(sumLimitRatios(groups, 'ppm'), sumLimitRatios(groups, 'acidPpm')),
-  );
+  const limitRatio = Math.max(sumLimitRatios(groups, 'ppm'), sumLimitRatios(groups, 'acidPpm'));
 
   function getStatus(): PreservativeStatus {
     if (groups.some(({ entry }) => entry?.status === 'not_permitted')) return 'not_permitted';

@@ -1,4 +1,4 @@
-import { roundDown } from './rounding';
+import { roundPreservativeWeight } from './scaling';
 
 const PARTS_PER_MILLION = 1_000_000;
 export const MAX_DOSE_PPM = PARTS_PER_MILLION;
@@ -10,5 +10,5 @@ export function calculatePpm(doseG: number, totalG: number): number {
 
 /** Rounds down to 0.01 g, so that the weighed dose never exceeds `ppm`. */
 export function calculateDoseG(ppm: number, totalG: number): number {
-  return roundDown((ppm * totalG) / PARTS_PER_MILLION, 2);
+  return roundPreservativeWeight((ppm * totalG) / PARTS_PER_MILLION);
 }
