@@ -3,12 +3,14 @@ import type { AxiosInstance } from 'axios';
 
 import { createAuthorizedClient } from '@/api/client';
 import { createQueryClient } from '@/api/queryClient';
+import { fetchReferenceCollection } from '@/api/reference';
 import type { TokenManager } from '@/api/tokenManager';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services, Unsubscribe } from '@/services/services';
 import { subscribeToResume } from '@/services/subscribeToResume';
 import { createPriceStore, type PriceStore } from '@/state/priceStore';
 import { createRecipeStore, type RecipeStore } from '@/state/recipeStore';
+import { createReferenceStore, type ReferenceStore } from '@/state/referenceStore';
 
 /** The stores and clients of one signed-in user. */
 export interface UserRuntime {
@@ -19,6 +21,7 @@ export interface UserRuntime {
   queryClient: QueryClient;
   recipes: RecipeStore;
   prices: PriceStore;
+  reference: ReferenceStore;
   /** Starts the background work, and returns the function that stops it. */
   start(): Unsubscribe;
   /** Deletes everything that this phone holds for the user. */
@@ -36,6 +39,9 @@ export function createUserRuntime(
   const recordDependencies = { storage, now: services.now, createId: services.createId };
   const recipes = createRecipeStore(recordDependencies);
   const prices = createPriceStore(recordDependencies);
+  const reference = createReferenceStore(storage, (name, etag) =>
+    fetchReferenceCollection(api, name, etag),
+  );
 
   return {
     userId,
@@ -45,8 +51,11 @@ export function createUserRuntime(
     queryClient,
     recipes,
     prices,
+    reference,
     start() {
+      void reference.refresh();
       const stopFunctions = [
+        subscribeToResume(services, () => void reference.refresh()),
         subscribeToResume(services, () => void queryClient.invalidateQueries()),
         () => queryClient.clear(),
       ];

@@ -1,6 +1,7 @@
 import { AxiosError } from 'axios';
 
 import { addAuthRoutes } from './authRoutes';
+import { addReferenceRoutes } from './referenceRoutes';
 
 class FakeResponse {
   constructor(status, data, headers) {
@@ -53,5 +54,6 @@ export function createFakeApi({ isOnline, now }) {
 
   const getRequests = (route) => requests.filter((request) => request.route === route);
   const auth = addAuthRoutes(on, now);
+  addReferenceRoutes(on);
   return { adapter, on, getRequests, auth };
 }
