@@ -9,6 +9,7 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services, Unsubscribe } from '@/services/services';
 import { subscribeToResume } from '@/services/subscribeToResume';
 import { createPriceStore, type PriceStore } from '@/state/priceStore';
+import { createRecipeDraftStore, type RecipeDraftStore } from '@/state/recipeDraftStore';
 import { createRecipeStore, type RecipeStore } from '@/state/recipeStore';
 import { createReferenceStore, type ReferenceStore } from '@/state/referenceStore';
 
@@ -22,6 +23,7 @@ export interface UserRuntime {
   recipes: RecipeStore;
   prices: PriceStore;
   reference: ReferenceStore;
+  recipeDrafts: RecipeDraftStore;
   /** Starts the background work, and returns the function that stops it. */
   start(): Unsubscribe;
   /** Deletes everything that this phone holds for the user. */
@@ -52,6 +54,7 @@ export function createUserRuntime(
     recipes,
     prices,
     reference,
+    recipeDrafts: createRecipeDraftStore(storage),
     start() {
       void reference.refresh();
       const stopFunctions = [

@@ -1,0 +1,56 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { ProductType, RecipeLine } from '@/lib/recipe';
+import type { WeightUnit } from '@/lib/units';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
+
+import { createPersistedStore } from './persistedStore';
+import type { SavedRecipe } from './recipeStore';
+
+/** The draft key of a recipe that has no id yet. */
+export const NEW_RECIPE_KEY = 'new';
+
+export interface LineFormValues extends Omit<RecipeLine, 'weightG'> {
+  weightText: string;
+  /** The weight that `text` was rounded from. It applies while `weightText` equals `text`. */
+  exactWeight?: { text: string; weightG: number };
+}
+
+export interface RecipeFormValues {
+  name: string;
+  productType: ProductType;
+  yieldCount: string;
+  weightUnit: WeightUnit;
+  lines: LineFormValues[];
+}
+
+export interface RecipeDraft {
+  values: RecipeFormValues;
+  /** The recipe as it was when the editor opened; absent for a new recipe. */
+  baseRecipe?: SavedRecipe;
+}
+
+interface RecipeDraftState {
+  /** By recipe id, or `NEW_RECIPE_KEY`. */
+  drafts: Record<string, RecipeDraft | undefined>;
+}
+
+export interface RecipeDraftStore {
+  state: StoreApi<RecipeDraftState>;
+  /** An undefined `draft` removes the stored one. */
+  setDraft(draftKey: string, draft: RecipeDraft | undefined): void;
+}
+
+export function createRecipeDraftStore(storage: KeyValueStorage): RecipeDraftStore {
+  const state = createPersistedStore<RecipeDraftState>(storage, 'recipe-drafts', { drafts: {} });
+
+  function setDraft(draftKey: string, draft: RecipeDraft | undefined): void {
+    try {
+      state.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: draft } }));
+    } catch {
+      // A full disk must not interrupt typing. The draft stays in memory, and Save reports it.
+    }
+  }
+
+  return { state, setDraft };
+}
