@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { usePrices } from '@/hooks/usePrices';
+import { useRecipe } from '@/hooks/useRecipes';
+import { calculateRecipeCost } from '@/lib/cost';
+import { calculateTotalWeight, type ProductType } from '@/lib/recipe';
+import { spacing } from '@/theme';
+import { Badge } from '@/ui/Badge';
+import { Card } from '@/ui/Card';
+import { Row } from '@/ui/Row';
+import { Text } from '@/ui/Text';
+
+const STRIPE_COLORS = {
+  bread_dough: 'info',
+  sweet_dough: 'success',
+  sponge_cake: 'primary',
+  butter_cake: 'primary',
+  cookie: 'accent',
+  other: 'fieldBorder',
+} as const satisfies Record<ProductType, string>;
+
+/** Reads its own recipe, so that the list parses only the recipes of mounted rows. */
+export function RecipeCard({ recipeId }: { recipeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatKyat, formatNumber, formatWeightParts } = useFormatter();
+  const recipe = useRecipe(recipeId);
+  const prices = usePrices();
+  if (!recipe) return null;
+
+  const { unitCostMmk, missingPriceCount } = calculateRecipeCost(recipe, prices);
+  const hasCost = missingPriceCount < recipe.lines.length;
+  // With unpriced lines the figure is a lower bound.
+  const costSuffix = missingPriceCount > 0 ? '+' : '';
+
+  return (
+    <Card
+      testID="recipe-card"
+      stripe={STRIPE_COLORS[recipe.productType]}
+      gap="xs"
+      onPress={() => router.push(`/recipes/${recipe.id}`)}
+    >
+      <Text variant="subheading" numberOfLines={2}>
+        {recipe.name}
+      </Text>
+      <Row wrap gap="none" style={{ columnGap: spacing.lg, marginBottom: spacing.xs }}>
+        <Figure {...formatWeightParts(calculateTotalWeight(recipe.lines))} />
+        <Figure value={formatNumber(recipe.yieldCount)} unit={t('common.unit.piece')} />
+        {hasCost && (
+          <Figure value={formatKyat(unitCostMmk) + costSuffix} unit={t('recipes.list.costPerPiece')} />
+        )}
+      </Row>
+      <Row wrap justify="space-between">
+        <Badge label={t(`common.productType.${recipe.productType}`)} />
+      </Row>
+    </Card>
+  );
+}
+
+function Figure({ value, unit }: { value: string; unit: string }): ReactNode {
+  return (
+    <Row gap="xs" align="baseline">
+      <Text variant="number">{value}</Text>
+      <Text variant="note" tone="secondary">
+        {unit}
+      </Text>
+    </Row>
+  );
+}

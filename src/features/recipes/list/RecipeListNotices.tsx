@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserRuntime } from '@/runtime/hooks';
+import { spacing } from '@/theme';
+import { Notice } from '@/ui/Notice';
+import { Stack } from '@/ui/Stack';
+
+/** Reports damaged records, and leads back to each draft that an interrupted editor left. */
+export function RecipeListNotices(): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { recipes, recipeDrafts } = useUserRuntime();
+  const damagedCount = useStore(recipes.records.state, (state) => state.quarantineCount);
+  const draftsByKey = useStore(recipeDrafts.state, (state) => state.drafts);
+  const drafts = Object.values(draftsByKey).filter((draft) => draft !== undefined);
+  if (damagedCount === 0 && drafts.length === 0) return null;
+
+  return (
+    <Stack style={{ marginBottom: spacing.md }}>
+      {damagedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('recipes.list.damaged', { recipeCount: formatNumber(damagedCount) })}
+        />
+      )}
+      {drafts.map(({ baseRecipe, values }) => (
+        <Notice
+          key={baseRecipe?.id ?? ''}
+          message={t('recipes.list.draft', { name: values.name || t('recipes.editor.newTitle') })}
+          action={{
+            label: t('recipes.list.continueDraft'),
+            onPress: () =>
+              router.push(baseRecipe ? `/recipes/${baseRecipe.id}/edit` : '/recipes/new'),
+          }}
+        />
+      ))}
+    </Stack>
+  );
+}
