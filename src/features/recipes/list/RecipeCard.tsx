@@ -49,7 +49,10 @@ export function RecipeCard({ recipeId }: { recipeId: string }): ReactNode {
         <Figure {...formatWeightParts(calculateTotalWeight(recipe.lines))} />
         <Figure value={formatNumber(recipe.yieldCount)} unit={t('common.unit.piece')} />
         {hasCost && (
-          <Figure value={formatKyat(unitCostMmk) + costSuffix} unit={t('recipes.list.costPerPiece')} />
+          <Figure
+            value={formatKyat(unitCostMmk) + costSuffix}
+            unit={t('recipes.list.costPerPiece')}
+          />
         )}
       </Row>
       <Row wrap justify="space-between">
