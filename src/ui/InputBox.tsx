@@ -7,6 +7,7 @@ import { fontFamilies, MIN_TOUCH_SIZE, OUTLINE_WIDTH, radii, spacing } from '@/t
 import { createStyles } from './createStyles';
 import { useTheme } from './ThemeProvider';
 import { hasMyanmarScript } from './typography';
+import { useTypedText } from './useTypedText';
 
 export interface InputProps extends Omit<TextInputProps, 'style' | 'value' | 'onChangeText'> {
   value: string;
@@ -45,6 +46,7 @@ export function InputBox({
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
   const { value, placeholder = '', multiline, editable = true } = inputProps;
+  const typedTextProps = useTypedText(value, inputProps.onChangeText);
   const isMyanmarNumber = font === 'number' && hasMyanmarScript(value || placeholder);
 
   return (
@@ -74,6 +76,7 @@ export function InputBox({
           font === 'number' ? t(onNext ? 'ui.next' : 'common.done') : undefined
         }
         {...inputProps}
+        {...typedTextProps}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { durationsMs, GUTTER, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { useTheme } from './ThemeProvider';
+import { STATUS_ICONS } from './tones';
+import { Touchable } from './Touchable';
+import type { ToastOptions } from './useToast';
+
+/** Keeps the toast above a Footer or the TabBar. */
+const BOTTOM_BAR_CLEARANCE = 98;
+
+const FADE_IN = {
+  animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
+  animationDuration: durationsMs.fade,
+};
+
+export function Toast({
+  message,
+  tone = 'success',
+  action,
+  onDismiss,
+}: ToastOptions & { onDismiss: () => void }): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const isDanger = tone === 'danger';
+  const textTone = isDanger ? 'onDanger' : 'onInverse';
+
+  return (
+    <Animated.View
+      testID="toast"
+      style={[
+        styles.toast,
+        FADE_IN,
+        {
+          bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE,
+          backgroundColor: isDanger ? colors.danger : colors.inverse,
+          // A toast without an action lets presses through to the controls that it covers.
+          pointerEvents: action ? 'auto' : 'none',
+        },
+      ]}
+    >
+      <Icon icon={STATUS_ICONS[tone]} tone={textTone} />
+      <Text flex variant="chip" tone={textTone}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          style={styles.action}
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        >
+          <Text variant="button" tone={textTone} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.button,
+  },
+  action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,27 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Toast } from './Toast';
+import { ToastContext, type ToastOptions } from './useToast';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+
+export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const isLong = toast.action !== undefined || toast.tone === 'danger';
+    const timer = setTimeout(() => setToast(null), isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}

@@ -1,0 +1,18 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ToastOptions {
+  message: string;
+  tone?: 'success' | 'info' | 'danger';
+  action?: { label: string; onPress: () => void };
+}
+
+export type ShowToast = (options: ToastOptions) => void;
+
+export const ToastContext = createContext<ShowToast | null>(null);
+
+/** Returns a function that shows a short message, replacing the current one. */
+export function useToast(): ShowToast {
+  return useRequiredContext(ToastContext);
+}

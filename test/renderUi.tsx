@@ -1,0 +1,28 @@
+import { render } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createI18n } from '@/i18n/createI18n';
+import { ThemeProvider } from '@/ui/ThemeProvider';
+import { UiProvider } from '@/ui/UiProvider';
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, left: 0, right: 0, bottom: 34 },
+};
+
+/** Renders a component with the kit's providers, and without the app's routes and stores. */
+export function renderUi(element, { colorScheme = 'light', language = 'en' } = {}) {
+  const i18n = createI18n(language);
+  return render(element, {
+    wrapper: ({ children }) => (
+      <SafeAreaProvider initialMetrics={METRICS}>
+        <I18nextProvider i18n={i18n}>
+          <ThemeProvider colorScheme={colorScheme}>
+            <UiProvider>{children}</UiProvider>
+          </ThemeProvider>
+        </I18nextProvider>
+      </SafeAreaProvider>
+    ),
+  });
+}
