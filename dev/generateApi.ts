@@ -6,9 +6,10 @@ import path from 'node:path';
 import openapiTS, { astToString, COMMENT_HEADER } from 'openapi-typescript';
 
 import { PYTHON, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
+import { getFlaskArguments } from './serverCommands';
 
 async function generateFiles(): Promise<Record<string, string>> {
-  const document = execFileSync(PYTHON, ['-m', 'flask', '--app', 'dev.app', 'openapi', 'print'], {
+  const document = execFileSync(PYTHON, getFlaskArguments('openapi', 'print'), {
     cwd: SERVER_DIRECTORY,
     encoding: 'utf8',
   });

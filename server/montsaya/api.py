@@ -39,7 +39,7 @@ class RequestParser(FlaskParser):
             raise ApiError(400, "validation_failed", "The body is not valid JSON.") from error
 
     def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:
-        details = error.normalized_messages()
+        details = error.messages_dict
         raise ApiError(422, "validation_failed", "The request has invalid fields.", details)
 
 

@@ -30,7 +30,7 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
-    celery = Celery(app.name, task_cls=AppContextTask, include=TASK_MODULES)
+    celery: Celery = Celery(app.name, task_cls=AppContextTask, include=TASK_MODULES)
     celery.conf.update(
         broker_url=settings.redis_url,
         broker_transport_options={

@@ -1,0 +1,80 @@
+/** Starts the preview, the API and the worker on free ports, with a database of their own. */
+import { spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, mkdirSync, mkdtempSync, openSync, rmSync } from 'node:fs';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import sirv from 'sirv';
+
+import { runExpo } from '../../../dev/expo';
+import { PYTHON, ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../../dev/paths';
+import { getApiArguments, getWorkerArguments } from '../../../dev/serverCommands';
+import { listenOnFreePort } from './network';
+import { runFlask, waitForServerLog } from './server';
+
+const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview/dist');
+
+type Cleanup = () => unknown;
+
+function exportPreview() {
+  if (process.env.REUSE_PREVIEW && existsSync(path.join(PREVIEW_DIRECTORY, 'index.html'))) return;
+  runExpo('export', '--platform', 'web', '--output-dir', PREVIEW_DIRECTORY, 'dev/preview');
+}
+
+async function servePreview(): Promise<Cleanup> {
+  const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true }));
+  process.env.E2E_PREVIEW_URL = `http://127.0.0.1:${await listenOnFreePort(server)}`;
+  return () => server.close().closeAllConnections();
+}
+
+function startPython(args: string[], logFile: string): Cleanup {
+  const log = openSync(logFile, 'a');
+  const child = spawn(PYTHON, args, { cwd: SERVER_DIRECTORY, stdio: ['ignore', log, log] });
+  const exit = once(child, 'exit');
+  return () => {
+    child.kill();
+    return exit;
+  };
+}
+
+/** Playwright passes `process.env` on to the test workers. */
+function configureServer(logFile: string) {
+  const runName = `montsaya_e2e_${randomUUID().slice(0, 8)}`;
+  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
+  databaseUrl.pathname = runName;
+  process.env.DATABASE_URL = databaseUrl.href;
+  process.env.REDIS_PREFIX = runName;
+  process.env.E2E_SERVER_LOG = logFile;
+}
+
+export default async function startServers() {
+  exportPreview();
+
+  const logFile = path.join(ROOT_DIRECTORY, 'test-results', `server-${process.pid}.log`);
+  mkdirSync(path.dirname(logFile), { recursive: true });
+  const temporaryDirectory = mkdtempSync(path.join(tmpdir(), 'montsaya-'));
+  configureServer(logFile);
+
+  const cleanups: Cleanup[] = [() => rmSync(temporaryDirectory, { recursive: true })];
+  async function stopServers() {
+    for (const cleanup of cleanups.reverse()) await cleanup();
+  }
+
+  try {
+    cleanups.push(() => runFlask('dev', 'destroy', '--yes'));
+    await runFlask('dev', 'prepare');
+    cleanups.push(await servePreview());
+    cleanups.push(startPython(getApiArguments('127.0.0.1:0'), logFile));
+    cleanups.push(startPython(getWorkerArguments(path.join(temporaryDirectory, 'beat')), logFile));
+    process.env.E2E_API_URL = await waitForServerLog(/Listening at: (\S+)/g);
+    // The socket accepts connections before the app has loaded, so this waits for the app.
+    await fetch(`${process.env.E2E_API_URL}/health`);
+  } catch (error) {
+    await stopServers().catch(console.error);
+    throw error;
+  }
+  return stopServers;
+}
