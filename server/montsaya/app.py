@@ -14,6 +14,10 @@ from montsaya.auth.code_sender import CodeSender
 from montsaya.auth.commands import editor_commands
 from montsaya.background import REDIS_TIMEOUTS, create_celery
 from montsaya.caching import add_default_headers
+from montsaya.content import editor_routes
+from montsaya.content import routes as content_routes
+from montsaya.content.converters import ContentIdConverter
+from montsaya.content.seed import seed_command
 from montsaya.errors import register_error_handlers
 from montsaya.extensions import compress, db, limiter, migrate
 from montsaya.request_logging import register_request_logging
@@ -25,10 +29,13 @@ MAX_JSON_BYTES = 2 * 1024 * 1024
 BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
+    content_routes.blueprint,
+    editor_routes.blueprint,
 ]
 
 COMMANDS = [
     editor_commands,
+    seed_command,
 ]
 
 
@@ -56,6 +63,7 @@ def create_app(settings: Settings, code_sender: CodeSender) -> Flask:
     compress.init_app(app)
     limiter.init_app(app)
 
+    app.url_map.converters["content_id"] = ContentIdConverter
     api = Api(app)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)

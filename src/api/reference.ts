@@ -1,13 +1,26 @@
 import type { AxiosInstance } from 'axios';
 
-import type { CollectionName, CollectionResponse } from '@/state/referenceStore';
+import type { CollectionName, CollectionResponse, ReferenceRecords } from '@/state/referenceStore';
+
+import type { ApiSchemas } from './types';
+
+/** Fails to compile when a response no longer fits the type that the calculators take. */
+type Compatible<Records extends ReferenceRecords> = Records;
+
+type ServedRecords = Compatible<{
+  ingredients: ApiSchemas['Ingredient'];
+  standards: ApiSchemas['StandardEntry'];
+  preservatives: ApiSchemas['Preservative'];
+  'shelf-life-rules': ApiSchemas['ShelfLifeRule'];
+  guide: ApiSchemas['GuidePage'];
+}>;
 
 export async function fetchReferenceCollection(
   client: AxiosInstance,
   name: CollectionName,
   etag: string | undefined,
 ): Promise<CollectionResponse> {
-  const response = await client.get<unknown>(`/${name}`, {
+  const response = await client.get<ServedRecords[CollectionName][]>(`/${name}`, {
     headers: { 'If-None-Match': etag },
     validateStatus: (status) => status === 200 || status === 304,
   });

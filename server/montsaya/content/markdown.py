@@ -7,7 +7,7 @@ import re
 CHARACTERS_PER_MINUTE = 900
 
 IMAGE_PATH_PREFIX = "/images/"
-IMAGE_PATTERN = re.compile(r"!\[(?P<caption>[^\[\]\n]*)\]\((?P<target>[^()\s]*)\)")
+IMAGE_PATTERN = re.compile(r"!\[[^\[\]]*\]\((?P<target>[^()\n]*)\)")
 
 
 def find_image_targets(body: str) -> list[str]:
@@ -15,8 +15,8 @@ def find_image_targets(body: str) -> list[str]:
     return list(dict.fromkeys(match["target"] for match in IMAGE_PATTERN.finditer(body)))
 
 
-def find_image_ids(body: str) -> list[str]:
-    return [target.removeprefix(IMAGE_PATH_PREFIX) for target in find_image_targets(body)]
+def get_image_ids(targets: list[str]) -> list[str]:
+    return [target.removeprefix(IMAGE_PATH_PREFIX) for target in targets]
 
 
 def estimate_reading_minutes(body: str) -> int:

@@ -1,0 +1,1 @@
+"""Reference tables, the eBook, the user guide and suppliers, and their editing."""

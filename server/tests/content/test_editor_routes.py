@@ -1,0 +1,208 @@
+import base64
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+
+from montsaya.auth.models import Role
+from tests.content.samples import BODIES, get_ids, get_record, post_record, put_record
+from tests.images import create_image
+
+
+def upload_image(editor, data):
+    return editor.client.post("/editor/images", json={"data": base64.b64encode(data).decode()})
+
+
+@pytest.mark.parametrize("collection", BODIES)
+def test_created_record_holds_submitted_values(editor, collection):
+    post_record(editor, collection)
+
+    [record] = editor.client.get(f"/editor/{collection}").json
+
+    assert {name: record[name] for name in BODIES[collection]} == BODIES[collection]
+
+
+@pytest.mark.parametrize("collection", [name for name in BODIES if name != "ingredients"])
+def test_archived_record_is_listed_for_editors_only(user, editor, collection):
+    record_id = post_record(editor, collection).json["id"]
+
+    editor.client.post(f"/editor/{collection}/{record_id}/archive")
+
+    assert user.client.get(f"/{collection}").json == []
+    assert get_ids(editor.client.get(f"/editor/{collection}")) == [record_id]
+
+
+def test_archived_ingredient_still_reaches_users(user, editor):
+    record_id = post_record(editor, "ingredients").json["id"]
+
+    editor.client.post(f"/editor/ingredients/{record_id}/archive")
+
+    assert get_record(user, "/ingredients", record_id)["archivedAt"] is not None
+
+
+def test_restored_record_reaches_users_again(user, editor):
+    record_id = post_record(editor, "suppliers").json["id"]
+    editor.client.post(f"/editor/suppliers/{record_id}/archive")
+
+    editor.client.post(f"/editor/suppliers/{record_id}/restore")
+
+    assert get_ids(user.client.get("/suppliers")) == [record_id]
+
+
+def test_update_raises_version(editor):
+    chapter = post_record(editor, "chapters").json
+
+    updated_chapter = put_record(editor, "chapters", chapter, titleEn="Wheat").json
+
+    assert (updated_chapter["titleEn"], updated_chapter["version"]) == ("Wheat", 2)
+
+
+def test_stale_update_is_refused_and_changes_nothing(editor):
+    chapter = post_record(editor, "chapters").json
+    put_record(editor, "chapters", chapter, titleEn="First")
+
+    response = put_record(editor, "chapters", chapter, titleEn="Second")
+
+    assert (response.status_code, response.json["code"]) == (409, "stale_version")
+    assert get_record(editor, "/chapters", chapter["id"])["titleEn"] == "First"
+
+
+def test_repeated_update_succeeds_without_new_version(editor):
+    chapter = post_record(editor, "chapters").json
+    put_record(editor, "chapters", chapter, titleEn="Wheat")
+
+    response = put_record(editor, "chapters", chapter, titleEn="Wheat")
+
+    assert (response.status_code, response.json["version"]) == (200, 2)
+
+
+def test_one_of_ten_concurrent_updates_succeeds(editor, sign_in):
+    chapter = post_record(editor, "chapters").json
+    editors = [sign_in(role=Role.EDITOR) for _ in range(10)]
+
+    with ThreadPoolExecutor(10) as pool:
+        responses = pool.map(
+            lambda colleague: put_record(colleague, "chapters", chapter, titleEn=colleague.phone),
+            editors,
+        )
+
+    assert sorted(response.status_code for response in responses) == [200] + [409] * 9
+
+
+def test_update_of_unknown_record_returns_404(editor):
+    record = {**BODIES["guide"], "id": "absent", "version": 1}
+
+    assert put_record(editor, "guide", record).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("collection", "overrides", "expected_field"),
+    [
+        ("ingredients", {"waterPct": 101}, "waterPct"),
+        ("ingredients", {"nameMy": "  "}, "nameMy"),
+        ("ingredients", {"aliases": ["a\x00"]}, "aliases"),
+        ("standards", {"maxUseGPerKg": None}, "maxUseGPerKg"),
+        ("standards", {"status": "gmp"}, "maxUseGPerKg"),
+        ("shelf-life-rules", {"awFactorTable": [{"maxAw": 0.9, "factor": 1}]}, "awFactorTable"),
+        ("shelf-life-rules", {"awFactorTable": [{"maxAw": 1, "factor": 1}] * 2}, "awFactorTable"),
+        ("shelf-life-rules", {"awFactorTable": []}, "awFactorTable"),
+        ("suppliers", {"contact": "call us"}, "contact"),
+        ("suppliers", {"categories": []}, "categories"),
+        ("suppliers", {"categories": ["flour", "flour"]}, "categories"),
+        ("chapters", {"bodyMy": "က" * 100_001}, "bodyMy"),
+    ],
+)
+def test_invalid_value_is_refused_by_field_name(editor, collection, overrides, expected_field):
+    response = post_record(editor, collection, **overrides)
+
+    assert (response.status_code, list(response.json["details"]["json"])) == (422, [expected_field])
+
+
+@pytest.mark.parametrize(
+    ("typed_contact", "expected_contact"),
+    [("၀၉ ၇၉၀ ၀၀၀ ၀၀၀", "+959790000000"), ("01-212345", "+951212345")],
+)
+def test_supplier_contact_is_stored_in_e164(editor, typed_contact, expected_contact):
+    response = post_record(editor, "suppliers", contact=typed_contact)
+
+    assert response.json["contact"] == expected_contact
+
+
+def test_second_rule_for_same_product_and_storage_is_refused(editor):
+    post_record(editor, "shelf-life-rules")
+
+    response = post_record(editor, "shelf-life-rules", baseDays=3)
+
+    assert (response.status_code, response.json["code"]) == (409, "duplicate_record")
+
+
+def test_archived_rule_cannot_be_restored_beside_its_replacement(editor):
+    rule_id = post_record(editor, "shelf-life-rules").json["id"]
+    editor.client.post(f"/editor/shelf-life-rules/{rule_id}/archive")
+    post_record(editor, "shelf-life-rules")
+
+    response = editor.client.post(f"/editor/shelf-life-rules/{rule_id}/restore")
+
+    assert response.json["code"] == "duplicate_record"
+
+
+def test_reorder_changes_order_and_no_version(user, editor):
+    first_id, second_id = (post_record(editor, "chapters").json["id"] for _ in range(2))
+
+    editor.client.put("/editor/chapters/order", json={"ids": [second_id, first_id]})
+
+    chapters = user.client.get("/chapters").json
+    assert [(row["id"], row["version"]) for row in chapters] == [(second_id, 1), (first_id, 1)]
+
+
+def test_reorder_that_omits_chapter_is_refused(editor):
+    first_id, _ = (post_record(editor, "chapters").json["id"] for _ in range(2))
+
+    response = editor.client.put("/editor/chapters/order", json={"ids": [first_id]})
+
+    assert (response.status_code, response.json["code"]) == (409, "stale_order")
+
+
+def test_uploaded_image_is_served_as_immutable(client, editor):
+    path = upload_image(editor, create_image((40, 30))).json["path"]
+
+    response = client.get(path)
+
+    assert response.mimetype == "image/jpeg"
+    assert response.headers["Cache-Control"] == "public, max-age=31536000, immutable"
+
+
+def test_repeated_upload_returns_same_id(editor):
+    first_image, second_image = (upload_image(editor, create_image((40, 30))) for _ in range(2))
+
+    assert first_image.json["id"] == second_image.json["id"]
+
+
+def test_upload_accepts_body_above_json_limit(editor):
+    padded_image = create_image((40, 30)) + bytes(5_000_000)
+
+    assert upload_image(editor, padded_image).status_code == 201
+
+
+def test_upload_refuses_invalid_base64(editor):
+    response = editor.client.post("/editor/images", json={"data": "ဓာတ်ပုံ"})
+
+    assert response.json["details"] == {"json": {"data": ["Not valid base64."]}}
+
+
+def test_chapter_lists_its_images(user, editor):
+    image = upload_image(editor, create_image((2560, 1280))).json
+    chapter_id = post_record(editor, "chapters", bodyMy=f"![ပုံ]({image['path']})").json["id"]
+
+    [listed_image] = user.client.get(f"/chapters/{chapter_id}").json["images"]
+
+    assert (listed_image["width"], listed_image["height"]) == (1280, 640)
+
+
+@pytest.mark.parametrize("target", ["/images/absent", "https://example.com/a.png"])
+def test_chapter_with_image_that_was_not_uploaded_is_refused(editor, target):
+    response = post_record(editor, "chapters", bodyMy=f"![ပုံ]({target})")
+
+    assert (response.json["code"], response.json["details"]) == (
+        "unknown_image",
+        {"targets": [target]},
+    )
