@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ReferenceDownload } from '@/hooks/useReferenceData';
+import { ListSkeleton } from '@/ui/ListSkeleton';
+import { Mascot } from '@/ui/Mascot';
+import { Notice } from '@/ui/Notice';
+
+/** Stands in for content that needs reference data, until its first download succeeds. */
+export function ReferenceDataNotice({ status, retry }: ReferenceDownload): ReactNode {
+  const { t } = useTranslation();
+  if (status === 'ready') return null;
+  if (status === 'loading') return <ListSkeleton />;
+  return (
+    <Notice
+      tone="warning"
+      leading={<Mascot expression="asleep" size={52} />}
+      title={t('reference.notDownloadedTitle')}
+      message={t('reference.notDownloadedMessage')}
+      action={{ label: t('common.retry'), onPress: retry }}
+    />
+  );
+}
