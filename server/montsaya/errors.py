@@ -58,11 +58,15 @@ class RetryLaterError(ApiError):
 
 
 def register_error_handlers(app: Flask) -> None:
-    app.register_error_handler(ApiError, ApiError.create_response)
+    app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)
+
+
+def handle_api_error(error: ApiError) -> Response:
+    return error.create_response()
 
 
 def handle_http_exception(error: HTTPException) -> Response:

@@ -1,0 +1,33 @@
+"""The production entry point: the real adapters, configured from the environment.
+
+gunicorn --worker-class gevent montsaya.production:app
+celery --app montsaya.production:celery worker --beat
+flask --app montsaya.production db upgrade
+"""
+
+import sys
+
+from pydantic import ValidationError
+
+from montsaya.app import create_app
+from montsaya.auth.kannel import KannelCodeSender, KannelSettings
+from montsaya.request_logging import configure_logging
+from montsaya.settings import Settings
+
+
+class ProductionSettings(Settings, KannelSettings):
+    """The core settings and those of every adapter, so that one run reports every problem."""
+
+
+def load_settings() -> ProductionSettings:
+    try:
+        return ProductionSettings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        sys.exit("\n".join(["Missing or invalid environment variables:", *problems]))
+
+
+configure_logging()
+settings = load_settings()
+app = create_app(settings, KannelCodeSender(settings))
+celery = app.extensions["celery"]

@@ -1,0 +1,62 @@
+import subprocess
+import sys
+from pathlib import Path
+
+from tests.network import run_http_stub
+
+SERVER_DIRECTORY = Path(__file__).parents[1]
+
+REQUEST_CODE = """
+import sys
+from montsaya.production import app
+response = app.test_client().post("/auth/code", json={"phone": "09791234567", "language": "my"})
+print(response.status_code, "dev" in sys.modules)
+"""
+
+
+def run_python(source, environment):
+    return subprocess.run(
+        [sys.executable, "-c", source],
+        cwd=SERVER_DIRECTORY,
+        env=environment,
+        capture_output=True,
+        text=True,
+    )
+
+
+def test_start_names_every_missing_setting():
+    result = run_python("import montsaya.production", {"REDIS_URL": "redis://localhost"})
+
+    assert result.returncode == 1
+    assert {line.partition(":")[0] for line in result.stderr.splitlines()[1:]} == {
+        "DATABASE_URL",
+        "SECRET_KEY",
+        "KANNEL_URL",
+        "KANNEL_USERNAME",
+        "KANNEL_PASSWORD",
+    }
+
+
+def test_start_refuses_a_short_key_without_printing_it():
+    result = run_python("import montsaya.production", {"SECRET_KEY": "too-short"})
+
+    assert "SECRET_KEY: Value should have at least 32" in result.stderr
+    assert "too-short" not in result.stderr
+
+
+def test_codes_go_through_kannel_without_development_code(app, settings):
+    with run_http_stub(202, "0: Accepted for delivery") as gateway:
+        environment = {
+            "DATABASE_URL": settings.database_url,
+            "REDIS_URL": settings.redis_url,
+            "REDIS_PREFIX": settings.redis_prefix,
+            "SECRET_KEY": "k" * 32,
+            "KANNEL_URL": gateway.url,
+            "KANNEL_USERNAME": "montsaya",
+            "KANNEL_PASSWORD": "secret",
+        }
+
+        result = run_python(REQUEST_CODE, environment)
+
+    assert result.stdout == "200 False\n"
+    assert gateway.requests[0].headers["X-Kannel-To"] == "+959791234567"
