@@ -4,3 +4,6 @@ export { default as errors } from './errors.json';
 export { default as ui } from './ui.json';
 export { default as reference } from './reference.json';
 export { default as recipes } from './recipes.json';
+export { default as auth } from './auth.json';
+export { default as settings } from './settings.json';
+export { default as shell } from './shell.json';

@@ -1,0 +1,1 @@
+export { AcceptDisclaimerScreen as default } from '@/features/auth/AcceptDisclaimerScreen';

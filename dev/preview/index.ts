@@ -1,0 +1,5 @@
+import { registerApp } from '@/registerApp';
+
+import { createPreviewServices } from './createPreviewServices';
+
+registerApp(createPreviewServices());

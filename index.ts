@@ -1,0 +1,4 @@
+import { registerApp } from '@/registerApp';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+
+registerApp(createDeviceServices());

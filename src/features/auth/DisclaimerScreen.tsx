@@ -1,0 +1,24 @@
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useProfile } from '@/runtime/hooks';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+
+import { DisclaimerText } from './DisclaimerText';
+
+export function DisclaimerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDigits } = useFormatter();
+  const acceptedAt = useProfile()?.disclaimerAcceptedAt;
+  const date = formatDigits(dayjs(acceptedAt).format('D/M/YYYY'));
+
+  return (
+    <Screen title={t('auth.disclaimer.title')}>
+      <DisclaimerText />
+      <Notice tone="success" message={t('auth.disclaimer.acceptedOn', { date })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import { router } from 'expo-router';
+import Joi from 'joi';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { normalizePhoneNumber } from '@/lib/phoneNumber';
+import { Button } from '@/ui/Button';
+import { FormTextField } from '@/ui/FormTextField';
+import { Stack } from '@/ui/Stack';
+
+import { useSendCode } from './useSendCode';
+
+function createPhoneSchema(message: string): Joi.ObjectSchema {
+  return Joi.object({
+    phone: Joi.any().custom(
+      (text: string, helpers) => normalizePhoneNumber(text) ?? helpers.message({ custom: message }),
+    ),
+  });
+}
+
+export function PhoneForm(): ReactNode {
+  const { t } = useTranslation();
+  const getErrorMessage = useErrorMessage();
+  const sendCode = useSendCode();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { phone: '' },
+    resolver: joiResolver(createPhoneSchema(t('errors.invalid_phone'))),
+  });
+
+  const submit = handleSubmit(({ phone }) => {
+    sendCode.mutate(phone, {
+      onSuccess: (resendAt) => router.navigate({ pathname: '/code', params: { phone, resendAt } }),
+    });
+  });
+
+  return (
+    <Stack gap="lg">
+      <FormTextField
+        control={control}
+        name="phone"
+        label={t('auth.welcome.phoneLabel')}
+        hint={t('auth.welcome.phoneHint')}
+        error={sendCode.error ? getErrorMessage(sendCode.error) : undefined}
+        prefix="+95"
+        placeholder="9 xxx xxx xxx"
+        font="number"
+        keyboardType="phone-pad"
+        autoComplete="tel"
+        onChangeText={() => sendCode.isError && sendCode.reset()}
+        onSubmitEditing={() => void submit()}
+      />
+      <Button
+        label={t('auth.welcome.sendCode')}
+        loading={sendCode.isPending}
+        onPress={() => void submit()}
+      />
+    </Stack>
+  );
+}

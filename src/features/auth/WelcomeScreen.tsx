@@ -1,0 +1,81 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { LANGUAGE_OPTIONS } from '@/features/settings/languageOptions';
+import { useAppRuntime, useSettings } from '@/runtime/hooks';
+import { GUTTER, OUTLINE_WIDTH, radii, spacing } from '@/theme';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { createStyles } from '@/ui/createStyles';
+import { Mascot } from '@/ui/Mascot';
+import { Notice } from '@/ui/Notice';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { FillThemeProvider } from '@/ui/ThemeProvider';
+
+import { PhoneForm } from './PhoneForm';
+
+export function WelcomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { settings, session } = useAppRuntime();
+  const { language } = useSettings();
+  const endReason = useStore(session, (state) => state.endReason);
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {isFocused && <StatusBar style="dark" />}
+      <FillThemeProvider fill="accent">
+        <ScrollView contentContainerStyle={styles.hero}>
+          <Stack align="flex-end">
+            <ChipGroup
+              accessibilityLabel={t('settings.language')}
+              layout="wrap"
+              variant="ink"
+              options={LANGUAGE_OPTIONS}
+              value={language}
+              onChange={(selected) => settings.setState({ language: selected })}
+            />
+          </Stack>
+          <Stack align="center" justify="center" gap="sm" style={styles.brand}>
+            <Mascot size={184} />
+            <Text role="heading" variant="display" align="center">
+              {t('common.appName')}
+            </Text>
+            <Text align="center">{t('auth.welcome.tagline')}</Text>
+          </Stack>
+        </ScrollView>
+      </FillThemeProvider>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <Stack style={[styles.panel, { paddingBottom: insets.bottom + spacing.xl }]}>
+          {endReason && <Notice tone="info" message={t(`auth.welcome.${endReason}`)} />}
+          <PhoneForm />
+        </Stack>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.accent },
+  hero: { flexGrow: 1, padding: GUTTER },
+  brand: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.xl },
+  panel: {
+    // The side borders lie off screen, so only the top edge and its corners are outlined.
+    marginHorizontal: -OUTLINE_WIDTH,
+    padding: GUTTER,
+    backgroundColor: colors.background,
+    borderColor: colors.outline,
+    borderWidth: OUTLINE_WIDTH,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+}));
