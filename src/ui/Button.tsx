@@ -61,7 +61,7 @@ export function Button({
       aria-busy={loading}
       aria-label={accessibilityLabel}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[size], styles[variant], flex && styles.flex]}
     >
       {loading && <ActivityIndicator color={colors[TONE_COLORS[tone]]} />}

@@ -60,7 +60,7 @@ export function Card({
 
   if (!onPress) return <View {...containerProps}>{content}</View>;
   return (
-    <Touchable {...containerProps} onPress={() => onPress()}>
+    <Touchable {...containerProps} onPress={onPress}>
       {content}
     </Touchable>
   );

@@ -43,7 +43,7 @@ export function Chip({
       {...(role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected })}
       disabled={disabled}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.chip,
         (selected || variant === 'ink') && styles.outlined,

@@ -24,13 +24,7 @@ interface FabProps {
 export function Fab({ label, onPress, icon = Plus, testID }: FabProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable
-      raised
-      aria-label={label}
-      testID={testID}
-      onPress={() => onPress()}
-      style={styles.fab}
-    >
+    <Touchable raised aria-label={label} testID={testID} onPress={onPress} style={styles.fab}>
       <Icon icon={icon} size="large" tone="onFill" />
     </Touchable>
   );

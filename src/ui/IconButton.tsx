@@ -41,7 +41,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, styles[size], styles[variant]]}
     >
       <Icon icon={icon} tone={TONES[variant]} />

@@ -76,7 +76,7 @@ export function ListRow({
     );
   }
   return (
-    <Touchable {...touchableProps} onPress={() => onPress()} style={styles.row}>
+    <Touchable {...touchableProps} onPress={onPress} style={styles.row}>
       {content}
     </Touchable>
   );

@@ -46,7 +46,7 @@ export function Notice({
           {message}
         </Text>
         {action && (
-          <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Touchable onPress={action.onPress} style={styles.action}>
             <Text variant="chip" tone="primary">
               {action.label}
             </Text>

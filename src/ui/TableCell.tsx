@@ -53,7 +53,7 @@ export function TableCell({
     <Touchable
       aria-label={accessibilityLabel}
       testID={testID}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { minWidth }]}
     >
       {text}

@@ -13,24 +13,37 @@ const DISABLED_OPACITY = 0.45;
 
 export interface TouchableProps extends Omit<
   PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
+  'style' | 'children' | 'onPress' | 'onPressIn' | 'onPressOut'
 > {
   /** Draws the control shadow and moves into it. A flat control only fades, which suits list rows. */
   raised?: boolean;
+  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The only component that implements press feedback. */
-export function Touchable({ raised, style, ...pressableProps }: TouchableProps): ReactNode {
+export function Touchable({
+  raised,
+  onPress,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
   const restingStyle = [style, isDimmed && { opacity: DISABLED_OPACITY }];
 
-  if (raised) return <RaisedTouchable {...pressableProps} style={restingStyle} />;
+  // `onPress` may have optional parameters, so the press event is not passed on.
+  function handlePress(): void {
+    onPress?.();
+  }
+
+  if (raised)
+    return <RaisedTouchable {...pressableProps} onPress={handlePress} style={restingStyle} />;
   return (
     <Pressable
       role="button"
       {...pressableProps}
+      onPress={handlePress}
       style={({ pressed }) => [restingStyle, pressed && { opacity: PRESSED_OPACITY }]}
     />
   );
