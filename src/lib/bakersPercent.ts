@@ -10,13 +10,17 @@ export function calculateFlourWeight(lines: readonly WeighedLine[]): number {
   return calculateTotalWeight(lines.filter((line) => line.isFlour));
 }
 
+export function calculateBakersPercent(weightG: number, flourG: number): number {
+  return (weightG / flourG) * 100;
+}
+
 /**
  * Returns null without flour. Pass these values to `formatPercent`, which needs them unrounded to
  * show "<0.1%".
  */
 export function calculateExactBakersPercents(lines: readonly WeighedLine[]): number[] | null {
   const flourG = calculateFlourWeight(lines);
-  return flourG === 0 ? null : lines.map((line) => (line.weightG / flourG) * 100);
+  return flourG === 0 ? null : lines.map((line) => calculateBakersPercent(line.weightG, flourG));
 }
 
 /** Returns each line's percentage of the flour weight to one decimal, or null without flour. */

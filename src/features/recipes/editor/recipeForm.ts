@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import type { Control, UseFormReturn } from 'react-hook-form';
 
 import { createFieldError, type FieldSchemas } from '@/hooks/fieldSchemas';
 import type { Formatter } from '@/lib/format';
@@ -10,6 +11,9 @@ import type { LineFormValues, RecipeFormValues } from '@/state/recipeDraftStore'
 /** The recipe fields that the editor owns. A save leaves every other field as it is. */
 export const EDITED_FIELD_NAMES = ['name', 'productType', 'yieldCount', 'lines'] as const;
 export type EditedFields = Pick<RecipeContent, (typeof EDITED_FIELD_NAMES)[number]>;
+
+export type RecipeForm = UseFormReturn<RecipeFormValues, unknown, EditedFields>;
+export type RecipeFormControl = Control<RecipeFormValues, unknown, EditedFields>;
 
 function getWeightRules(unit: WeightUnit): NumberRules {
   return { max: convertFromGrams(RECIPE_LIMITS.lineWeightG, unit) };
@@ -61,7 +65,7 @@ export function createFormValues(
 
 /** Rewrites each valid weight in `unit` without changing it. Invalid text stays as typed. */
 export function convertLines(
-  { lines, weightUnit }: RecipeFormValues,
+  { lines, weightUnit }: Pick<RecipeFormValues, 'lines' | 'weightUnit'>,
   unit: WeightUnit,
   formatter: Formatter,
 ): LineFormValues[] {

@@ -1,0 +1,1 @@
+export { RecipeListScreen as default } from '@/features/recipes/list/RecipeListScreen';

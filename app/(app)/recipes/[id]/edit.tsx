@@ -1,0 +1,1 @@
+export { RecipeEditorScreen as default } from '@/features/recipes/editor/RecipeEditorScreen';

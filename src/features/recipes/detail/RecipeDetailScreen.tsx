@@ -1,0 +1,48 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePrices } from '@/hooks/usePrices';
+import { useRecipe } from '@/hooks/useRecipes';
+import { calculateRecipeCost } from '@/lib/cost';
+import type { SavedRecipe } from '@/state/recipeStore';
+import { IconButton } from '@/ui/IconButton';
+import { Screen } from '@/ui/Screen';
+
+import { RecipeNotFound } from '../RecipeNotFound';
+import { CostCard } from './CostCard';
+import { LineTable } from './LineTable';
+import { RecipeMenu } from './RecipeMenu';
+import { RecipeTiles } from './RecipeTiles';
+
+export function RecipeDetailScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const recipe = useRecipe(id);
+  return recipe ? <RecipeDetail recipe={recipe} /> : <RecipeNotFound />;
+}
+
+function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
+  const { t } = useTranslation();
+  const cost = calculateRecipeCost(recipe, usePrices());
+
+  return (
+    <Screen
+      title={recipe.name}
+      actions={
+        <>
+          <IconButton
+            icon={Pencil}
+            label={t('common.edit')}
+            onPress={() => router.push(`/recipes/${recipe.id}/edit`)}
+          />
+          <RecipeMenu recipe={recipe} />
+        </>
+      }
+    >
+      <CostCard cost={cost} onPressMissingPrices={() => router.push('/prices')} />
+      <RecipeTiles recipe={recipe} />
+      <LineTable lines={recipe.lines} cost={cost} onPressCost={() => router.push('/prices')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecipeActions } from '@/hooks/useRecipes';
+import { useTrySave } from '@/hooks/useTrySave';
+import { RECIPE_LIMITS, type Recipe } from '@/lib/recipe';
+import { appendSuffix } from '@/lib/text';
+import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
+import { IconButton } from '@/ui/IconButton';
+import { useConfirm } from '@/ui/useConfirm';
+import { useToast } from '@/ui/useToast';
+
+interface RecipeMenuProps {
+  recipe: Recipe;
+  /** Listed above Duplicate and Delete. */
+  extraActions?: readonly SheetAction[];
+}
+
+export function RecipeMenu({ recipe, extraActions = [] }: RecipeMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const { createRecipe, deleteRecipe } = useRecipeActions();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const trySave = useTrySave();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function duplicateRecipe(): void {
+    const name = appendSuffix(
+      recipe.name,
+      t('recipes.detail.copySuffix'),
+      RECIPE_LIMITS.nameLength,
+    );
+    trySave(() => {
+      router.replace(`/recipes/${createRecipe({ ...recipe, name })}`);
+      showToast({ message: t('recipes.detail.duplicated') });
+    });
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('recipes.detail.deleteTitle'),
+      message: t('recipes.detail.deleteMessage', { name: recipe.name }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && trySave(() => deleteRecipe(recipe.id))) {
+      router.dismissTo('/');
+      showToast({ message: t('recipes.detail.deleted') });
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('recipes.detail.menu')}
+        onPress={() => setIsOpen(true)}
+      />
+      <ActionSheet
+        visible={isOpen}
+        title={recipe.name}
+        subtitle={t(`common.productType.${recipe.productType}`)}
+        onClose={() => setIsOpen(false)}
+        actions={[
+          ...extraActions,
+          { label: t('recipes.detail.duplicate'), icon: Copy, onPress: duplicateRecipe },
+          { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useIngredientNames } from '@/hooks/useIngredientNames';
+import type { WeightUnit } from '@/lib/units';
+import type { LineFormValues } from '@/state/recipeDraftStore';
+import { spacing } from '@/theme';
+import { Field } from '@/ui/Field';
+import { IconButton } from '@/ui/IconButton';
+import { NumberField } from '@/ui/NumberField';
+import { Row } from '@/ui/Row';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { useFormInput } from '@/ui/useFormInput';
+
+import { FlourIcon } from '../FlourIcon';
+import { LivePercent } from './LiveFigures';
+import { readLineWeight, type RecipeFormControl } from './recipeForm';
+
+interface LineRowProps {
+  control: RecipeFormControl;
+  /** Its `weightText` is not updated while typing; the row reads that from the form. */
+  line: LineFormValues;
+  index: number;
+  weightUnit: WeightUnit;
+  onNext?: () => void;
+  onPressOptions: () => void;
+}
+
+export function LineRow({
+  control,
+  line,
+  index,
+  weightUnit,
+  onNext,
+  onPressOptions,
+}: LineRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { unitLabels } = useFormatter();
+  const { name, secondaryName } = useIngredientNames()(line);
+  const input = useFormInput({ control, name: `lines.${index}.weightText` });
+
+  return (
+    <Stack testID="editor-line" style={styles.line}>
+      <Field error={input.error}>
+        <Row wrap gap="xs">
+          <Stack gap="none" style={styles.names}>
+            <Row gap="xs">
+              <Text style={styles.name}>{name}</Text>
+              {line.isFlour && <FlourIcon />}
+            </Row>
+            {secondaryName && (
+              <Text variant="caption" tone="secondary" numberOfLines={1}>
+                {secondaryName}
+              </Text>
+            )}
+          </Stack>
+          <Row gap="none" style={styles.controls}>
+            <Row justify="flex-end" style={styles.percent}>
+              <LivePercent
+                weightG={readLineWeight({ ...line, weightText: input.value }, weightUnit)}
+              />
+            </Row>
+            <NumberField
+              {...input}
+              compact
+              label={t('recipes.editor.weightOf', { name })}
+              // A longer label would leave no room for the digits; the unit chips show it.
+              unit={unitLabels[weightUnit].length <= 2 ? unitLabels[weightUnit] : undefined}
+              onNext={onNext}
+            />
+            <IconButton
+              variant="plain"
+              icon={EllipsisVertical}
+              label={t('recipes.editor.optionsOf', { name })}
+              onPress={onPressOptions}
+            />
+          </Row>
+        </Row>
+      </Field>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingVertical: 6 },
+  names: { flexGrow: 1, flexBasis: 64 },
+  name: { flexShrink: 1 },
+  // The options button's touch target overlaps the card's padding.
+  controls: { marginLeft: 'auto', marginRight: -spacing.md },
+  percent: { minWidth: 52, paddingRight: spacing.sm },
+});

@@ -1,0 +1,61 @@
+import { createContext, type ReactNode, use } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { calculateBakersPercent, calculateFlourWeight } from '@/lib/bakersPercent';
+import { calculateTotalWeight } from '@/lib/recipe';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+
+import { readLines, type RecipeFormControl } from './recipeForm';
+
+// Each figure subscribes to the form itself, so that a keystroke renders no other line's field.
+
+const FlourWeightContext = createContext(0);
+
+interface FlourWeightProviderProps {
+  control: RecipeFormControl;
+  children: ReactNode;
+}
+
+export function FlourWeightProvider({ control, children }: FlourWeightProviderProps): ReactNode {
+  const flourG = useWatch({
+    control,
+    compute: (values) => calculateFlourWeight(readLines(values)),
+  });
+  return <FlourWeightContext value={flourG}>{children}</FlourWeightContext>;
+}
+
+/** `weightG` is null while the line has no valid weight. */
+export function LivePercent({ weightG }: { weightG: number | null }): ReactNode {
+  const { formatPercent } = useFormatter();
+  const flourG = use(FlourWeightContext);
+  const hasPercent = weightG !== null && flourG > 0;
+
+  return (
+    <Text variant="numberSmall" tone={hasPercent ? 'info' : 'secondary'}>
+      {hasPercent ? formatPercent(calculateBakersPercent(weightG, flourG)) : '—'}
+    </Text>
+  );
+}
+
+export function LiveTotalWeight({ control }: { control: RecipeFormControl }): ReactNode {
+  const { t } = useTranslation();
+  const { formatWeight } = useFormatter();
+  const totalG = useWatch({
+    control,
+    compute: (values) => calculateTotalWeight(readLines(values)),
+  });
+
+  return (
+    <Stack accessible gap="none" testID="editor-total">
+      <Text variant="caption" tone="secondary">
+        {t('recipes.total')}
+      </Text>
+      <Text variant="numberLarge" maxFontSizeMultiplier={1.2}>
+        {formatWeight(totalG)}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,87 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUserRuntime } from '@/runtime/hooks';
+import { NEW_RECIPE_KEY } from '@/state/recipeDraftStore';
+import { Button } from '@/ui/Button';
+import { FormChipGroup } from '@/ui/FormChipGroup';
+import { FormNumberField } from '@/ui/FormNumberField';
+import { FormTextField } from '@/ui/FormTextField';
+import { Notice } from '@/ui/Notice';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+
+import { RecipeNotFound } from '../RecipeNotFound';
+import { useProductTypeOptions } from '../useProductTypeOptions';
+import { LineEditor } from './LineEditor';
+import { LiveTotalWeight } from './LiveFigures';
+import { type EditorSource, useRecipeEditor } from './useRecipeEditor';
+
+export function RecipeEditorScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { recipes, recipeDrafts } = useUserRuntime();
+
+  // Read once: a change that arrives by sync is merged on Save, and never replaces typed text.
+  const [source] = useState<EditorSource>(() => {
+    const draft = recipeDrafts.state.getState().drafts[id ?? NEW_RECIPE_KEY];
+    if (draft) return { baseRecipe: draft.baseRecipe, draftValues: draft.values };
+    return { baseRecipe: id === undefined ? undefined : recipes.getRecipe(id) };
+  });
+
+  if (id !== undefined && !source.baseRecipe) return <RecipeNotFound />;
+  return <RecipeEditor source={source} />;
+}
+
+function RecipeEditor({ source }: { source: EditorSource }): ReactNode {
+  const { t } = useTranslation();
+  const productTypeOptions = useProductTypeOptions();
+  const { form, submitForm } = useRecipeEditor(source);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const { control, getValues, setFocus } = form;
+
+  function focusLines(): void {
+    if (getValues('lines').length === 0) setIsPickerOpen(true);
+    else setFocus('lines.0.weightText');
+  }
+
+  return (
+    <Screen
+      title={t(source.baseRecipe ? 'recipes.editor.editTitle' : 'recipes.editor.newTitle')}
+      footer={
+        <Row gap="lg">
+          <LiveTotalWeight control={control} />
+          <Button flex label={t('common.save')} onPress={submitForm} />
+        </Row>
+      }
+    >
+      {source.draftValues && <Notice message={t('recipes.editor.draftRestored')} />}
+      <Row align="flex-start">
+        <FormTextField
+          flex={2.2}
+          control={control}
+          name="name"
+          label={t('recipes.editor.name')}
+          placeholder={t('recipes.editor.namePlaceholder')}
+          autoFocus={!source.baseRecipe && !source.draftValues}
+          onNext={() => setFocus('yieldCount')}
+        />
+        <FormNumberField
+          flex
+          control={control}
+          name="yieldCount"
+          label={t('recipes.yieldCount')}
+          keyboardType="number-pad"
+          onNext={focusLines}
+        />
+      </Row>
+      <FormChipGroup
+        control={control}
+        name="productType"
+        accessibilityLabel={t('recipes.productType')}
+        options={productTypeOptions}
+      />
+      <LineEditor form={form} isPickerOpen={isPickerOpen} onChangePickerOpen={setIsPickerOpen} />
+    </Screen>
+  );
+}

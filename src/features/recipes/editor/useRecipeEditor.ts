@@ -1,0 +1,93 @@
+import { joiResolver } from '@hookform/resolvers/joi';
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useTrySave } from '@/hooks/useTrySave';
+import { useUserRuntime } from '@/runtime/hooks';
+import { NEW_RECIPE_KEY, type RecipeFormValues } from '@/state/recipeDraftStore';
+import type { SavedRecipe } from '@/state/recipeStore';
+
+import { mergeEdits } from './mergeEdits';
+import {
+  createFormValues,
+  createRecipeSchema,
+  type EditedFields,
+  type RecipeForm,
+} from './recipeForm';
+
+export interface EditorSource {
+  /** Absent for a new recipe. */
+  baseRecipe?: SavedRecipe;
+  /** The values of a recovered draft. */
+  draftValues?: RecipeFormValues;
+}
+
+interface RecipeEditor {
+  form: RecipeForm;
+  submitForm: () => Promise<void>;
+}
+
+/** Owns the editor's form, its draft and its save. A draft exists while the form has changes. */
+export function useRecipeEditor({ baseRecipe, draftValues }: EditorSource): RecipeEditor {
+  const { t } = useTranslation();
+  const { recipes, recipeDrafts } = useUserRuntime();
+  const formatter = useFormatter();
+  const fieldSchemas = useFieldSchemas();
+  const trySave = useTrySave();
+  const draftKey = baseRecipe?.id ?? NEW_RECIPE_KEY;
+
+  const [savedValues] = useState(() => createFormValues(baseRecipe, formatter));
+  const form = useForm<RecipeFormValues, unknown, EditedFields>({
+    defaultValues: draftValues ?? savedValues,
+    resolver: joiResolver(createRecipeSchema(fieldSchemas, t('recipes.editor.noLines'))),
+  });
+  const { subscribe, handleSubmit } = form;
+
+  useEffect(() => {
+    const savedJson = JSON.stringify(savedValues);
+    return subscribe({
+      formState: { values: true },
+      callback: ({ values }) => {
+        const json = JSON.stringify(values);
+        // The form mutates `values`, so the draft takes a copy.
+        const draft = json === savedJson ? undefined : { baseRecipe, values: JSON.parse(json) };
+        recipeDrafts.setDraft(draftKey, draft);
+      },
+    });
+  }, [subscribe, savedValues, baseRecipe, recipeDrafts, draftKey]);
+
+  function removeDraft(): void {
+    recipeDrafts.setDraft(draftKey, undefined);
+  }
+
+  const hasChanges = useStore(recipeDrafts.state, ({ drafts }) => drafts[draftKey] !== undefined);
+  const allowLeave = useDiscardGuard(hasChanges, removeDraft);
+
+  function writeRecipe(editedFields: EditedFields): string {
+    if (!baseRecipe) return recipes.createRecipe(editedFields);
+    if (hasChanges) {
+      const merged = mergeEdits(baseRecipe, recipes.getRecipe(baseRecipe.id), editedFields);
+      recipes.saveRecipe(merged.replacedRecipe, merged.content);
+    }
+    return baseRecipe.id;
+  }
+
+  function saveAndLeave(editedFields: EditedFields): void {
+    // A second tap on Save finds the draft removed, and must not create a second recipe.
+    if (!baseRecipe && !recipeDrafts.state.getState().drafts[draftKey]) return;
+    trySave(() => {
+      const recipeId = writeRecipe(editedFields);
+      removeDraft();
+      allowLeave();
+      router.dismissTo(`/recipes/${recipeId}`);
+    });
+  }
+
+  return { form, submitForm: handleSubmit(saveAndLeave) };
+}

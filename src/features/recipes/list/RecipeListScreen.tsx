@@ -1,0 +1,94 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Tag from 'lucide-react-native/icons/tag';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRecipeSummaries } from '@/hooks/useRecipes';
+import type { ProductType } from '@/lib/recipe';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { EmptyState } from '@/ui/EmptyState';
+import { Fab } from '@/ui/Fab';
+import { IconButton } from '@/ui/IconButton';
+import { List } from '@/ui/List';
+import { Screen } from '@/ui/Screen';
+import { SearchField } from '@/ui/SearchField';
+
+import { useProductTypeOptions } from '../useProductTypeOptions';
+import { filterRecipes } from './filterRecipes';
+import { RecipeCard } from './RecipeCard';
+import { RecipeListNotices } from './RecipeListNotices';
+
+function openNewRecipe(): void {
+  router.push('/recipes/new');
+}
+
+export function RecipeListScreen(): ReactNode {
+  const { t } = useTranslation();
+  const summaries = useRecipeSummaries();
+  const productTypeOptions = useProductTypeOptions();
+  const [query, setQuery] = useState('');
+  const [productType, setProductType] = useState<ProductType | null>(null);
+  const deferredQuery = useDeferredValue(query);
+  const hasRecipes = summaries.length > 0;
+
+  function clearFilters(): void {
+    setQuery('');
+    setProductType(null);
+  }
+
+  const filters = (
+    <>
+      <SearchField placeholder={t('recipes.list.search')} value={query} onChangeText={setQuery} />
+      <ChipGroup
+        accessibilityLabel={t('recipes.productType')}
+        options={[{ value: null, label: t('common.all') }, ...productTypeOptions]}
+        value={productType}
+        onChange={setProductType}
+      />
+    </>
+  );
+
+  const emptyState = hasRecipes ? (
+    <EmptyState
+      title={t('common.noResults')}
+      message={t('recipes.list.noResultsMessage')}
+      action={{ label: t('recipes.list.showAll'), onPress: clearFilters }}
+    />
+  ) : (
+    <EmptyState
+      variant="hero"
+      title={t('recipes.list.emptyTitle')}
+      message={t('recipes.list.emptyMessage')}
+      action={{ label: t('recipes.list.create'), icon: Plus, onPress: openNewRecipe }}
+    />
+  );
+
+  return (
+    <Screen
+      header="tab"
+      body="list"
+      title={t('recipes.list.title')}
+      actions={
+        <IconButton
+          icon={Tag}
+          label={t('recipes.list.prices')}
+          onPress={() => router.push('/prices')}
+        />
+      }
+      toolbar={hasRecipes && filters}
+      fab={hasRecipes && <Fab label={t('recipes.list.create')} onPress={openNewRecipe} />}
+    >
+      <List
+        // A new filter remounts the list, so that its results start at the top.
+        key={`${productType}:${deferredQuery}`}
+        hasFab={hasRecipes}
+        data={filterRecipes(summaries, deferredQuery, productType)}
+        keyExtractor={(summary) => summary.id}
+        renderItem={({ item }) => <RecipeCard recipeId={item.id} />}
+        ListHeaderComponent={RecipeListNotices}
+        ListEmptyComponent={emptyState}
+      />
+    </Screen>
+  );
+}
