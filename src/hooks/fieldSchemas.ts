@@ -1,5 +1,7 @@
+import { joiResolver } from '@hookform/resolvers/joi';
 import type { TFunction } from 'i18next';
 import Joi from 'joi';
+import type { FieldValues, Resolver } from 'react-hook-form';
 
 import type { Formatter } from '@/lib/format';
 import { type NumberRules, validateNumber } from '@/lib/numberInput';
@@ -28,6 +30,13 @@ export interface FieldSchemas {
 }
 
 const BOUND_DECIMALS = 2;
+
+/** `joiResolver` returns the converted values, but its type declares the unconverted ones. */
+export function createFormResolver<Input extends FieldValues, Output>(
+  schema: Joi.ObjectSchema,
+): Resolver<Input, unknown, Output> {
+  return joiResolver(schema) as unknown as Resolver<Input, unknown, Output>;
+}
 
 /** Fails a Joi `custom` rule with `message`, which is not parsed as a Joi template. */
 export function createFieldError(helpers: Joi.CustomHelpers, message: string): Joi.ErrorReport {

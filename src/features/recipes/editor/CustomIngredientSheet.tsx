@@ -1,11 +1,10 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import Joi from 'joi';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createFieldError, type FieldSchemas } from '@/hooks/fieldSchemas';
+import { createFieldError, createFormResolver, type FieldSchemas } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredients } from '@/hooks/useReferenceData';
@@ -74,7 +73,7 @@ export function CustomIngredientSheet({
       groverE: formatNumberInput(ingredient.groverE),
       ph: formatNumberInput(ingredient.ph),
     },
-    resolver: joiResolver(createSchema(fieldSchemas, t('recipes.custom.needsWater'))),
+    resolver: createFormResolver(createSchema(fieldSchemas, t('recipes.custom.needsWater'))),
   });
   const { isDirty } = useFormState({ control });
 

@@ -1,10 +1,10 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -45,7 +45,7 @@ export function useRecipeEditor({ baseRecipe, draftValues }: EditorSource): Reci
   const [savedValues] = useState(() => createFormValues(baseRecipe, formatter));
   const form = useForm<RecipeFormValues, unknown, EditedFields>({
     defaultValues: draftValues ?? savedValues,
-    resolver: joiResolver(createRecipeSchema(fieldSchemas, t('recipes.editor.noLines'))),
+    resolver: createFormResolver(createRecipeSchema(fieldSchemas, t('recipes.editor.noLines'))),
   });
   const { subscribe, handleSubmit } = form;
 
