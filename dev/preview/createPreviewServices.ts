@@ -4,6 +4,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { appStateMonitor } from '@/services/device/appState';
 import { createNetworkMonitor } from '@/services/device/network';
+import { photoPicker } from '@/services/device/photoPicker';
 import type { Services } from '@/services/services';
 
 import { version } from '../../package.json';
@@ -23,6 +24,7 @@ export function createPreviewServices(): Services {
     createId: randomUUID,
     openStorage: (id) => createMMKV({ id }),
     secureStore: localSecureStore,
+    photoPicker,
     network: createNetworkMonitor(),
     appState: appStateMonitor,
   };

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { KeyValueStorage } from './keyValueStorage';
+import type { PhotoPicker } from './photoPicker';
 
 export type Unsubscribe = () => void;
 
@@ -31,6 +32,7 @@ export interface Services {
   createId(): string;
   openStorage(storageId: string): KeyValueStorage;
   secureStore: SecureStore;
+  photoPicker: PhotoPicker;
   network: NetworkMonitor;
   appState: AppStateMonitor;
 }

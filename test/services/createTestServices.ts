@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createFakeApi } from './fakeApi';
+import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createMemoryStorage } from './memoryStorage';
 
 export const TEST_START_TIME = Date.parse('2027-01-10T03:00:00Z');
@@ -31,6 +32,7 @@ export function createTestServices() {
       setItem: async (key, value) => void secrets.set(key, value),
       deleteItem: async (key) => void secrets.delete(key),
     },
+    photoPicker: createFakePhotoPicker(),
     network: { isOnline: isOnline.getState, subscribe: isOnline.subscribe },
     appState: { isForeground: isForeground.getState, subscribe: isForeground.subscribe },
 

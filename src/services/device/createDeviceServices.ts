@@ -8,6 +8,7 @@ import type { Services } from '../services';
 import { resolveApiBaseUrl } from './apiBaseUrl';
 import { appStateMonitor } from './appState';
 import { createNetworkMonitor } from './network';
+import { photoPicker } from './photoPicker';
 
 export function createDeviceServices(): Services {
   return {
@@ -18,6 +19,7 @@ export function createDeviceServices(): Services {
     createId: randomUUID,
     openStorage: (id) => createMMKV({ id }),
     secureStore: { getItem: getItemAsync, setItem: setItemAsync, deleteItem: deleteItemAsync },
+    photoPicker,
     network: createNetworkMonitor(),
     appState: appStateMonitor,
   };

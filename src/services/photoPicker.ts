@@ -1,0 +1,20 @@
+export type PhotoSource = 'camera' | 'library';
+
+/** A resized JPEG. `uri` is for display, and `base64` for the JSON body of an upload. */
+export interface Photo {
+  uri: string;
+  base64: string;
+  width: number;
+  height: number;
+}
+
+export type PhotoResult =
+  | { status: 'picked'; photo: Photo }
+  | { status: 'cancelled' }
+  | { status: 'denied' }
+  | { status: 'failed' };
+
+export interface PhotoPicker {
+  /** Never rejects: a missing camera or an unreadable file gives `failed`. */
+  pickPhoto(source: PhotoSource, maxEdgePx: number): Promise<PhotoResult>;
+}
