@@ -1,4 +1,5 @@
 export { default as common } from './common.json';
+export { default as markdown } from './markdown.json';
 export { default as validation } from './validation.json';
 export { default as errors } from './errors.json';
 export { default as ui } from './ui.json';
