@@ -13,7 +13,7 @@ function createStoreEntry(key: string, state: object) {
 }
 
 /** Writes `entries` before the app's next start only, since the app changes them afterwards. */
-function seedLocalStorage(page: Page, entries: Record<string, string>) {
+export function seedLocalStorage(page: Page, entries: Record<string, string>) {
   return page.addInitScript(
     ({ marker, values }) => {
       if (window !== window.top || !location.host || localStorage.getItem(marker)) return;

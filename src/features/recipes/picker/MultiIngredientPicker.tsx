@@ -87,6 +87,7 @@ export function MultiIngredientPicker({
         label={t('recipes.picker.addSelected', {
           selectedCount: formatNumber(selectedChoices.length),
         })}
+        testID="confirm-ingredients"
         onPress={confirmSelection}
       />
     </>
