@@ -5,6 +5,7 @@ import { createMMKV } from 'react-native-mmkv';
 import { appStateMonitor } from '@/services/device/appState';
 import { createNetworkMonitor } from '@/services/device/network';
 import { photoPicker } from '@/services/device/photoPicker';
+import { openSocket } from '@/services/device/openSocket';
 import type { Services } from '@/services/services';
 
 import { version } from '../../package.json';
@@ -20,6 +21,7 @@ export function createPreviewServices(): Services {
     apiBaseUrl: globalThis.MONTSAYA_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? '',
     appVersion: version,
     httpAdapter: getAdapter('xhr'),
+    openSocket,
     now: () => Date.now(),
     createId: randomUUID,
     openStorage: (id) => createMMKV({ id }),

@@ -8,6 +8,7 @@ from flask.json.provider import DefaultJSONProvider
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from montsaya import health
+from montsaya.account import routes as account_routes
 from montsaya.api import OPENAPI_CONFIG, Api
 from montsaya.auth import routes as auth_routes
 from montsaya.auth.code_sender import CodeSender
@@ -20,8 +21,11 @@ from montsaya.content.converters import ContentIdConverter
 from montsaya.content.seed import seed_command
 from montsaya.errors import register_error_handlers
 from montsaya.extensions import compress, db, limiter, migrate
+from montsaya.live_updates import register_live_updates
 from montsaya.request_logging import register_request_logging
 from montsaya.settings import Settings
+from montsaya.sync import routes as sync_routes
+from montsaya.sync.commands import sync_commands
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_JSON_BYTES = 2 * 1024 * 1024
@@ -31,11 +35,14 @@ BLUEPRINTS = [
     auth_routes.blueprint,
     content_routes.blueprint,
     editor_routes.blueprint,
+    account_routes.blueprint,
+    sync_routes.blueprint,
 ]
 
 COMMANDS = [
     editor_commands,
     seed_command,
+    sync_commands,
 ]
 
 
@@ -62,6 +69,7 @@ def create_app(settings: Settings, code_sender: CodeSender) -> Flask:
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     compress.init_app(app)
     limiter.init_app(app)
+    register_live_updates(app, settings)
 
     app.url_map.converters["content_id"] = ContentIdConverter
     api = Api(app)

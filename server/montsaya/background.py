@@ -16,10 +16,12 @@ logger = logging.getLogger(__name__)
 REDIS_TIMEOUTS = {"socket_timeout": 2, "socket_connect_timeout": 2}
 
 TASK_MODULES = [
+    "montsaya.account.tasks",
     "montsaya.auth.tasks",
 ]
 
 PERIODIC_TASKS = {
+    "montsaya.account.tasks.purge_deleted_accounts": timedelta(hours=1),
     "montsaya.auth.tasks.delete_expired_sign_in_data": timedelta(hours=1),
 }
 

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { AxiosInstance } from 'axios';
 
 import { createAuthorizedClient } from '@/api/client';
+import { createLiveUpdates, type LiveUpdates } from '@/api/liveUpdates';
 import { createQueryClient } from '@/api/queryClient';
 import { fetchReferenceCollection } from '@/api/reference';
 import type { TokenManager } from '@/api/tokenManager';
@@ -12,6 +13,7 @@ import { createPriceStore, type PriceStore } from '@/state/priceStore';
 import { createRecipeDraftStore, type RecipeDraftStore } from '@/state/recipeDraftStore';
 import { createRecipeStore, type RecipeStore } from '@/state/recipeStore';
 import { createReferenceStore, type ReferenceStore } from '@/state/referenceStore';
+import { createSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 
 /** The stores and clients of one signed-in user. */
 export interface UserRuntime {
@@ -22,6 +24,8 @@ export interface UserRuntime {
   queryClient: QueryClient;
   recipes: RecipeStore;
   prices: PriceStore;
+  liveUpdates: LiveUpdates;
+  sync: SyncEngine;
   reference: ReferenceStore;
   recipeDrafts: RecipeDraftStore;
   /** Starts the background work, and returns the function that stops it. */
@@ -41,6 +45,9 @@ export function createUserRuntime(
   const recordDependencies = { storage, now: services.now, createId: services.createId };
   const recipes = createRecipeStore(recordDependencies);
   const prices = createPriceStore(recordDependencies);
+  const liveUpdates = createLiveUpdates(services, tokens);
+  const stores = { recipes: recipes.records, prices: prices.records };
+  const sync = createSyncEngine({ api, storage, stores, services, liveUpdates });
   const reference = createReferenceStore(storage, (name, etag) =>
     fetchReferenceCollection(api, name, etag),
   );
@@ -53,11 +60,15 @@ export function createUserRuntime(
     queryClient,
     recipes,
     prices,
+    liveUpdates,
+    sync,
     reference,
     recipeDrafts: createRecipeDraftStore(storage),
     start() {
       void reference.refresh();
       const stopFunctions = [
+        sync.start(),
+        liveUpdates.start(),
         subscribeToResume(services, () => void reference.refresh()),
         subscribeToResume(services, () => void queryClient.invalidateQueries()),
         () => queryClient.clear(),

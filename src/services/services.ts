@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { KeyValueStorage } from './keyValueStorage';
 import type { PhotoPicker } from './photoPicker';
+import type { OpenSocket } from './socket';
 
 export type Unsubscribe = () => void;
 
@@ -27,6 +28,7 @@ export interface Services {
   apiBaseUrl: string;
   appVersion: string;
   httpAdapter: AxiosAdapter;
+  openSocket: OpenSocket;
   /** Milliseconds since the Unix epoch. */
   now(): number;
   createId(): string;

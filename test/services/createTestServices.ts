@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { createFakeApi } from './fakeApi';
 import { createFakePhotoPicker } from './fakePhotoPicker';
+import { createFakeSockets } from './fakeSockets';
 import { createMemoryStorage } from './memoryStorage';
 
 export const TEST_START_TIME = Date.parse('2027-01-10T03:00:00Z');
@@ -15,12 +16,14 @@ export function createTestServices() {
   const clockOffset = TEST_START_TIME - Date.now();
   const now = () => Date.now() + clockOffset;
   const fakeApi = createFakeApi({ isOnline: isOnline.getState, now });
+  const fakeSockets = createFakeSockets();
   let idCount = 0;
 
   return {
     apiBaseUrl: 'http://localhost',
     appVersion: '1.0.0',
     httpAdapter: fakeApi.adapter,
+    openSocket: fakeSockets.openSocket,
     now,
     createId: () => `00000000-0000-4000-8000-${String(++idCount).padStart(12, '0')}`,
     openStorage(storageId) {
@@ -37,6 +40,7 @@ export function createTestServices() {
     appState: { isForeground: isForeground.getState, subscribe: isForeground.subscribe },
 
     fakeApi,
+    fakeSockets,
     setOnline: isOnline.setState,
     setForeground: isForeground.setState,
   };

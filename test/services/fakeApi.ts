@@ -2,6 +2,7 @@ import { AxiosError } from 'axios';
 
 import { addAuthRoutes } from './authRoutes';
 import { addReferenceRoutes } from './referenceRoutes';
+import { addSyncRoutes } from './syncRoutes';
 
 class FakeResponse {
   constructor(status, data, headers) {
@@ -55,5 +56,6 @@ export function createFakeApi({ isOnline, now }) {
   const getRequests = (route) => requests.filter((request) => request.route === route);
   const auth = addAuthRoutes(on, now);
   addReferenceRoutes(on);
-  return { adapter, on, getRequests, auth };
+  const sync = addSyncRoutes(on);
+  return { adapter, on, getRequests, auth, sync };
 }

@@ -31,6 +31,7 @@ class User(Base):
     disclaimer_accepted_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     deleted_at: Mapped[datetime | None]
+    purged_at: Mapped[datetime | None]
 
 
 class UserSession(Base):

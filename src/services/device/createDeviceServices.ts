@@ -9,12 +9,14 @@ import { resolveApiBaseUrl } from './apiBaseUrl';
 import { appStateMonitor } from './appState';
 import { createNetworkMonitor } from './network';
 import { photoPicker } from './photoPicker';
+import { openSocket } from './openSocket';
 
 export function createDeviceServices(): Services {
   return {
     apiBaseUrl: resolveApiBaseUrl(Constants.expoConfig?.extra?.apiBaseUrl, !__DEV__),
     appVersion: Constants.expoConfig?.version ?? '',
     httpAdapter: getAdapter('xhr'),
+    openSocket,
     now: Date.now,
     createId: randomUUID,
     openStorage: (id) => createMMKV({ id }),

@@ -1,0 +1,1 @@
+"""Recipes and prices, replicated between the devices of an account. See docs/sync.md."""

@@ -1,0 +1,55 @@
+import uuid
+from typing import Any
+
+from sqlalchemy import func, select
+
+from montsaya.extensions import db
+from montsaya.sync.models import SyncRecord
+from montsaya.sync.serialization import COLLECTION_NAMES, serialize_record
+from montsaya.sync.versions import format_version, get_epoch, parse_counter
+
+PAGE_RECORD_COUNT = 500
+# Compressed, a page of this size downloads within the app's timeout on a 2G connection.
+PAGE_BYTE_COUNT = 256 * 1024
+
+
+def pull_changes(user_id: uuid.UUID, since: str | None) -> dict[str, Any]:
+    """Return the next page of records that changed after the cursor `since`."""
+    epoch = get_epoch()
+    since_counter = parse_counter(since, epoch)
+    records, changed_count = select_page(user_id, since_counter)
+    collections = {
+        name: [serialize_record(record, epoch) for record in records if record.kind == kind]
+        for kind, name in COLLECTION_NAMES.items()
+    }
+    return {
+        **collections,
+        "cursor": format_version(epoch, records[-1].version if records else since_counter),
+        "remainingCount": changed_count - len(records),
+    }
+
+
+def select_page(user_id: uuid.UUID, since_counter: int) -> tuple[list[SyncRecord], int]:
+    """Return the page and the number of all changed records, from one statement's snapshot."""
+    running_bytes = func.sum(SyncRecord.byte_count).over(order_by=SyncRecord.version)
+    changed = (
+        select(
+            SyncRecord.version,
+            (running_bytes - SyncRecord.byte_count).label("preceding_bytes"),
+            func.count().over().label("changed_count"),
+        )
+        .where(SyncRecord.user_id == user_id, SyncRecord.version > since_counter)
+        .subquery()
+    )
+    rows = db.session.execute(
+        select(SyncRecord, changed.c.changed_count)
+        .join(changed, changed.c.version == SyncRecord.version)
+        .where(
+            SyncRecord.user_id == user_id,
+            SyncRecord.version > since_counter,
+            changed.c.preceding_bytes < PAGE_BYTE_COUNT,
+        )
+        .order_by(SyncRecord.version)
+        .limit(PAGE_RECORD_COUNT)
+    ).all()
+    return [record for record, _ in rows], rows[0].changed_count if rows else 0

@@ -1,0 +1,123 @@
+import json
+import uuid
+from dataclasses import dataclass
+from typing import Any
+
+from marshmallow import ValidationError
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from montsaya.extensions import db
+from montsaya.live_updates import notify_user
+from montsaya.sync.merge import History, merge_histories
+from montsaya.sync.models import RecordKind, SyncCounter, SyncRecord
+from montsaya.sync.serialization import COLLECTION_NAMES, create_revision, serialize_record
+from montsaya.sync.versions import get_epoch, parse_counter
+
+RECORD_LIMITS = {RecordKind.RECIPE: 10_000, RecordKind.PRICE: 5_000}
+
+Change = dict[str, Any]
+Result = dict[str, Any]
+
+
+def push_changes(
+    user_id: uuid.UUID, changes: dict[str, list[Change | ValidationError]]
+) -> dict[str, list[Result]]:
+    """Apply `changes` in one transaction, and return one result per change in the same order."""
+    counter = lock_counter(user_id)
+    initial_version = counter.version
+    epoch = get_epoch()
+    results = {
+        name: apply_changes(kind, changes.get(name, []), counter, epoch)
+        for kind, name in COLLECTION_NAMES.items()
+    }
+    db.session.commit()
+    if counter.version != initial_version:
+        notify_user(user_id, "records_changed")
+    return results
+
+
+def lock_counter(user_id: uuid.UUID) -> SyncCounter:
+    statement = (
+        insert(SyncCounter)
+        .values(user_id=user_id, version=0)
+        # DO UPDATE locks and returns an existing row; DO NOTHING would do neither.
+        .on_conflict_do_update(index_elements=[SyncCounter.user_id], set_={"user_id": user_id})
+        .returning(SyncCounter)
+    )
+    return db.session.scalars(statement).one()
+
+
+def apply_changes(
+    kind: RecordKind, changes: list[Change | ValidationError], counter: SyncCounter, epoch: str
+) -> list[Result]:
+    if not changes:
+        return []
+    is_owned = (SyncRecord.user_id == counter.user_id) & (SyncRecord.kind == kind)
+    keys = [change["key"] for change in changes if not isinstance(change, ValidationError)]
+    records = db.session.scalars(select(SyncRecord).where(is_owned, SyncRecord.key.in_(keys)))
+    writer = RecordWriter(kind, counter, epoch, {record.key: record for record in records})
+    return [writer.apply_change(change) for change in changes]
+
+
+@dataclass
+class RecordWriter:
+    """Applies one push's changes of one kind. The caller holds the lock on `counter`."""
+
+    kind: RecordKind
+    counter: SyncCounter
+    epoch: str
+    records_by_key: dict[str, SyncRecord]
+    # Counted on the first creation, because an edit does not need it.
+    live_count: int | None = None
+
+    def apply_change(self, change: Change | ValidationError) -> Result:
+        if isinstance(change, ValidationError):
+            message = "The change has invalid fields."
+            details = change.messages
+            return {"error": {"code": "invalid_record", "message": message, "details": details}}
+
+        record = self.records_by_key.get(change["key"])
+        merged = self.merge_change(record, change)
+        is_deleted = all(revision["content"] is None for revision in merged.revisions)
+        was_deleted = record is None or record.is_deleted
+        if was_deleted and not is_deleted and self.count_live() >= RECORD_LIMITS[self.kind]:
+            message = f"An account holds at most {RECORD_LIMITS[self.kind]} {self.kind} records."
+            return {"error": {"code": f"{self.kind}_limit", "message": message}}
+        if self.live_count is not None:
+            self.live_count += was_deleted - is_deleted
+
+        record = record or self.add_record(change["key"])
+        record.replaced_ids = merged.replaced_ids
+        if merged.revisions != record.revisions:
+            self.counter.version += 1
+            record.version = self.counter.version
+            record.revisions = merged.revisions
+            record.is_deleted = is_deleted
+            record.byte_count = len(json.dumps(merged.revisions, ensure_ascii=False).encode())
+        return {"record": serialize_record(record, self.epoch)}
+
+    def merge_change(self, record: SyncRecord | None, change: Change) -> History:
+        revisions = [create_revision(self.kind, revision) for revision in change["revisions"]]
+        pushed = History(revisions, change["replaced_ids"])
+        if record is None:
+            return merge_histories(self.kind, History([], []), pushed, is_base_current=True)
+        stored = History(record.revisions, record.replaced_ids)
+        is_base_current = parse_counter(change["base_version"], self.epoch) == record.version
+        return merge_histories(self.kind, stored, pushed, is_base_current=is_base_current)
+
+    def add_record(self, key: str) -> SyncRecord:
+        record = SyncRecord(user_id=self.counter.user_id, kind=self.kind, key=key, revisions=[])
+        db.session.add(record)
+        self.records_by_key[key] = record
+        return record
+
+    def count_live(self) -> int:
+        if self.live_count is None:
+            statement = select(func.count()).where(
+                SyncRecord.user_id == self.counter.user_id,
+                SyncRecord.kind == self.kind,
+                ~SyncRecord.is_deleted,
+            )
+            self.live_count = db.session.scalars(statement).one()
+        return self.live_count

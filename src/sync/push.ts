@@ -1,0 +1,93 @@
+import { describeApiError } from '@/api/apiError';
+import type { ApiSchemas } from '@/api/types';
+import type { StoredRecord } from '@/state/records/storedRecord';
+
+import {
+  COLLECTION_NAMES,
+  createSyncedRecord,
+  type CollectionName,
+  type SyncContext,
+  type SyncedStore,
+} from './protocol';
+
+const BATCH_CHANGE_COUNT = 200;
+/** Uploads within the request timeout on a 2G connection. A larger change goes alone. */
+const BATCH_BYTE_COUNT = 96 * 1024;
+
+interface QueuedChange {
+  key: string;
+  record: StoredRecord<unknown>;
+}
+
+type PushResult = ApiSchemas['PushResponse'][CollectionName][number];
+
+/** Sends every pending record. A rejected one is sent again only with `includeRejected`. */
+export async function pushChanges(context: SyncContext, includeRejected: boolean): Promise<void> {
+  for (const name of COLLECTION_NAMES) {
+    const store = context.stores[name];
+    for (const batch of splitIntoBatches(readQueue(store, includeRejected))) {
+      storeResults(store, batch, await sendBatch(context, name, batch));
+    }
+  }
+}
+
+function* readQueue(store: SyncedStore, includeRejected: boolean): Generator<QueuedChange> {
+  for (const { key, isPending } of store.state.getState().entries.values()) {
+    const record = isPending ? store.read(key) : undefined;
+    if (record && (includeRejected || record.rejectionCode === undefined)) yield { key, record };
+  }
+}
+
+function* splitIntoBatches(changes: Iterable<QueuedChange>): Generator<QueuedChange[]> {
+  let batch: QueuedChange[] = [];
+  let batchByteCount = 0;
+  for (const change of changes) {
+    const byteCount = new TextEncoder().encode(JSON.stringify(change)).length;
+    const isFull =
+      batch.length === BATCH_CHANGE_COUNT || batchByteCount + byteCount > BATCH_BYTE_COUNT;
+    if (isFull && batch.length > 0) {
+      yield batch;
+      batch = [];
+      batchByteCount = 0;
+    }
+    batch.push(change);
+    batchByteCount += byteCount;
+  }
+  if (batch.length > 0) yield batch;
+}
+
+async function sendBatch(
+  { api, signal }: SyncContext,
+  name: CollectionName,
+  batch: QueuedChange[],
+): Promise<PushResult[]> {
+  const changes = batch.map(({ key, record: { baseVersion, revisions, replacedIds } }) => ({
+    key,
+    baseVersion,
+    revisions,
+    replacedIds,
+  }));
+  try {
+    const body = { [name]: changes };
+    const { data } = await api.post<ApiSchemas['PushResponse']>('/sync/push', body, { signal });
+    return data[name];
+  } catch (error) {
+    // One oversized record must not block the rest of the queue.
+    if (describeApiError(error).status !== 413 || batch.length > 1) throw error;
+    return [
+      { error: { code: 'payload_too_large', message: 'The change exceeds the body limit.' } },
+    ];
+  }
+}
+
+function storeResults(store: SyncedStore, batch: QueuedChange[], results: PushResult[]): void {
+  const updates = new Map<string, StoredRecord<unknown>>();
+  batch.forEach(({ key, record: sentRecord }, index) => {
+    // A record that was edited while the request was in flight stays queued as it is.
+    if (store.read(key) !== sentRecord) return;
+    const { record, error } = results[index] ?? {};
+    if (record) updates.set(key, createSyncedRecord(record));
+    else if (error) updates.set(key, { ...sentRecord, rejectionCode: error.code });
+  });
+  store.write(updates);
+}

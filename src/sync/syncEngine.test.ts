@@ -1,0 +1,296 @@
+import { buildPriceContent, buildRecipeContent } from '@test/fixtures/records';
+import { createErrorResponse } from '@test/services/fakeApi';
+import { startUser } from '@test/startUser';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+const settle = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+const listSyncStates = (user) => user.recipes.getSummaries().map(({ syncState }) => syncState);
+const failWith = (status, code, options) => () => createErrorResponse(status, code, options);
+const buildWeighedRecipe = (weightG) =>
+  buildRecipeContent({ lines: [{ id: 'a', customName: 'Water', weightG, isFlour: false }] });
+
+function storeRemoteRecipe(fakeApi, key, content = buildRecipeContent()) {
+  const revision = { id: crypto.randomUUID(), updatedAt: '2027-01-09T00:00:00.000Z', content };
+  fakeApi.sync.storeRecord('recipes', { key, revisions: [revision] });
+}
+
+function createRecipes(user, count, fields = {}) {
+  return Array.from({ length: count }, () => user.recipes.createRecipe(buildRecipeContent(fields)));
+}
+
+/** Holds the next request to `route` until the returned function is called. */
+function delayNextResponse(fakeApi, route, respond, respondLater = respond) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  fakeApi.on(route, async (request) => {
+    fakeApi.on(route, respondLater);
+    await released;
+    return respond(request);
+  });
+  return release;
+}
+
+describe('triggers', () => {
+  it('pushes a recipe and a price after they are saved', async () => {
+    const { user, fakeApi } = await startUser();
+
+    createRecipes(user, 1);
+    user.prices.savePrice(buildPriceContent());
+    await settle();
+
+    expect([fakeApi.sync.recipes.size, fakeApi.sync.prices.size]).toEqual([1, 1]);
+    expect(listSyncStates(user)).toEqual(['synced']);
+  });
+
+  it.each([
+    ['a socket event', (services) => services.fakeSockets.emit('records_changed')],
+    ['the socket opening', (services) => services.fakeSockets.accept()],
+    ['reconnecting', (services) => [false, true].forEach((value) => services.setOnline(value))],
+    [
+      'foregrounding',
+      (services) => [false, true].forEach((value) => services.setForeground(value)),
+    ],
+  ])('pulls after %s', async (_name, trigger) => {
+    const { user, services, fakeApi } = await startUser();
+    storeRemoteRecipe(fakeApi, 'remote');
+
+    trigger(services);
+    await settle();
+
+    expect(user.recipes.getRecipe('remote').name).toBe('Milk bread');
+  });
+
+  it('retries a failed push by itself', async () => {
+    const { user, fakeApi } = await startUser();
+    fakeApi.on('POST /sync/push', failWith(503, 'service_unavailable'));
+    createRecipes(user, 1);
+    await settle();
+
+    fakeApi.on('POST /sync/push', fakeApi.sync.acceptPush);
+    await settle(2_000);
+
+    expect(listSyncStates(user)).toEqual(['synced']);
+  });
+
+  it('waits for Retry-After', async () => {
+    const { user, fakeApi } = await startUser();
+    fakeApi.on(
+      'POST /sync/push',
+      failWith(429, 'rate_limited', { headers: { 'retry-after': '30' } }),
+    );
+
+    createRecipes(user, 1);
+    await settle(30_000);
+
+    expect(fakeApi.getRequests('POST /sync/push')).toHaveLength(1);
+  });
+});
+
+describe('an edit during a request', () => {
+  it('stays queued when the response to the earlier push arrives', async () => {
+    const { user, fakeApi } = await startUser();
+    const neverRespond = () => new Promise(() => {});
+    const release = delayNextResponse(
+      fakeApi,
+      'POST /sync/push',
+      fakeApi.sync.acceptPush,
+      neverRespond,
+    );
+    const id = user.recipes.createRecipe(buildWeighedRecipe(600));
+    await settle();
+
+    user.recipes.updateRecipe(id, buildWeighedRecipe(650));
+    release();
+    await settle();
+
+    expect(user.recipes.getRecipe(id)).toMatchObject({
+      lines: [{ weightG: 650 }],
+      syncState: 'local',
+    });
+  });
+
+  it('is not overwritten by a pull', async () => {
+    const { user, fakeApi } = await startUser();
+    const id = user.recipes.createRecipe(buildWeighedRecipe(600));
+    await settle();
+    storeRemoteRecipe(fakeApi, id, buildWeighedRecipe(700));
+    const page = {
+      recipes: [fakeApi.sync.recipes.get(id)],
+      prices: [],
+      cursor: '0.2',
+      remainingCount: 0,
+    };
+    const release = delayNextResponse(fakeApi, 'GET /sync/pull', () => page);
+    fakeApi.on('POST /sync/push', failWith(500, 'internal_error'));
+    void user.sync.syncNow();
+    await settle();
+
+    user.recipes.updateRecipe(id, buildWeighedRecipe(650));
+    release();
+    await settle();
+
+    expect(user.recipes.getRecipe(id).lines[0].weightG).toBe(650);
+  });
+});
+
+describe('3 unsynced recipes', () => {
+  it('remain through a 500 and then sync', async () => {
+    const { user, fakeApi } = await startUser();
+    fakeApi.on('POST /sync/push', failWith(500, 'internal_error'));
+    createRecipes(user, 3);
+    await settle();
+    expect(listSyncStates(user)).toEqual(['local', 'local', 'local']);
+
+    fakeApi.on('POST /sync/push', fakeApi.sync.acceptPush);
+    await user.sync.syncNow();
+
+    expect(listSyncStates(user)).toEqual(['synced', 'synced', 'synced']);
+  });
+
+  it('remain through an empty pull and then sync', async () => {
+    const { user, fakeApi } = await startUser();
+    const emptyPage = { recipes: [], prices: [], cursor: '0.0', remainingCount: 0 };
+    const release = delayNextResponse(fakeApi, 'GET /sync/pull', () => emptyPage);
+    void user.sync.syncNow();
+    await settle();
+
+    createRecipes(user, 3);
+    release();
+    await settle();
+
+    expect(listSyncStates(user)).toEqual(['synced', 'synced', 'synced']);
+  });
+
+  async function forceSignOutWithUnsyncedRecipes() {
+    const { user, runtime, services, fakeApi } = await startUser();
+    fakeApi.on('POST /sync/push', failWith(401, 'unauthorized'));
+    fakeApi.on('POST /auth/refresh', failWith(401, 'unauthorized'));
+    createRecipes(user, 3);
+    await settle();
+    expect(runtime.currentUser.getState()).toBeNull();
+    fakeApi.on('POST /sync/push', fakeApi.sync.acceptPush);
+    return services;
+  }
+
+  it('remain through a forced sign-out and sync after the sign-in', async () => {
+    const { user } = await startUser(await forceSignOutWithUnsyncedRecipes());
+
+    expect(listSyncStates(user)).toEqual(['synced', 'synced', 'synced']);
+  });
+
+  it('are hidden from another user of the same phone', async () => {
+    const services = await forceSignOutWithUnsyncedRecipes();
+    services.fakeApi.auth.profile.id = 'another-user';
+
+    const { user } = await startUser(services);
+
+    expect(user.recipes.getSummaries()).toEqual([]);
+  });
+});
+
+describe('batches', () => {
+  const listBatchSizes = (fakeApi) =>
+    fakeApi.getRequests('POST /sync/push').map(({ body }) => body.recipes.length);
+
+  it('hold at most 200 changes', async () => {
+    const { user, fakeApi } = await startUser();
+
+    createRecipes(user, 250, { lines: [] });
+    await settle();
+
+    expect(listBatchSizes(fakeApi)).toEqual([200, 50]);
+  });
+
+  it('hold at most 96 kB', async () => {
+    const { user, fakeApi } = await startUser();
+
+    createRecipes(user, 8, { method: 'မ'.repeat(5_000) });
+    await settle();
+
+    expect(listBatchSizes(fakeApi)).toEqual([6, 2]);
+  });
+});
+
+describe('a rejected recipe', () => {
+  async function startWithRejectedRecipe() {
+    const started = await startUser();
+    const result = { error: { code: 'recipe_limit', message: '' } };
+    started.fakeApi.on('POST /sync/push', () => ({ recipes: [result], prices: [] }));
+    const [id] = createRecipes(started.user, 1);
+    await settle();
+    started.fakeApi.on('POST /sync/push', started.fakeApi.sync.acceptPush);
+    return { ...started, id };
+  }
+
+  it('keeps its reason while later recipes sync', async () => {
+    const { user, id, fakeApi } = await startWithRejectedRecipe();
+
+    createRecipes(user, 1);
+    await settle();
+
+    expect(user.recipes.getRecipe(id)).toMatchObject({
+      syncState: 'rejected',
+      rejectionCode: 'recipe_limit',
+    });
+    expect(fakeApi.sync.recipes.size).toBe(1);
+  });
+
+  it('is sent again on a manual sync', async () => {
+    const { user } = await startWithRejectedRecipe();
+
+    await user.sync.syncNow();
+
+    expect(listSyncStates(user)).toEqual(['synced']);
+  });
+
+  it('results from a 413', async () => {
+    const { user, fakeApi } = await startUser();
+    fakeApi.on('POST /sync/push', failWith(413, 'payload_too_large'));
+
+    const [id] = createRecipes(user, 1);
+    await settle();
+
+    expect(user.recipes.getRecipe(id).rejectionCode).toBe('payload_too_large');
+  });
+});
+
+it('downloads a damaged recipe again', async () => {
+  const { user, services, stop } = await startUser();
+  const [id] = createRecipes(user, 1);
+  await settle();
+  stop();
+  user.storage.set(`recipe/${id}`, '{"trunc');
+  const { user: restartedUser } = await startUser(services);
+
+  restartedUser.recipes.getRecipe(id);
+  await settle();
+
+  expect(restartedUser.recipes.getRecipe(id).name).toBe('Milk bread');
+});
+
+it('writes nothing when a response arrives after sign-out', async () => {
+  const { user, runtime, fakeApi } = await startUser();
+  const release = delayNextResponse(fakeApi, 'POST /sync/push', fakeApi.sync.acceptPush);
+  createRecipes(user, 1);
+  await settle();
+
+  await runtime.endSession('signed_out');
+  release();
+  await settle();
+
+  expect(user.storage.getAllKeys()).toEqual([]);
+});
+
+it('wipes the phone when the account was deleted on another device', async () => {
+  const { user, fakeApi } = await startUser();
+  createRecipes(user, 3);
+  await settle();
+  fakeApi.on('GET /sync/pull', failWith(401, 'account_deleted'));
+  fakeApi.on('POST /auth/refresh', failWith(401, 'account_deleted'));
+
+  await user.sync.syncNow();
+
+  expect(user.storage.getAllKeys()).toEqual([]);
+});
