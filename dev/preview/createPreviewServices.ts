@@ -3,12 +3,14 @@ import { randomUUID } from 'expo-crypto';
 import { createMMKV } from 'react-native-mmkv';
 
 import { appStateMonitor } from '@/services/device/appState';
+import { haptics } from '@/services/device/haptics';
 import { createNetworkMonitor } from '@/services/device/network';
 import { photoPicker } from '@/services/device/photoPicker';
 import { openSocket } from '@/services/device/openSocket';
 import type { Services } from '@/services/services';
 
 import { version } from '../../package.json';
+import { browserPrinting } from './printing';
 import { localSecureStore } from './secureStore';
 
 declare global {
@@ -29,5 +31,7 @@ export function createPreviewServices(): Services {
     photoPicker,
     network: createNetworkMonitor(),
     appState: appStateMonitor,
+    haptics,
+    printing: browserPrinting,
   };
 }

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 
 import { calculateBakersPercents } from './bakersPercent';
 import { estimateRecipe } from './estimates';
-import { calculateMaxDoseG, checkPreservatives, roundPpm } from './preservativeCheck';
+import { calculateMaxDoseG, checkPreservatives, roundAgainstLimit } from './preservativeCheck';
 import { calculatePpm } from './preservativeDose';
 import { calculateTotalWeight, PACKAGING_TYPES, PRODUCT_TYPES, STORAGE_TYPES } from './recipe';
 
@@ -61,7 +61,7 @@ function getScaleInvariants(recipe) {
     percents: calculateBakersPercents(recipe.lines),
     aw: waterActivity.aw,
     ph,
-    ppms: preservatives.groups.map(({ ppm, limitPpm }) => roundPpm(ppm, limitPpm)),
+    ppms: preservatives.groups.map(({ ppm, limitPpm }) => roundAgainstLimit(ppm, limitPpm)),
     preservativeStatus: preservatives.status,
   };
 }

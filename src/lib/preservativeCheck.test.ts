@@ -1,7 +1,7 @@
 import { PRESERVATIVES, REFERENCE_DATA, STANDARDS } from '@test/fixtures/referenceData';
 import { createReferenceRecipe, TWO_KG_DOUGH_G } from '@test/fixtures/referenceRecipe';
 
-import { calculateMaxDoseG, checkPreservatives, roundPpm } from './preservativeCheck';
+import { calculateMaxDoseG, checkPreservatives, roundAgainstLimit } from './preservativeCheck';
 import { calculatePpm } from './preservativeDose';
 import { calculateTotalWeight } from './recipe';
 
@@ -19,7 +19,7 @@ describe('checkPreservatives', () => {
   test('3 g of sorbate in 2,000 g of bread is over the limit', () => {
     expect(check(createDosedRecipe('potassium_sorbate', 3))).toMatchObject({
       status: 'over_limit',
-      groups: [{ ppm: 1500, limitPpm: 1000, codexLimitPpm: 1000 }],
+      groups: [{ ppm: 1500, limitPpm: 1000 }],
     });
   });
 
@@ -29,14 +29,14 @@ describe('checkPreservatives', () => {
     const { status, groups } = check(createDosedRecipe('sorbic_acid', 1.5797, {}, weightsG));
 
     expect(status).toBe('within_limit');
-    expect(roundPpm(groups[0].ppm, 1000)).toBe(1000);
+    expect(roundAgainstLimit(groups[0].ppm, 1000)).toBe(1000);
   });
 
   test('a dose at the limit is over it once baking loss concentrates the acid', () => {
     const { status, groups } = check(createDosedRecipe('sorbic_acid', 2, { bakingLossPct: 12 }));
 
     expect(status).toBe('over_limit');
-    expect([groups[0].ppm, roundPpm(groups[0].acidPpm, 1000)]).toEqual([1000, 1136]);
+    expect([groups[0].ppm, roundAgainstLimit(groups[0].acidPpm, 1000)]).toEqual([1000, 1136]);
   });
 
   test('a dose over the limit by weight is over it although its acid is not', () => {
@@ -126,6 +126,6 @@ describe('calculateMaxDoseG', () => {
   });
 });
 
-test('roundPpm never shows an over-limit dose as equal to the limit', () => {
-  expect(roundPpm(1000.2, 1000)).toBe(1001);
+test('roundAgainstLimit never shows an over-limit dose as equal to the limit', () => {
+  expect(roundAgainstLimit(1000.2, 1000)).toBe(1001);
 });

@@ -8,7 +8,7 @@ import {
   type StandardEntry,
 } from './referenceData';
 import { removeBinaryError, roundHalfUp } from './rounding';
-import { CODEX, findStandardEntry, GB_2760, getLimitPpm } from './standardLookup';
+import { findStandardEntry, GB_2760, getLimitPpm } from './standardLookup';
 
 export const ASSUMED_BAKING_LOSS_PCT = 15;
 
@@ -32,7 +32,6 @@ export interface GroupCheck {
   acidPpm: number;
   entry: StandardEntry | null;
   limitPpm: number | null;
-  codexLimitPpm: number | null;
 }
 
 export type PreservativeStatus =
@@ -93,7 +92,6 @@ function checkGroups(recipe: PreservativeInput, data: ReferenceData): GroupCheck
     if (!representative) return [];
 
     const entry = findStandardEntry(data.standards, GB_2760, representative, productType);
-    const codexEntry = findStandardEntry(data.standards, CODEX, representative, productType);
     return {
       group,
       preservatives,
@@ -104,7 +102,6 @@ function checkGroups(recipe: PreservativeInput, data: ReferenceData): GroupCheck
       ),
       entry,
       limitPpm: getLimitPpm(entry),
-      codexLimitPpm: getLimitPpm(codexEntry),
     };
   });
 }
@@ -160,10 +157,10 @@ export function calculateMaxDoseG(
   return calculateDoseG(maxPpm, calculateTotalWeight(lines));
 }
 
-/** Rounds to a whole ppm for display. A dose just over `limitPpm` never reads as equal to it. */
-export function roundPpm(ppm: number, limitPpm: number | null): number {
-  const roundedPpm = roundHalfUp(ppm);
+/** Rounds to a whole number for display. A value just over `limit` never reads as equal to it. */
+export function roundAgainstLimit(value: number, limit: number | null): number {
+  const roundedValue = roundHalfUp(value);
   const hidesExcess =
-    limitPpm !== null && roundedPpm <= limitPpm && removeBinaryError(ppm / limitPpm) > 1;
-  return hidesExcess ? roundedPpm + 1 : roundedPpm;
+    limit !== null && roundedValue <= limit && removeBinaryError(value / limit) > 1;
+  return hidesExcess ? roundedValue + 1 : roundedValue;
 }

@@ -37,6 +37,7 @@ export interface StandardEntry {
   maxUseGPerKg: number | null;
   /** What the limit is measured as, for example `as sorbic acid`. */
   basis: string | null;
+  basisMy: string | null;
   note: string | null;
   noteMy: string | null;
 }

@@ -1,5 +1,7 @@
+import type { Language } from './preferences';
 import type { ProductType } from './recipe';
 import type { Preservative, StandardEntry } from './referenceData';
+import { removeBinaryError } from './rounding';
 
 export interface StandardScope {
   /** The start of `StandardEntry.standard`. */
@@ -40,7 +42,7 @@ const PPM_PER_G_PER_KG = 1000;
 /** Null unless the entry's status is `limit`. */
 export function getLimitPpm(entry: StandardEntry | null): number | null {
   if (entry?.status !== 'limit' || entry.maxUseGPerKg === null) return null;
-  return entry.maxUseGPerKg * PPM_PER_G_PER_KG;
+  return removeBinaryError(entry.maxUseGPerKg * PPM_PER_G_PER_KG);
 }
 
 function getAllowedPpm(entry: StandardEntry): number {
@@ -75,4 +77,8 @@ export function findStandardEntry(
 export function formatStandardName(entry: StandardEntry): string {
   const year = /^\d{4}/.exec(entry.sourceVersion)?.[0];
   return year ? `${entry.standard}-${year}` : entry.standard;
+}
+
+export function getCategoryName(entry: StandardEntry, language: Language): string {
+  return language === 'my' ? entry.foodCategoryMy : entry.foodCategory;
 }

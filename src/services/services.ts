@@ -1,8 +1,10 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { Haptics } from './haptics';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { PhotoPicker } from './photoPicker';
 import type { OpenSocket } from './socket';
+import type { Printing } from './printing';
 
 export type Unsubscribe = () => void;
 
@@ -37,4 +39,6 @@ export interface Services {
   photoPicker: PhotoPicker;
   network: NetworkMonitor;
   appState: AppStateMonitor;
+  haptics: Haptics;
+  printing: Printing;
 }

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createFakeApi } from './fakeApi';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createFakeSockets } from './fakeSockets';
+import { createMemoryPrinting } from './memoryPrinting';
 import { createMemoryStorage } from './memoryStorage';
 
 export const TEST_START_TIME = Date.parse('2027-01-10T03:00:00Z');
@@ -38,6 +39,8 @@ export function createTestServices() {
     photoPicker: createFakePhotoPicker(),
     network: { isOnline: isOnline.getState, subscribe: isOnline.subscribe },
     appState: { isForeground: isForeground.getState, subscribe: isForeground.subscribe },
+    haptics: { notifyWarning: jest.fn() },
+    printing: createMemoryPrinting(),
 
     fakeApi,
     fakeSockets,

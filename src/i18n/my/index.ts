@@ -8,3 +8,6 @@ export { default as recipes } from './recipes.json';
 export { default as auth } from './auth.json';
 export { default as settings } from './settings.json';
 export { default as shell } from './shell.json';
+export { default as estimates } from './estimates.json';
+export { default as standards } from './standards.json';
+export { default as print } from './print.json';

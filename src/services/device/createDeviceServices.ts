@@ -7,9 +7,11 @@ import { createMMKV } from 'react-native-mmkv';
 import type { Services } from '../services';
 import { resolveApiBaseUrl } from './apiBaseUrl';
 import { appStateMonitor } from './appState';
+import { haptics } from './haptics';
 import { createNetworkMonitor } from './network';
 import { photoPicker } from './photoPicker';
 import { openSocket } from './openSocket';
+import { printing } from './printing';
 
 export function createDeviceServices(): Services {
   return {
@@ -24,5 +26,7 @@ export function createDeviceServices(): Services {
     photoPicker,
     network: createNetworkMonitor(),
     appState: appStateMonitor,
+    haptics,
+    printing,
   };
 }

@@ -8,7 +8,7 @@ import { createPriceStore } from '@/state/priceStore';
 import { createRecipeStore } from '@/state/recipeStore';
 
 import { createMemoryStorage } from '../../services/memoryStorage';
-import { seedLocalStorage } from './device';
+import { seedLocalStorage, type Device } from './device';
 
 /**
  * Stores records on the phone before the app's next start, as if they had been saved there.
@@ -30,4 +30,11 @@ export async function seedRecords(
     .map((key) => [`user.${userId}\\${key}`, storage.getString(key)]);
   await seedLocalStorage(page, Object.fromEntries(entries));
   return recipeIds;
+}
+
+/** Signs in with one saved recipe, and opens its detail screen. */
+export async function signInWithRecipe(device: Device, recipe: RecipeContent) {
+  const { profile } = await device.signIn({ path: null });
+  const [recipeId] = await seedRecords(device.page, profile.id, { recipes: [recipe] });
+  await device.page.goto(`/recipes/${recipeId}`);
 }

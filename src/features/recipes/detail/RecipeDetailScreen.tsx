@@ -3,11 +3,16 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EstimateSection } from '@/features/estimates/EstimateSection';
+import { DoseCard } from '@/features/estimates/preservative/DoseCard';
+import { PreservativeReview } from '@/features/estimates/preservative/PreservativeReview';
+import { PrintRecipeButton } from '@/features/print/PrintRecipeButton';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe } from '@/hooks/useRecipes';
 import { calculateRecipeCost } from '@/lib/cost';
 import type { SavedRecipe } from '@/state/recipeStore';
 import { IconButton } from '@/ui/IconButton';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 
 import { RecipeNotFound } from '../RecipeNotFound';
@@ -29,6 +34,11 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
   return (
     <Screen
       title={recipe.name}
+      footer={
+        <Row justify="flex-end">
+          <PrintRecipeButton recipe={recipe} />
+        </Row>
+      }
       actions={
         <>
           <IconButton
@@ -40,9 +50,12 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
         </>
       }
     >
+      <PreservativeReview recipe={recipe} />
       <CostCard cost={cost} onPressMissingPrices={() => router.push('/prices')} />
       <RecipeTiles recipe={recipe} />
       <LineTable lines={recipe.lines} cost={cost} onPressCost={() => router.push('/prices')} />
+      <DoseCard recipe={recipe} />
+      <EstimateSection recipe={recipe} />
     </Screen>
   );
 }

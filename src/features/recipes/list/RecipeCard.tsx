@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { WaterActivityBadge } from '@/features/estimates/WaterActivityBadge';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe } from '@/hooks/useRecipes';
@@ -57,6 +58,7 @@ export function RecipeCard({ recipeId }: { recipeId: string }): ReactNode {
       </Row>
       <Row wrap justify="space-between">
         <Badge label={t(`common.productType.${recipe.productType}`)} />
+        <WaterActivityBadge lines={recipe.lines} />
       </Row>
     </Card>
   );

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/ui/Text';
+
+export function DisclaimerLine(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Text variant="caption" tone="secondary">
+      {t('common.disclaimerLine')}
+    </Text>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useReferenceData } from '@/hooks/useReferenceData';
+import { checkPreservatives, isViolation } from '@/lib/preservativeCheck';
+import type { RecipeContent } from '@/lib/recipe';
+import { useSettings } from '@/runtime/hooks';
+import { Notice } from '@/ui/Notice';
+
+import { describeViolations } from '../violationTexts';
+
+interface PreservativeWarningProps {
+  recipe: RecipeContent;
+  onReview?: () => void;
+}
+
+/** Shown only while the recipe's preservatives are over the limit or not permitted. */
+export function PreservativeWarning({ recipe, onReview }: PreservativeWarningProps): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { language } = useSettings();
+  const { data } = useReferenceData();
+  if (!data) return null;
+
+  const check = checkPreservatives(recipe, data);
+  if (!isViolation(check.status)) return null;
+
+  return (
+    <Notice
+      testID="preservative-warning"
+      tone="danger"
+      title={t(`estimates.preservative.status.${check.status}`)}
+      message={describeViolations(check, t, formatter, language).join(' ')}
+      action={onReview && { label: t('estimates.preservative.review'), onPress: onReview }}
+    />
+  );
+}

@@ -1,0 +1,125 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
+import { usePreservatives, useStandards } from '@/hooks/useReferenceData';
+import type { StandardEntry } from '@/lib/referenceData';
+import { getCategoryName } from '@/lib/standardLookup';
+import { useSettings } from '@/runtime/hooks';
+import { ChipGroup } from '@/ui/ChipGroup';
+import { EmptyState } from '@/ui/EmptyState';
+import { List } from '@/ui/List';
+import { Notice } from '@/ui/Notice';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { SearchField } from '@/ui/SearchField';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+
+import {
+  filterStandards,
+  indexStandards,
+  listCategoryEntries,
+  listStandardNames,
+} from './filterStandards';
+import { StandardRow } from './StandardRow';
+import { StandardSheet } from './StandardSheet';
+
+export function StandardsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useSettings();
+  const { list: entries, status, retry } = useStandards();
+  const { list: preservatives } = usePreservatives();
+  const [query, setQuery] = useState('');
+  const [chosenStandard, setChosenStandard] = useState<string | null>(null);
+  const [categoryCode, setCategoryCode] = useState<string | null>(null);
+  const [openEntry, setOpenEntry] = useState<StandardEntry | null>(null);
+
+  const index = indexStandards(entries, preservatives);
+  const standardNames = listStandardNames(entries);
+  const standard = chosenStandard ?? standardNames[0];
+  const matches = filterStandards(index, { standard, categoryCode, query });
+  const categoryOptions = listCategoryEntries(entries, standard).map((entry) => ({
+    value: entry.foodCategoryCode,
+    label: getCategoryName(entry, language),
+  }));
+
+  function chooseStandard(name: string): void {
+    setChosenStandard(name);
+    // Each standard numbers its categories in its own way.
+    setCategoryCode(null);
+  }
+
+  function clearFilters(): void {
+    setQuery('');
+    setCategoryCode(null);
+  }
+
+  if (status !== 'ready') {
+    return (
+      <Screen title={t('standards.title')}>
+        <ReferenceDataNotice status={status} retry={retry} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('standards.title')}
+      body="list"
+      toolbar={
+        <SearchField placeholder={t('standards.search')} value={query} onChangeText={setQuery} />
+      }
+    >
+      <List
+        data={matches}
+        separator="divider"
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => <StandardRow entry={item} onPress={setOpenEntry} />}
+        ListHeaderComponent={
+          <Stack gap="sm">
+            <ChipGroup
+              accessibilityLabel={t('standards.standard')}
+              options={standardNames.map((name) => ({ value: name, label: name }))}
+              value={standard}
+              onChange={chooseStandard}
+            />
+            <ChipGroup
+              accessibilityLabel={t('standards.category')}
+              options={[{ value: null, label: t('standards.allCategories') }, ...categoryOptions]}
+              value={categoryCode}
+              onChange={setCategoryCode}
+            />
+            {matches.length > 0 && <TableHeader entries={matches} />}
+          </Stack>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            title={t('common.noResults')}
+            message={t('standards.noResultsMessage')}
+            action={{ label: t('standards.clearFilters'), onPress: clearFilters }}
+          />
+        }
+      />
+      {openEntry && <StandardSheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
+    </Screen>
+  );
+}
+
+function TableHeader({ entries }: { entries: readonly StandardEntry[] }): ReactNode {
+  const { t } = useTranslation();
+  const versions = new Set(entries.map((entry) => `${entry.standard}, ${entry.sourceVersion}`));
+  return (
+    <Stack>
+      <Notice message={[...versions, t('standards.disclaimer')].join('\n')} />
+      <Row justify="space-between">
+        <Text flex variant="label" tone="secondary">
+          {t('standards.additive')}
+        </Text>
+        <Text variant="label" tone="secondary">
+          {t('standards.maxUse')}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}

@@ -1,0 +1,7 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+
+import type { Haptics } from '../haptics';
+
+export const haptics: Haptics = {
+  notifyWarning: () => void notificationAsync(NotificationFeedbackType.Warning),
+};
