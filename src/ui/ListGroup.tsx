@@ -1,11 +1,12 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { Card, CARD_PADDING } from './Card';
 import { Divider } from './Divider';
 import { Field } from './Field';
+
+const CARD_STYLE = { paddingVertical: spacing.xxs, paddingHorizontal: CARD_PADDING };
 
 interface ListGroupProps {
   /** A label above the card. */
@@ -19,7 +20,7 @@ export function ListGroup({ title, children, testID }: ListGroupProps): ReactNod
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Field label={title}>
-      <Card gap="none" padding="none" style={styles.card} testID={testID}>
+      <Card gap="none" padding="none" style={CARD_STYLE} testID={testID}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
             {index > 0 && <Divider />}
@@ -30,7 +31,3 @@ export function ListGroup({ title, children, testID }: ListGroupProps): ReactNod
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xxs, paddingHorizontal: CARD_PADDING },
-});

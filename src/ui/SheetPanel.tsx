@@ -22,6 +22,9 @@ import { SheetHeader, SheetHeaderContext } from './SheetHeader';
 import { Stack } from './Stack';
 import { useConfirmDiscard } from './useConfirm';
 
+/** The screen's header stays visible above a sheet, except in a short window. */
+const SCREEN_HEADER_HEIGHT = 64;
+const SHORT_WINDOW_HEIGHT = 740;
 const FULL_SNAP_POINTS = ['100%'];
 const SPRING = { damping: 40, stiffness: 420, mass: 1, overshootClamping: true };
 const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
@@ -67,7 +70,9 @@ export function SheetPanel({
   const sheetRef = useRef<BottomSheet>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
   const { height: windowHeight } = useWindowDimensions();
-  const topInset = useSafeAreaInsets().top + spacing.xl;
+  const topInset =
+    useSafeAreaInsets().top +
+    (windowHeight < SHORT_WINDOW_HEIGHT ? spacing.sm : SCREEN_HEADER_HEIGHT);
   const isFull = height === 'full' || bodyProps.body === 'list';
 
   async function requestClose(): Promise<void> {
@@ -140,6 +145,7 @@ export function SheetPanel({
           enablePanDownToClose
           enableContentPanningGesture={false}
           enableOverDrag={false}
+          overDragResistanceFactor={0}
           animationConfigs={SPRING}
           handleComponent={SheetHeader}
           backgroundComponent={SheetBackground}

@@ -25,14 +25,14 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
-  const isMyanmar = containsMyanmarText(children);
-  const isMixedNumber = isMyanmar && typeScale[variant].font === 'number';
+  const text = getTextContent(children);
+  const isMixedNumber = typeScale[variant].font === 'number' && hasMyanmarScript(text);
 
   return (
     <NativeText
       {...textProps}
       style={[
-        getFontStyle(variant, isMyanmar),
+        getFontStyle(variant, text),
         { color: colors[TONE_COLORS[tone]], textAlign: align },
         flex && { flex: 1 },
         style,
@@ -43,12 +43,13 @@ export function Text({
   );
 }
 
-function containsMyanmarText(children: ReactNode): boolean {
-  return Children.toArray(children).some((child) =>
-    isValidElement<PropsWithChildren>(child)
-      ? containsMyanmarText(child.props.children)
-      : hasMyanmarScript(String(child)),
-  );
+function getTextContent(children: ReactNode): string {
+  if (typeof children === 'string') return children;
+  return Children.toArray(children)
+    .map((child) =>
+      isValidElement<PropsWithChildren>(child) ? getTextContent(child.props.children) : child,
+    )
+    .join('');
 }
 
 /** Keeps Latin digits in the number font when they stand beside a Burmese unit. */

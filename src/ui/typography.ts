@@ -10,6 +10,9 @@ import {
 
 const MYANMAR_RUN = /([\u1000-\u109F\uA9E0-\uA9FF\uAA60-\uAA7F]+)/;
 
+/** Units and symbols such as g, ppm, aW and pH change their meaning in upper case. */
+const CASE_SENSITIVE_TERM = /^[a-z]|[a-z][A-Z]|\([a-z]/;
+
 export function hasMyanmarScript(text: string): boolean {
   return MYANMAR_RUN.test(text);
 }
@@ -20,9 +23,9 @@ export function splitScriptRuns(text: string): string[] {
 }
 
 /** React Native has no font fallback list, so the font and its metrics depend on the script. */
-export function getFontStyle(variant: TextVariant, isMyanmar: boolean): TextStyle {
+export function getFontStyle(variant: TextVariant, text: string): TextStyle {
   const { font, size, lineHeight, myanmarSize, isUpperCase }: TypeStyle = typeScale[variant];
-  if (isMyanmar) {
+  if (hasMyanmarScript(text)) {
     return {
       fontFamily: font === 'body' ? fontFamilies.myanmar : fontFamilies.myanmarBold,
       fontSize: myanmarSize,
@@ -33,6 +36,7 @@ export function getFontStyle(variant: TextVariant, isMyanmar: boolean): TextStyl
     fontFamily: fontFamilies[font],
     fontSize: size,
     lineHeight,
-    ...(isUpperCase && { textTransform: 'uppercase', letterSpacing: 0.8 }),
+    ...(isUpperCase &&
+      !CASE_SENSITIVE_TERM.test(text) && { textTransform: 'uppercase', letterSpacing: 0.8 }),
   };
 }
