@@ -27,7 +27,7 @@ test('acceptance 8: five wrong codes lock the code until a new one is sent', asy
   await enterWrongCodes(page, t, await readSignInCode(phone), 5);
 
   await expect(page.getByText('Code locked')).toBeVisible();
-  await expect(page.getByRole('button', { name: /New code in \d+ s/ })).toBeDisabled();
+  await expect(page.getByText(/New code in \d+ s/)).toBeVisible();
   await page.getByRole('button', { name: 'Send a new code' }).click({ timeout: 90_000 });
   await expect(page.getByText('A new code is on its way')).toBeVisible();
   await enterCode(page, t, await readSignInCode(phone));

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { Button, type ButtonProps } from '@/ui/Button';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
 
 import { useCountdown } from './useCountdown';
 
@@ -10,14 +12,18 @@ interface ResendButtonProps extends Pick<ButtonProps, 'variant' | 'loading' | 'o
   resendAt: number;
 }
 
+/** Shows the countdown until `resendAt`, then the button. */
 export function ResendButton({ resendAt, ...buttonProps }: ResendButtonProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const remainingSeconds = useCountdown(resendAt);
-  const isWaiting = remainingSeconds > 0;
-  const label = isWaiting
-    ? t('auth.code.resendIn', { seconds: formatNumber(remainingSeconds) })
-    : t('auth.code.resend');
 
-  return <Button {...buttonProps} label={label} disabled={isWaiting} />;
+  if (remainingSeconds === 0) return <Button {...buttonProps} label={t('auth.code.resend')} />;
+  return (
+    <Stack padding="md">
+      <Text role="timer" variant="bodyStrong" tone="secondary" align="center">
+        {t('auth.code.resendIn', { seconds: formatNumber(remainingSeconds) })}
+      </Text>
+    </Stack>
+  );
 }

@@ -114,12 +114,13 @@ describe('code', () => {
     expect(fakeApi.getRequests('POST /auth/verify')).toEqual([]);
   });
 
-  test('resending is disabled during the countdown', async () => {
+  test('the countdown replaces the resend button', async () => {
     await renderCodeScreen();
 
     await advanceTime(59_000);
 
-    expect(screen.getByRole('button', { name: 'New code in 1 s' })).toBeDisabled();
+    expect(screen.getByText('New code in 1 s')).toBeOnTheScreen();
+    expect(screen.queryByText('Send a new code')).toBeNull();
   });
 
   test('a new code ends the locked state', async () => {
