@@ -2,6 +2,7 @@
 
 from flask_cors import CORS
 
+from dev.answer_drafter import SampleAnswerDrafter
 from dev.code_sender import LoggingCodeSender
 from dev.commands import dev_commands
 from dev.settings import DevelopmentSettings
@@ -9,7 +10,7 @@ from montsaya.app import create_app
 from montsaya.request_logging import configure_logging
 
 configure_logging()
-app = create_app(DevelopmentSettings(), LoggingCodeSender())
+app = create_app(DevelopmentSettings(), LoggingCodeSender(), SampleAnswerDrafter())
 celery = app.extensions["celery"]
 app.cli.add_command(dev_commands)
 

@@ -20,8 +20,11 @@ from montsaya.content import routes as content_routes
 from montsaya.content.converters import ContentIdConverter
 from montsaya.content.seed import seed_command
 from montsaya.errors import register_error_handlers
-from montsaya.extensions import compress, db, limiter, migrate
+from montsaya.extensions import compress, db, limiter, mail, migrate
 from montsaya.live_updates import register_live_updates
+from montsaya.mail import create_mail_config
+from montsaya.questions import routes as question_routes
+from montsaya.questions.drafter import AnswerDrafter
 from montsaya.request_logging import register_request_logging
 from montsaya.settings import Settings
 from montsaya.sync import routes as sync_routes
@@ -35,6 +38,7 @@ BLUEPRINTS = [
     auth_routes.blueprint,
     content_routes.blueprint,
     editor_routes.blueprint,
+    question_routes.blueprint,
     account_routes.blueprint,
     sync_routes.blueprint,
 ]
@@ -52,7 +56,9 @@ class Utf8JsonProvider(DefaultJSONProvider):
     sort_keys = False
 
 
-def create_app(settings: Settings, code_sender: CodeSender) -> Flask:
+def create_app(
+    settings: Settings, code_sender: CodeSender, answer_drafter: AnswerDrafter | None
+) -> Flask:
     app = Flask("montsaya", static_folder=None)
     app.json = Utf8JsonProvider(app)
     app.config.update(create_config(settings))
@@ -61,6 +67,7 @@ def create_app(settings: Settings, code_sender: CodeSender) -> Flask:
     )
     app.extensions["settings"] = settings
     app.extensions["code_sender"] = code_sender
+    app.extensions["answer_drafter"] = answer_drafter
     app.extensions["celery"] = create_celery(app, settings)
 
     register_request_logging(app)
@@ -69,6 +76,7 @@ def create_app(settings: Settings, code_sender: CodeSender) -> Flask:
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     compress.init_app(app)
     limiter.init_app(app)
+    mail.init_app(app)
     register_live_updates(app, settings)
 
     app.url_map.converters["content_id"] = ContentIdConverter
@@ -85,6 +93,7 @@ def create_app(settings: Settings, code_sender: CodeSender) -> Flask:
 def create_config(settings: Settings) -> dict[str, Any]:
     return {
         **OPENAPI_CONFIG,
+        **create_mail_config(settings),
         "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {

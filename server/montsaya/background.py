@@ -18,11 +18,14 @@ REDIS_TIMEOUTS = {"socket_timeout": 2, "socket_connect_timeout": 2}
 TASK_MODULES = [
     "montsaya.account.tasks",
     "montsaya.auth.tasks",
+    "montsaya.questions.tasks",
 ]
 
 PERIODIC_TASKS = {
     "montsaya.account.tasks.purge_deleted_accounts": timedelta(hours=1),
     "montsaya.auth.tasks.delete_expired_sign_in_data": timedelta(hours=1),
+    "montsaya.questions.tasks.retry_drafts": timedelta(minutes=1),
+    "montsaya.questions.tasks.send_review_digest": timedelta(minutes=30),
 }
 
 

@@ -11,11 +11,12 @@ from pydantic import ValidationError
 
 from montsaya.app import create_app
 from montsaya.auth.kannel import KannelCodeSender, KannelSettings
+from montsaya.questions.chat_completions import ChatCompletionsDrafter, ChatCompletionsSettings
 from montsaya.request_logging import configure_logging
 from montsaya.settings import Settings
 
 
-class ProductionSettings(Settings, KannelSettings):
+class ProductionSettings(Settings, KannelSettings, ChatCompletionsSettings):
     """The core settings and those of every adapter, so that one run reports every problem."""
 
 
@@ -29,5 +30,6 @@ def load_settings() -> ProductionSettings:
 
 configure_logging()
 settings = load_settings()
-app = create_app(settings, KannelCodeSender(settings))
+answer_drafter = ChatCompletionsDrafter(settings) if settings.drafter_url else None
+app = create_app(settings, KannelCodeSender(settings), answer_drafter)
 celery = app.extensions["celery"]

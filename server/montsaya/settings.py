@@ -1,10 +1,12 @@
 """Settings, read from the environment variables of the same name in upper case."""
 
-from typing import cast
+from typing import Annotated, cast
 
 from flask import current_app
-from pydantic import Field, SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import Field, SecretStr, ValidationInfo, field_validator
+from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+EmailAddress = Annotated[str, Field(pattern=r"^[^@\s]+@[^@\s]+$")]
 
 
 class Settings(BaseSettings):
@@ -18,6 +20,29 @@ class Settings(BaseSettings):
     redis_prefix: str = "montsaya"
     # The number of reverse proxies whose X-Forwarded-For and X-Forwarded-Proto are trusted.
     trusted_proxy_count: int = Field(default=0, ge=0)
+
+    # Comma-separated recipients of the review digest. While it is empty, no mail is sent.
+    editor_emails: Annotated[list[EmailAddress], NoDecode] = []
+    mail_sender: EmailAddress | None = None
+    mail_server: str = "localhost"
+    mail_port: int = 587
+    # STARTTLS, with the server's certificate verified.
+    mail_use_tls: bool = True
+    mail_username: str = ""
+    mail_password: SecretStr = SecretStr("")
+    mail_timeout_seconds: float = 15
+
+    @field_validator("editor_emails", mode="before")
+    @classmethod
+    def split_addresses(cls, value: str | list[str]) -> list[str]:
+        return value.replace(",", " ").split() if isinstance(value, str) else value
+
+    @field_validator("mail_sender")
+    @classmethod
+    def require_sender_with_recipients(cls, sender: str | None, info: ValidationInfo) -> str | None:
+        if info.data.get("editor_emails") and not sender:
+            raise ValueError("required when EDITOR_EMAILS is set")
+        return sender
 
     @field_validator("database_url")
     @classmethod

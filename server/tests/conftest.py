@@ -18,7 +18,7 @@ from montsaya.auth.models import Role
 from montsaya.auth.sessions import start_session
 from montsaya.auth.users import get_or_create_user
 from montsaya.extensions import db
-from tests.fakes import RecordingCodeSender
+from tests.fakes import FixedAnswerDrafter, RecordingCodeSender
 
 
 @dataclass(frozen=True)
@@ -31,8 +31,8 @@ class SignedInUser:
     client: FlaskClient
 
 
-def build_app(settings, code_sender):
-    return create_app(settings, code_sender)
+def build_app(settings, code_sender, answer_drafter=None):
+    return create_app(settings, code_sender, answer_drafter)
 
 
 @pytest.fixture(scope="session")
@@ -56,12 +56,17 @@ def code_sender():
 
 
 @pytest.fixture
-def make_app(settings, code_sender):
+def answer_drafter():
+    return FixedAnswerDrafter()
+
+
+@pytest.fixture
+def make_app(settings, code_sender, answer_drafter):
     """Return a function that creates an app with some settings overridden."""
     apps = []
 
     def make(**overrides):
-        apps.append(build_app(settings.model_copy(update=overrides), code_sender))
+        apps.append(build_app(settings.model_copy(update=overrides), code_sender, answer_drafter))
         return apps[-1]
 
     yield make

@@ -1,0 +1,1 @@
+"""Bakers' questions, their drafted answers and the editors' review."""

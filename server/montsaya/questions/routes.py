@@ -1,0 +1,135 @@
+import uuid
+from typing import Any
+
+from flask import Response
+
+from montsaya.api import Blueprint
+from montsaya.auth.guards import get_current_user, require_editor, require_user
+from montsaya.auth.models import Role
+from montsaya.clock import get_next_local_midnight, get_now, get_seconds_until
+from montsaya.errors import ApiError
+from montsaya.extensions import limiter
+from montsaya.images import allow_image_body
+from montsaya.questions import asking, review, schemas
+from montsaya.questions.models import Question
+from montsaya.questions.queries import (
+    IS_WAITING,
+    QuestionPage,
+    load_page,
+    load_question,
+    select_question,
+)
+
+blueprint = Blueprint("questions", __name__)
+
+# Bounds image decoding per user. The daily limit is counted in PostgreSQL.
+QUESTION_FLOOD_LIMIT = "60/minute;300/hour"
+
+
+@blueprint.post("/questions")
+@require_user
+@limiter.limit(QUESTION_FLOOD_LIMIT, key_func=lambda: str(get_current_user().id))
+@allow_image_body
+@blueprint.arguments(schemas.QuestionRequestSchema)
+@blueprint.response(201, schemas.QuestionSchema)
+def create_question(body: dict[str, Any]) -> Question:
+    """Ask a question. The sixth of a calendar day in Myanmar gets 429."""
+    return asking.submit_question(
+        owner_id=get_current_user().id,
+        question_id=body.get("id") or uuid.uuid4(),
+        topic=body["topic"],
+        text=body["text"],
+        photo_data=body.get("photo"),
+    )
+
+
+@blueprint.get("/questions")
+@require_user
+@blueprint.arguments(schemas.PageQuerySchema, location="query")
+@blueprint.response(200, schemas.QuestionPageSchema)
+def list_questions(query: dict[str, Any]) -> QuestionPage:
+    """List the user's questions, newest first."""
+    is_owned = Question.owner_id == get_current_user().id
+    return load_page(is_owned, query.get("cursor"), is_newest_first=True)
+
+
+@blueprint.get("/questions/quota")
+@require_user
+@blueprint.response(200, schemas.QuestionQuotaSchema)
+def get_question_quota() -> dict[str, int]:
+    """Count the questions that the user may still ask today."""
+    now = get_now()
+    return {
+        "daily_limit": asking.DAILY_QUESTION_LIMIT,
+        "remaining_count": asking.count_remaining_questions(get_current_user().id, now),
+        "reset_after_seconds": get_seconds_until(get_next_local_midnight(now)),
+    }
+
+
+@blueprint.get("/questions/<uuid:question_id>")
+@require_user
+@blueprint.response(200, schemas.QuestionSchema)
+def get_question(question_id: uuid.UUID) -> Question:
+    """Return one of the user's questions, with its answer once that is published."""
+    is_owned = Question.owner_id == get_current_user().id
+    return load_question(select_question(question_id).where(is_owned))
+
+
+@blueprint.get("/questions/<uuid:question_id>/photo")
+@require_user
+@blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/jpeg")
+def get_question_photo(question_id: uuid.UUID) -> Response:
+    """Return the photo to the asker or an editor."""
+    user = get_current_user()
+    statement = select_question(question_id)
+    if user.role != Role.EDITOR:
+        statement = statement.where(Question.owner_id == user.id)
+    photo = load_question(statement).photo
+    if photo is None:
+        raise ApiError(404, "not_found", "The question has no photo.")
+    return Response(photo.jpeg_data, mimetype="image/jpeg")
+
+
+@blueprint.get("/review")
+@require_editor
+@blueprint.arguments(schemas.PageQuerySchema, location="query")
+@blueprint.response(200, schemas.QuestionPageSchema)
+def list_review_queue(query: dict[str, Any]) -> QuestionPage:
+    """List the questions that wait for a decision, oldest first."""
+    return load_page(IS_WAITING, query.get("cursor"), is_newest_first=False)
+
+
+@blueprint.get("/review/<uuid:question_id>")
+@require_editor
+@blueprint.response(200, schemas.ReviewQuestionSchema)
+def get_review_question(question_id: uuid.UUID) -> Question:
+    """Return a question with its draft."""
+    return load_question(select_question(question_id))
+
+
+@blueprint.post("/review/<uuid:question_id>/approve")
+@require_editor
+@blueprint.arguments(schemas.ApproveRequestSchema)
+@blueprint.response(200, schemas.ReviewQuestionSchema)
+def approve_answer(body: dict[str, Any], question_id: uuid.UUID) -> Question:
+    """Publish `body`, or the stored draft if `body` is absent."""
+    editor_id = get_current_user().id
+    return review.approve_answer(question_id, body["version"], body.get("body"), editor_id)
+
+
+@blueprint.post("/review/<uuid:question_id>/edit")
+@require_editor
+@blueprint.arguments(schemas.EditAnswerRequestSchema)
+@blueprint.response(200, schemas.ReviewQuestionSchema)
+def edit_answer(body: dict[str, Any], question_id: uuid.UUID) -> Question:
+    """Save a changed draft without publishing it."""
+    return review.edit_answer(question_id, body["version"], body["body"])
+
+
+@blueprint.post("/review/<uuid:question_id>/reject")
+@require_editor
+@blueprint.arguments(schemas.RejectRequestSchema)
+@blueprint.response(200, schemas.ReviewQuestionSchema)
+def reject_question(body: dict[str, Any], question_id: uuid.UUID) -> Question:
+    """Close the question with a reason that the asker reads."""
+    return review.reject_question(question_id, body["version"], body["reason"])

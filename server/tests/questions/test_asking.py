@@ -1,0 +1,186 @@
+import uuid
+from collections import Counter
+from datetime import UTC, datetime
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image
+from sqlalchemy import func, select
+
+from montsaya.account.tasks import purge_account
+from montsaya.extensions import db
+from montsaya.questions import queries
+from montsaya.questions.models import Answer, Question, QuestionPhoto
+from montsaya.questions.tasks import draft_answer
+from tests.auth.helpers import get_error
+from tests.concurrency import run_concurrently
+from tests.images import create_image
+from tests.questions.helpers import (
+    create_drafted_question,
+    create_question,
+    get_question,
+    get_remaining_count,
+    post_photo,
+    post_question,
+    run_task,
+)
+
+
+def use_daily_limit(user):
+    return [create_question(user) for _ in range(5)]
+
+
+def test_new_question_is_submitted(user):
+    response = post_question(user)
+
+    assert (response.status_code, response.json["status"]) == (201, "submitted")
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_status"),
+    [
+        ("က" * 9, 422),
+        ("က" * 10, 201),
+        ("🍞" * 1000, 201),
+        ("က" * 1001, 422),
+        ("   short    ", 422),
+        ("ten letters\x00", 422),
+    ],
+    ids=["9", "10", "1000 emoji", "1001", "padded", "NUL"],
+)
+def test_text_takes_10_to_1000_code_points(user, text, expected_status):
+    assert post_question(user, text=text).status_code == expected_status
+
+
+def test_40_concurrent_questions_admit_exactly_5(user):
+    statuses = run_concurrently(lambda: post_question(user).status_code, 40)
+
+    assert Counter(statuses) == {201: 5, 429: 35}
+
+
+def test_sixth_question_waits_until_midnight_in_yangon(clock, user):
+    use_daily_limit(user)
+
+    response = post_question(user)
+
+    assert get_error(response) == (429, "question_limit_reached")
+    assert response.headers["Retry-After"] == "52200"
+
+
+@pytest.mark.parametrize(("delay_seconds", "expected_status"), [(59, 429), (60, 201)])
+def test_count_resets_at_midnight_in_yangon(clock, sign_in, delay_seconds, expected_status):
+    clock.move_to(datetime(2026, 3, 2, 17, 29, tzinfo=UTC))
+    user = sign_in()
+    use_daily_limit(user)
+
+    clock.shift(delay_seconds)
+
+    assert post_question(user).status_code == expected_status
+
+
+def test_invalid_requests_do_not_count(user):
+    post_question(user, text="short")
+    post_question(user, topic="weather")
+    post_photo(user, b"not an image")
+
+    assert get_remaining_count(user) == 5
+
+
+def test_limit_is_per_user(user, sign_in):
+    use_daily_limit(user)
+
+    assert get_remaining_count(sign_in()) == 5
+
+
+def test_concurrent_repeats_of_one_id_create_one_question(user):
+    question_id = str(uuid.uuid4())
+
+    statuses = run_concurrently(lambda: post_question(user, id=question_id).status_code, 8)
+
+    assert (set(statuses), get_remaining_count(user)) == ({201}, 4)
+
+
+def test_repeat_of_the_fifth_question_succeeds(user):
+    assert post_question(user, id=use_daily_limit(user)[-1]).status_code == 201
+
+
+def test_id_of_another_user_is_refused(user, sign_in):
+    response = post_question(sign_in(), id=create_question(user))
+
+    assert get_error(response) == (409, "duplicate_record")
+
+
+def test_question_is_hidden_from_other_users(user, sign_in):
+    question_id = create_question(user)
+    client = sign_in().client
+
+    assert client.get(f"/questions/{question_id}").status_code == 404
+    assert client.get("/questions").json["items"] == []
+
+
+def test_asker_never_receives_the_draft(app, user):
+    question = get_question(user, create_drafted_question(app, user))
+
+    assert (question["status"], question["answer"]) == ("in_review", None)
+
+
+def test_list_pages_newest_first(clock, user, monkeypatch):
+    monkeypatch.setattr(queries, "PAGE_SIZE", 2)
+    for number in (1, 2, 3):
+        create_question(user, text=f"Question number {number}")
+        clock.shift(1)
+
+    first_page = user.client.get("/questions").json
+    last_page = user.client.get("/questions", query_string={"cursor": first_page["nextCursor"]})
+
+    texts = [item["text"] for item in first_page["items"] + last_page.json["items"]]
+    assert texts == ["Question number 3", "Question number 2", "Question number 1"]
+    assert last_page.json["nextCursor"] is None
+
+
+def test_malformed_cursor_is_refused(user):
+    assert get_error(user.client.get("/questions?cursor=x")) == (422, "validation_failed")
+
+
+def test_non_image_is_refused(user):
+    assert get_error(post_photo(user, b"%PDF-1.7")) == (422, "invalid_image")
+
+
+def test_oversized_image_is_refused(user):
+    data = create_image((10, 10)).ljust(10 * 1024 * 1024 + 1, b"\0")
+
+    assert get_error(post_photo(user, data)) == (413, "image_too_large")
+
+
+def test_stored_photo_is_upright_and_has_no_exif(user):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (16.0, 48.0, 0.0)}
+    photo_url = post_photo(user, create_image((2560, 1920), exif=exif)).json["photoUrl"]
+
+    photo = Image.open(BytesIO(user.client.get(photo_url).data))
+
+    assert photo.size == (960, 1280)
+    assert dict(photo.getexif()) == {}
+
+
+def test_only_the_asker_and_editors_get_the_photo(client, user, editor, sign_in):
+    photo_url = post_photo(user, create_image((40, 30))).json["photoUrl"]
+
+    clients = [user.client, editor.client, sign_in().client, client]
+
+    assert [each.get(photo_url).status_code for each in clients] == [200, 200, 404, 401]
+
+
+def test_account_deletion_removes_questions_answers_and_photos(app, user):
+    run_task(app, draft_answer, post_photo(user, create_image((40, 30))).json["id"])
+
+    user.client.delete("/account")
+    run_task(app, purge_account, str(user.id))
+
+    with app.app_context():
+        row_counts = [
+            db.session.scalar(select(func.count()).select_from(model))
+            for model in (Question, Answer, QuestionPhoto)
+        ]
+    assert row_counts == [0, 0, 0]
