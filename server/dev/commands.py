@@ -2,7 +2,6 @@
 
 import click
 import flask_migrate
-from flask import current_app
 from flask.cli import AppGroup
 from redis import Redis, RedisError
 from sqlalchemy.exc import DBAPIError
@@ -11,6 +10,7 @@ from dev import storage
 from montsaya.auth.models import Role
 from montsaya.auth.users import get_or_create_user
 from montsaya.background import REDIS_TIMEOUTS
+from montsaya.content.seed import seed_command
 from montsaya.extensions import db
 from montsaya.settings import get_settings
 
@@ -27,8 +27,7 @@ def prepare_database(context: click.Context) -> None:
     check_redis()
     create_database()
     flask_migrate.upgrade()
-    if "seed" in current_app.cli.commands:
-        context.invoke(current_app.cli.commands["seed"])
+    context.invoke(seed_command)
     for phone, role in TEST_LOGINS.items():
         get_or_create_user(phone).role = role
         click.echo(f"Test login ({role}): {phone.replace('+95', '0')}")
