@@ -20,6 +20,9 @@ const VARIANTS = {
   ghost: { tone: 'primary', isRaised: false },
 } satisfies Record<string, { tone: Tone; isRaised: boolean }>;
 
+// A disabled label stays legible, because it often says when the action becomes available.
+const DISABLED = { tone: 'secondary', isRaised: false } as const;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -52,7 +55,8 @@ export function Button({
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { tone, isRaised } = VARIANTS[variant];
+  const { tone, isRaised } = disabled ? DISABLED : VARIANTS[variant];
+  const isFilled = variant !== 'ghost' && variant !== 'dashed';
 
   return (
     <Touchable
@@ -62,7 +66,13 @@ export function Button({
       aria-label={accessibilityLabel}
       testID={testID}
       onPress={onPress}
-      style={[styles.button, styles[size], styles[variant], flex && styles.flex]}
+      style={[
+        styles.button,
+        styles[size],
+        styles[variant],
+        disabled && isFilled && styles.disabled,
+        flex && styles.flex,
+      ]}
     >
       {loading && <ActivityIndicator color={colors[TONE_COLORS[tone]]} />}
       {!loading && icon && <Icon icon={icon} tone={tone} />}
@@ -80,6 +90,7 @@ export function Button({
 
 const useStyles = createStyles(({ colors }) => ({
   button: {
+    opacity: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -99,5 +110,6 @@ const useStyles = createStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.surface },
   ink: { backgroundColor: colors.inverse, borderColor: colors.inverse },
   dashed: { borderWidth: 1.5, borderStyle: 'dashed', borderColor: colors.fieldBorder },
+  disabled: { backgroundColor: colors.surfaceMuted, borderColor: colors.divider },
   ghost: { minHeight: MIN_TOUCH_SIZE, borderWidth: 0 },
 }));

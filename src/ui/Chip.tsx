@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, OUTLINE_WIDTH, spacing } from '@/theme';
 import { createStyles } from './createStyles';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ChipProps {
   label: string;
@@ -18,6 +18,7 @@ export interface ChipProps {
   /** Shares a row's width with its siblings. */
   flex?: boolean;
   disabled?: boolean;
+  onLayout?: TouchableProps['onLayout'];
   testID?: string;
 }
 
@@ -30,6 +31,7 @@ export function Chip({
   role = 'button',
   flex,
   disabled,
+  onLayout,
   testID,
 }: ChipProps): ReactNode {
   const styles = useStyles();
@@ -42,6 +44,7 @@ export function Chip({
       aria-label={label}
       {...(role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected })}
       disabled={disabled}
+      onLayout={onLayout}
       testID={testID}
       onPress={onPress}
       style={[

@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 
-import { GUTTER, spacing } from '@/theme';
+import { GUTTER } from '@/theme';
 
 import { Chip, type ChipProps } from './Chip';
 import { Field, type FieldProps } from './Field';
@@ -34,6 +34,14 @@ export function ChipGroup<Value extends string | number | null>({
   accessibilityLabel,
   ...fieldProps
 }: ChipGroupProps<Value>): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  function scrollChipIntoView({ nativeEvent: { layout: chip } }: LayoutChangeEvent): void {
+    const overflow = chip.x + chip.width + 2 * GUTTER - windowWidth;
+    if (overflow > 0) scrollViewRef.current?.scrollTo({ x: overflow, animated: false });
+  }
+
   const chips = (
     <Row
       role="radiogroup"
@@ -50,6 +58,7 @@ export function ChipGroup<Value extends string | number | null>({
           variant={variant}
           selected={option.value === value}
           flex={layout === 'segmented'}
+          onLayout={option.value === value ? scrollChipIntoView : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -60,6 +69,7 @@ export function ChipGroup<Value extends string | number | null>({
     <Field {...fieldProps}>
       {layout === 'scroll' ? (
         <ScrollView
+          ref={scrollViewRef}
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
@@ -77,5 +87,5 @@ export function ChipGroup<Value extends string | number | null>({
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -GUTTER },
-  scrollContent: { gap: spacing.sm, paddingHorizontal: GUTTER },
+  scrollContent: { paddingHorizontal: GUTTER },
 });

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { getMyanmarLineHeight } from './typography';
 
 export interface FieldProps {
   label?: string;
@@ -24,9 +25,13 @@ export function Field({
 }: FieldProps & { counter?: string; children: ReactNode }): ReactNode {
   const message = error || hint;
   return (
-    <Stack gap="xs" flex={flex}>
+    <Stack gap="xxs" flex={flex}>
       {label ? (
-        <Text variant="label" tone="secondary">
+        <Text
+          variant="label"
+          tone="secondary"
+          style={{ lineHeight: getMyanmarLineHeight('label') }}
+        >
           {label}
         </Text>
       ) : null}

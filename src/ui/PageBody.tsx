@@ -1,16 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAvoidingView,
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, spacing } from '@/theme';
 
 import { FAB_CLEARANCE } from './Fab';
 import { Footer } from './Footer';
+import { TAB_BAR_MIN_HEIGHT } from './TabBar';
+import { useKeyboardHeight } from './useKeyboardHeight';
+
+export const PAGE_CONTENT_STYLE = {
+  flexGrow: 1,
+  gap: spacing.md,
+  paddingTop: spacing.xs,
+  paddingHorizontal: GUTTER,
+  paddingBottom: spacing.xl,
+};
 
 export interface PageBodyProps {
   /**
@@ -24,14 +30,21 @@ export interface PageBodyProps {
   children?: ReactNode;
 }
 
+interface PagePosition {
+  isAboveTabBar?: boolean;
+  /** While a sheet slides in, a focused field is measured off screen and must not cause a scroll. */
+  isMoving?: boolean;
+}
+
 /** The keyboard-aware area below the header of a Screen or a full-height Sheet. */
 export function PageBody({
   body = 'scroll',
   footer,
   fab,
   isAboveTabBar = false,
+  isMoving = false,
   children,
-}: PageBodyProps & { isAboveTabBar?: boolean }): ReactNode {
+}: PageBodyProps & PagePosition): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = footer || isAboveTabBar ? 0 : insets.bottom;
@@ -42,21 +55,17 @@ export function PageBody({
       <View style={[styles.fill, { marginBottom: bottomInset }]}>
         {body === 'scroll' ? (
           <KeyboardAwareScrollView
+            enabled={!isMoving}
             bottomOffset={heightAboveKeyboard + spacing.xxl}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, fab ? styles.fabClearance : null]}
+            contentContainerStyle={[PAGE_CONTENT_STYLE, fab ? styles.fabClearance : null]}
           >
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <KeyboardAvoidingView
-            automaticOffset
-            behavior="padding"
-            keyboardVerticalOffset={heightAboveKeyboard}
-            style={styles.fill}
-          >
+          <ListArea bottomOffset={insets.bottom + (isAboveTabBar ? TAB_BAR_MIN_HEIGHT : 0)}>
             {children}
-          </KeyboardAvoidingView>
+          </ListArea>
         )}
         {fab ? <View style={styles.fab}>{fab}</View> : null}
       </View>
@@ -72,15 +81,20 @@ export function PageBody({
   );
 }
 
+/** Shrinks by the part of the keyboard that is taller than `bottomOffset`. */
+function ListArea({
+  bottomOffset,
+  children,
+}: {
+  bottomOffset: number;
+  children: ReactNode;
+}): ReactNode {
+  const paddingBottom = Math.max(0, useKeyboardHeight() - bottomOffset);
+  return <View style={[styles.fill, { paddingBottom }]}>{children}</View>;
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingTop: spacing.xs,
-    paddingHorizontal: GUTTER,
-    paddingBottom: spacing.xl,
-  },
   fabClearance: { paddingBottom: FAB_CLEARANCE },
   fab: { position: 'absolute', right: GUTTER, bottom: GUTTER },
 });

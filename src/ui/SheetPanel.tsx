@@ -1,22 +1,20 @@
-import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
   Pressable,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
 } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, GUTTER, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
 import { createStyles } from './createStyles';
-import { Footer } from './Footer';
+import { FittedSheetBody } from './FittedSheetBody';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { SheetHeader, SheetHeaderContext } from './SheetHeader';
 import { Stack } from './Stack';
@@ -69,6 +67,7 @@ export function SheetPanel({
   const confirmDiscard = useConfirmDiscard();
   const sheetRef = useRef<BottomSheet>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
+  const [hasEntered, setHasEntered] = useState(false);
   const { height: windowHeight } = useWindowDimensions();
   const topInset =
     useSafeAreaInsets().top +
@@ -149,15 +148,16 @@ export function SheetPanel({
           animationConfigs={SPRING}
           handleComponent={SheetHeader}
           backgroundComponent={SheetBackground}
+          onChange={() => setHasEntered(true)}
           onClose={handleDragClose}
         >
           {isFull ? (
             <View style={styles.fill}>
               {toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
-              <PageBody {...bodyProps} />
+              <PageBody {...bodyProps} isMoving={!hasEntered} />
             </View>
           ) : (
-            <FittedBody {...bodyProps} maxHeight={windowHeight - topInset - headerHeight} />
+            <FittedSheetBody {...bodyProps} maxHeight={windowHeight - topInset - headerHeight} />
           )}
         </BottomSheet>
       </SheetHeaderContext>
@@ -168,32 +168,6 @@ export function SheetPanel({
 function SheetBackground(): ReactNode {
   const styles = useStyles();
   return <View style={styles.background} />;
-}
-
-/** Grows by the keyboard's height, which lifts the content and the footer above it. */
-function FittedBody({
-  maxHeight,
-  footer,
-  children,
-}: PageBodyProps & { maxHeight: number }): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const footerInset = footer ? insets.bottom : 0;
-  const paddingBottom = Math.max(keyboardHeight, insets.bottom) - footerInset;
-
-  return (
-    <BottomSheetView style={{ maxHeight, paddingBottom }}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
-      {footer ? <Footer>{footer}</Footer> : null}
-    </BottomSheetView>
-  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
@@ -212,10 +186,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
   },
   toolbar: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
-  content: {
-    gap: spacing.md,
-    paddingTop: spacing.xs,
-    paddingHorizontal: GUTTER,
-    paddingBottom: spacing.xl,
-  },
 }));

@@ -5,6 +5,7 @@ import { radii, spacing } from '@/theme';
 
 import { createStyles } from './createStyles';
 import { Text } from './Text';
+import { getMyanmarLineHeight } from './typography';
 
 interface StatTileProps {
   label: string;
@@ -18,7 +19,7 @@ export function StatTile({ label, value, unit, testID }: StatTileProps): ReactNo
   const styles = useStyles();
   return (
     <View accessible testID={testID} style={styles.tile}>
-      <Text variant="numberLarge" align="center" maxFontSizeMultiplier={1.2}>
+      <Text variant="numberLarge" align="center" maxFontSizeMultiplier={1.2} style={styles.value}>
         {value}
         {unit ? <Text variant="captionStrong"> {unit}</Text> : null}
       </Text>
@@ -33,10 +34,11 @@ const useStyles = createStyles(({ colors }) => ({
   tile: {
     flex: 1,
     alignSelf: 'stretch',
-    justifyContent: 'center',
-    paddingVertical: spacing.sm,
+    paddingTop: spacing.xxs,
+    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.surfaceMuted,
     borderRadius: radii.button,
   },
+  value: { lineHeight: getMyanmarLineHeight('numberLarge'), marginBottom: -spacing.xs },
 }));

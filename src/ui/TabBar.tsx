@@ -12,6 +12,9 @@ import { Touchable } from './Touchable';
 
 const INDICATOR_HEIGHT = 32;
 
+/** Excludes the bottom safe area. */
+export const TAB_BAR_MIN_HEIGHT = 70;
+
 export interface Tab<Key> {
   key: Key;
   label: string;
@@ -83,6 +86,7 @@ export function TabBar<Key extends string>({
 const useStyles = createStyles(({ colors }) => ({
   background: { backgroundColor: colors.background },
   bar: {
+    minHeight: TAB_BAR_MIN_HEIGHT,
     paddingTop: 10,
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.tabBar,

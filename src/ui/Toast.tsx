@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +10,7 @@ import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import { STATUS_ICONS } from './tones';
 import { Touchable } from './Touchable';
+import { useKeyboardHeight } from './useKeyboardHeight';
 import type { ToastOptions } from './useToast';
 
 /** Keeps the toast above a Footer or the TabBar. */
@@ -29,7 +29,7 @@ export function Toast({
 }: ToastOptions & { onDismiss: () => void }): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const isDanger = tone === 'danger';
   const textTone = isDanger ? 'onDanger' : 'onInverse';
 

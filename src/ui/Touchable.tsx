@@ -30,7 +30,7 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactNode {
   const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
-  const restingStyle = [style, isDimmed && { opacity: DISABLED_OPACITY }];
+  const restingStyle = [isDimmed && { opacity: DISABLED_OPACITY }, style];
 
   // `onPress` may have optional parameters, so the press event is not passed on.
   function handlePress(): void {

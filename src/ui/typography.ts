@@ -22,6 +22,11 @@ export function splitScriptRuns(text: string): string[] {
   return text.split(MYANMAR_RUN).filter((run) => run !== '');
 }
 
+/** Also aligns Latin text with Burmese text that stands beside it. */
+export function getMyanmarLineHeight(variant: TextVariant): number {
+  return Math.ceil(typeScale[variant].myanmarSize * MYANMAR_LINE_HEIGHT_RATIO);
+}
+
 /** React Native has no font fallback list, so the font and its metrics depend on the script. */
 export function getFontStyle(variant: TextVariant, text: string): TextStyle {
   const { font, size, lineHeight, myanmarSize, isUpperCase }: TypeStyle = typeScale[variant];
@@ -29,7 +34,7 @@ export function getFontStyle(variant: TextVariant, text: string): TextStyle {
     return {
       fontFamily: font === 'body' ? fontFamilies.myanmar : fontFamilies.myanmarBold,
       fontSize: myanmarSize,
-      lineHeight: Math.ceil(myanmarSize * MYANMAR_LINE_HEIGHT_RATIO),
+      lineHeight: getMyanmarLineHeight(variant),
     };
   }
   return {
