@@ -7,6 +7,7 @@ from redis import Redis, RedisError
 from sqlalchemy.exc import DBAPIError
 
 from dev import storage
+from dev.sample_suppliers import add_sample_suppliers
 from montsaya.auth.models import Role
 from montsaya.auth.users import get_or_create_user
 from montsaya.background import REDIS_TIMEOUTS
@@ -28,6 +29,7 @@ def prepare_database(context: click.Context) -> None:
     create_database()
     flask_migrate.upgrade()
     context.invoke(seed_command)
+    add_sample_suppliers()
     for phone, role in TEST_LOGINS.items():
         get_or_create_user(phone).role = role
         click.echo(f"Test login ({role}): {phone.replace('+95', '0')}")

@@ -1,6 +1,13 @@
 """Checks that cover every route, including those added later."""
 
-PUBLIC_PATHS = {"/health", "/auth/code", "/auth/verify", "/auth/refresh", "/auth/sign-out"}
+PUBLIC_PATHS = {
+    "/health",
+    "/auth/code",
+    "/auth/verify",
+    "/auth/refresh",
+    "/auth/sign-out",
+    "/images/{image_id}",
+}
 
 
 def get_operations(app):
@@ -13,7 +20,7 @@ def get_operations(app):
     ]
 
 
-def test_only_sign_in_and_health_are_public(app):
+def test_only_sign_in_health_and_chapter_images_are_public(app):
     paths = {path for _, path, operation in get_operations(app) if "security" not in operation}
 
     assert paths == PUBLIC_PATHS

@@ -1,6 +1,7 @@
 export { default as common } from './common.json';
 export { default as markdown } from './markdown.json';
 export { default as validation } from './validation.json';
+export { default as editor } from './editor.json';
 export { default as errors } from './errors.json';
 export { default as ui } from './ui.json';
 export { default as reference } from './reference.json';

@@ -1,0 +1,1 @@
+export { RecordListScreen as default } from '@/features/editor/list/RecordListScreen';

@@ -1,0 +1,1 @@
+export { EditorLayout as default } from '@/features/editor/EditorLayout';

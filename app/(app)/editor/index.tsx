@@ -1,0 +1,1 @@
+export { EditorHomeScreen as default } from '@/features/editor/EditorHomeScreen';
