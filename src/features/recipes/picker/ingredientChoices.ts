@@ -10,6 +10,8 @@ export interface IngredientChoice {
   /** The `ingredientKey`. */
   key: string;
   ingredient: PickedIngredient;
+  nameKeys: string[];
+  /** Covers the names and the aliases. */
   searchKey: string;
 }
 
@@ -18,6 +20,7 @@ export function createReferenceChoice(reference: IngredientRef): IngredientChoic
   return {
     key: getIngredientKey(ingredient),
     ingredient,
+    nameKeys: [reference.nameMy, reference.nameEn].map(createSearchKey),
     searchKey: joinSearchKeys([reference.nameMy, reference.nameEn, ...reference.aliases]),
   };
 }
@@ -30,7 +33,8 @@ export function createCustomChoice({
   ph,
 }: PickedIngredient): IngredientChoice {
   const ingredient = { customName, isFlour, waterPct, groverE, ph };
-  return { key: getIngredientKey(ingredient), ingredient, searchKey: createSearchKey(customName) };
+  const searchKey = createSearchKey(customName);
+  return { key: getIngredientKey(ingredient), ingredient, nameKeys: [searchKey], searchKey };
 }
 
 /**

@@ -16,14 +16,14 @@ function createChoiceItem(choice: IngredientChoice): PickerItem {
   return { type: 'choice', key: choice.key, choice };
 }
 
-/** Tests whether one of the names or aliases of `choice` equals `query`. */
+/** Tests whether a name of `choice`, as opposed to an alias, equals `query`. */
 export function hasExactName(choice: IngredientChoice, query: string): boolean {
-  return choice.searchKey.split('\n').includes(createSearchKey(query));
+  return choice.nameKeys.includes(createSearchKey(query));
 }
 
 /**
  * Lists each ingredient once, recent ones first. Search results have no headings, and an exact
- * name leads them: "salt" gives Salt before Salted butter.
+ * name leads them.
  */
 export function listPickerItems(
   recentChoices: readonly IngredientChoice[],

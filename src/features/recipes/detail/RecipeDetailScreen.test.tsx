@@ -1,0 +1,112 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildLine, buildRecipe } from '@test/fixtures/recipes';
+import { buildPriceContent } from '@test/fixtures/records';
+import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/screenSteps';
+
+async function openRecipe(recipe = buildRecipe(), settings = {}) {
+  const app = await renderApp({
+    settings,
+    prepare: ({ recipes, prices }) => {
+      recipes.createRecipe(recipe);
+      prices.savePrice(buildPriceContent({ ingredientKey: 'ref:bread_flour' }));
+    },
+  });
+  await pressControl(new RegExp(recipe.name));
+  return app;
+}
+
+function getLine(index) {
+  return screen.getAllByTestId('recipe-line')[index];
+}
+
+function listRecipeNames({ user }) {
+  return user.recipes.getSummaries().map((summary) => summary.name);
+}
+
+test("a line shows its weight, baker's percentage and cost", async () => {
+  await openRecipe();
+
+  expect(getLine(0)).toHaveTextContent('Bread flour1,000100.0%3,000');
+});
+
+test('the cost card shows the unit cost, the batch cost and the missing price count', async () => {
+  await openRecipe();
+
+  expect(screen.getByTestId('cost-card')).toHaveTextContent(
+    'Cost per piece300MMKBatch3,000Prices missing: 1',
+  );
+});
+
+test('a line without a price has a badge', async () => {
+  await openRecipe();
+
+  expect(getLine(1)).toHaveTextContent(/^Waterprice missing/);
+});
+
+test('the unit weight is rounded to 0.1 g', async () => {
+  await openRecipe(buildRecipe({ yieldCount: 24 }));
+
+  expect(screen.getByTestId('unit-weight')).toHaveTextContent(/^66\.7 g/);
+});
+
+test('a trace ingredient shows "<0.1%"', async () => {
+  await openRecipe(
+    buildRecipe({ lines: [buildLine('bread_flour', 1000), buildLine('salt', 0.2)] }),
+  );
+
+  expect(getLine(1)).toHaveTextContent(/<0\.1%/);
+});
+
+test('without a flour line the percentage is a dash, with a hint', async () => {
+  await openRecipe(buildRecipe({ lines: [buildLine('water', 600)] }));
+
+  expect(getLine(0)).toHaveTextContent(/—/);
+  expect(screen.getByText(/mark at least one flour/)).toBeOnTheScreen();
+});
+
+test('figures follow the language, unit and digit settings', async () => {
+  await openRecipe(buildRecipe(), { language: 'my', unitSystem: 'myanmar', digits: 'myanmar' });
+
+  expect(screen.getByTestId('total-weight')).toHaveTextContent(/^၉၇\.၉၈ ကျပ်သား/);
+});
+
+test('Duplicate opens a copy and keeps the original', async () => {
+  const app = await openRecipe();
+  await pressControl('Recipe options');
+
+  await pressControl('Duplicate');
+
+  expect(screen.getByRole('heading', { name: 'Milk bread (copy)' })).toBeOnTheScreen();
+  expect(listRecipeNames(app).sort()).toEqual(['Milk bread', 'Milk bread (copy)']);
+});
+
+test('a confirmed deletion returns to the empty list', async () => {
+  await openRecipe();
+  await pressControl('Recipe options');
+  await pressControl('Delete');
+
+  await pressControl('Delete');
+
+  expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
+});
+
+test('a cancelled deletion keeps the recipe', async () => {
+  const app = await openRecipe();
+  await pressControl('Recipe options');
+  await pressControl('Delete');
+
+  await pressControl('Cancel');
+
+  expect(listRecipeNames(app)).toEqual(['Milk bread']);
+});
+
+test.each(['/recipes/missing', '/recipes/missing/edit'])(
+  '%s shows the not-found state',
+  async (url) => {
+    await renderApp({ url });
+
+    expect(screen.getByText('Recipe not found')).toBeOnTheScreen();
+  },
+);

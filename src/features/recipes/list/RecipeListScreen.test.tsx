@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildRecipe } from '@test/fixtures/recipes';
+import { buildPriceContent } from '@test/fixtures/records';
+import { renderApp } from '@test/renderApp';
+import { pressControl, typeText } from '@test/screenSteps';
+
+function createTwoRecipes({ recipes }) {
+  recipes.createRecipe(buildRecipe());
+  recipes.createRecipe(buildRecipe({ name: 'ထောပတ်ကိတ်', productType: 'butter_cake' }));
+}
+
+async function restartApp({ services, unmount }) {
+  unmount();
+  return renderApp({ services });
+}
+
+test('the empty state opens the editor', async () => {
+  const app = await renderApp();
+  expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
+
+  await pressControl('Create recipe');
+
+  expect(app.getPathname()).toBe('/recipes/new');
+});
+
+test('a card shows the total weight and marks a cost with unpriced lines', async () => {
+  await renderApp({
+    prepare: ({ recipes, prices }) => {
+      recipes.createRecipe(buildRecipe());
+      prices.savePrice(buildPriceContent({ ingredientKey: 'ref:bread_flour' }));
+    },
+  });
+
+  expect(screen.getByTestId('recipe-card')).toHaveTextContent(/1,600g10pcs300\+MMK each/);
+});
+
+test.each([
+  ['MILK', /Milk bread/],
+  ['ေထာပတ္', /ထောပတ်ကိတ်/],
+])('the query %p leaves only the matching recipe', async (query, expectedText) => {
+  await renderApp({ prepare: createTwoRecipes });
+
+  await typeText('Search recipes', query);
+
+  expect(screen.getByTestId('recipe-card')).toHaveTextContent(expectedText);
+});
+
+test('the product type filter leaves only recipes of that type', async () => {
+  await renderApp({ prepare: createTwoRecipes });
+
+  await pressControl('Butter cake', 'radio');
+
+  expect(screen.getByTestId('recipe-card')).toHaveTextContent(/ထောပတ်ကိတ်/);
+});
+
+test('the no-results state clears the query and the filter', async () => {
+  await renderApp({ prepare: createTwoRecipes });
+  await pressControl('Cookie', 'radio');
+  await typeText('Search recipes', 'pizza');
+
+  await pressControl('Show all recipes');
+
+  expect(screen.getAllByTestId('recipe-card')).toHaveLength(2);
+});
+
+test('a truncated recipe is reported and the others are listed', async () => {
+  const app = await renderApp({ prepare: createTwoRecipes });
+  const { storage, recipes } = app.user;
+  const { id } = recipes.getSummaries().find(({ name }) => name === 'Milk bread');
+  storage.set(`recipe/${id}`, storage.getString(`recipe/${id}`).slice(0, 40));
+
+  await restartApp(app);
+
+  expect(screen.getByText(/Damaged recipes that could not be opened: 1/)).toBeOnTheScreen();
+  expect(screen.getByTestId('recipe-card')).toHaveTextContent(/ထောပတ်ကိတ်/);
+});
+
+test('with 5,000 recipes only the visible rows are mounted and read', async () => {
+  let getRecipe;
+  await renderApp({
+    prepare: ({ recipes }) => {
+      for (let index = 0; index < 5000; index++) {
+        recipes.createRecipe(buildRecipe({ name: `Recipe ${index}` }));
+      }
+      getRecipe = jest.spyOn(recipes, 'getRecipe');
+    },
+  });
+
+  expect(screen.getAllByTestId('recipe-card').length).toBeLessThan(20);
+  expect(new Set(getRecipe.mock.calls.flat()).size).toBeLessThan(20);
+});
