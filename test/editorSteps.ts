@@ -2,8 +2,8 @@ import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { buildRecipe } from './fixtures/recipes';
+import { pressButton, pressControl, typeText } from './interactions';
 import { advanceTime, renderApp } from './renderApp';
-import { pressControl, typeText } from './screenSteps';
 
 /** Saves `recipe`, and opens its editor above its detail screen. */
 export async function openEditor(recipe = buildRecipe(), appOptions = {}) {
@@ -15,15 +15,15 @@ export async function openEditor(recipe = buildRecipe(), appOptions = {}) {
     router.push(`/recipes/${recipeId}`);
   });
   await advanceTime();
-  await pressControl('Edit');
+  await pressButton('Edit');
   return { ...app, recipeId, getRecipe: () => recipes.getRecipe(recipeId) };
 }
 
 /** Picks reference ingredients by their English names, from the editor. */
 export async function addIngredients(names) {
-  await pressControl('Add ingredients');
-  for (const name of names) await pressControl(new RegExp(`^${name}`), 'checkbox');
-  await pressControl(`Add ${names.length} to the recipe`);
+  await pressButton('Add ingredients');
+  for (const name of names) await pressControl('checkbox', new RegExp(`^${name}`));
+  await pressButton(`Add ${names.length} to the recipe`);
 }
 
 export async function typeWeight(name, text) {

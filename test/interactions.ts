@@ -16,3 +16,9 @@ export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await advanceTime();
 }
+
+/** Presses a radio button, a checkbox or a switch. */
+export async function pressControl(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime();
+}

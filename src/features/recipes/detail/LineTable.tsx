@@ -1,23 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { calculateExactBakersPercents } from '@/lib/bakersPercent';
 import type { RecipeCost } from '@/lib/cost';
 import type { RecipeLine } from '@/lib/recipe';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { Badge } from '@/ui/Badge';
+import { createStyles } from '@/ui/createStyles';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { TableCell } from '@/ui/TableCell';
 import { TableRow } from '@/ui/TableRow';
 import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
 
 import { FlourIcon } from '../FlourIcon';
 
-const PERCENT_COLUMN_WIDTH = 60;
+const COST_COLUMN_WIDTH = 56;
+const COST_PADDING = 6;
 
 interface LineTableProps {
   lines: readonly RecipeLine[];
@@ -37,10 +41,10 @@ export function LineTable({ lines, cost, onPressCost }: LineTableProps): ReactNo
           <TableCell isHeader variant="captionStrong">
             {unitLabels[inputUnit]}
           </TableCell>
-          <TableCell isHeader width={PERCENT_COLUMN_WIDTH}>
-            %
+          <TableCell isHeader>%</TableCell>
+          <TableCell isHeader width={COST_COLUMN_WIDTH + spacing.xs}>
+            {t('common.mmk')}
           </TableCell>
-          <TableCell isHeader>{t('common.mmk')}</TableCell>
         </TableRow>
         {lines.map((line, index) => (
           <LineTableRow
@@ -68,6 +72,7 @@ function LineTableRow({ line, percent, costMmk, onPressCost }: LineTableRowProps
   const { t } = useTranslation();
   const { formatKyat, formatPercent, formatWeight, formatWeightParts, inputUnit } = useFormatter();
   const { name } = useIngredientNames()(line);
+  const styles = useStyles();
   const costText = formatKyat(costMmk ?? 0);
 
   const label = (
@@ -85,22 +90,32 @@ function LineTableRow({ line, percent, costMmk, onPressCost }: LineTableRowProps
       <TableCell tone="primary" accessibilityLabel={formatWeight(line.weightG, inputUnit)}>
         {formatWeightParts(line.weightG, inputUnit).value}
       </TableCell>
-      <TableCell tone="info" width={PERCENT_COLUMN_WIDTH}>
+      <TableCell tone="info" variant="numberSmall">
         {percent === undefined ? '—' : formatPercent(percent)}
       </TableCell>
-      <TableCell
-        accessibilityLabel={t('recipes.detail.editPrice', { name, cost: costText })}
+      <Touchable
+        aria-label={t('recipes.detail.editPrice', { name, cost: costText })}
         onPress={onPressCost}
+        style={styles.costButton}
       >
-        <Text variant="number" style={styles.cost}>
-          {costText}
-        </Text>
-      </TableCell>
+        <View style={styles.costFill}>
+          <TableCell width={COST_COLUMN_WIDTH}>{costText}</TableCell>
+        </View>
+      </Touchable>
     </TableRow>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   name: { flexShrink: 1 },
-  cost: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
-});
+  costButton: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  costFill: {
+    marginLeft: spacing.xs,
+    // The digits stay aligned with the column's header.
+    marginRight: -COST_PADDING,
+    paddingRight: COST_PADDING,
+    paddingVertical: spacing.xs,
+    borderRadius: spacing.sm,
+    backgroundColor: colors.background,
+  },
+}));

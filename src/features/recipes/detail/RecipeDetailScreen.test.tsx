@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildLine, buildRecipe } from '@test/fixtures/recipes';
 import { buildPriceContent } from '@test/fixtures/records';
+import { pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
-import { pressControl } from '@test/screenSteps';
 
 async function openRecipe(recipe = buildRecipe(), settings = {}) {
   const app = await renderApp({
@@ -13,7 +13,7 @@ async function openRecipe(recipe = buildRecipe(), settings = {}) {
       prices.savePrice(buildPriceContent({ ingredientKey: 'ref:bread_flour' }));
     },
   });
-  await pressControl(new RegExp(recipe.name));
+  await pressButton(new RegExp(recipe.name));
   return app;
 }
 
@@ -74,9 +74,9 @@ test('figures follow the language, unit and digit settings', async () => {
 
 test('Duplicate opens a copy and keeps the original', async () => {
   const app = await openRecipe();
-  await pressControl('Recipe options');
+  await pressButton('Recipe options');
 
-  await pressControl('Duplicate');
+  await pressButton('Duplicate');
 
   expect(screen.getByRole('heading', { name: 'Milk bread (copy)' })).toBeOnTheScreen();
   expect(listRecipeNames(app).sort()).toEqual(['Milk bread', 'Milk bread (copy)']);
@@ -84,20 +84,20 @@ test('Duplicate opens a copy and keeps the original', async () => {
 
 test('a confirmed deletion returns to the empty list', async () => {
   await openRecipe();
-  await pressControl('Recipe options');
-  await pressControl('Delete');
+  await pressButton('Recipe options');
+  await pressButton('Delete');
 
-  await pressControl('Delete');
+  await pressButton('Delete');
 
   expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
 });
 
 test('a cancelled deletion keeps the recipe', async () => {
   const app = await openRecipe();
-  await pressControl('Recipe options');
-  await pressControl('Delete');
+  await pressButton('Recipe options');
+  await pressButton('Delete');
 
-  await pressControl('Cancel');
+  await pressButton('Cancel');
 
   expect(listRecipeNames(app)).toEqual(['Milk bread']);
 });

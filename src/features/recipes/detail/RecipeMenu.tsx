@@ -9,6 +9,7 @@ import { useRecipeActions } from '@/hooks/useRecipes';
 import { useTrySave } from '@/hooks/useTrySave';
 import { RECIPE_LIMITS, type Recipe } from '@/lib/recipe';
 import { appendSuffix } from '@/lib/text';
+import { useUserRuntime } from '@/runtime/hooks';
 import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
 import { IconButton } from '@/ui/IconButton';
 import { useConfirm } from '@/ui/useConfirm';
@@ -23,6 +24,7 @@ interface RecipeMenuProps {
 export function RecipeMenu({ recipe, extraActions = [] }: RecipeMenuProps): ReactNode {
   const { t } = useTranslation();
   const { createRecipe, deleteRecipe } = useRecipeActions();
+  const { recipeDrafts } = useUserRuntime();
   const confirm = useConfirm();
   const showToast = useToast();
   const trySave = useTrySave();
@@ -48,6 +50,7 @@ export function RecipeMenu({ recipe, extraActions = [] }: RecipeMenuProps): Reac
       isDestructive: true,
     });
     if (isConfirmed && trySave(() => deleteRecipe(recipe.id))) {
+      recipeDrafts.setDraft(recipe.id, undefined);
       router.dismissTo('/');
       showToast({ message: t('recipes.detail.deleted') });
     }

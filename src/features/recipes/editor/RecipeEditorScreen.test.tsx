@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addIngredients, openEditor, typeWeight } from '@test/editorSteps';
 import { buildLine, buildRecipe } from '@test/fixtures/recipes';
+import { pressButton, pressControl, typeText } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
-import { pressControl, typeText } from '@test/screenSteps';
 
 const EIGHT_INGREDIENTS = [
   'Bread flour',
@@ -18,7 +18,7 @@ const EIGHT_INGREDIENTS = [
 
 async function enterNewRecipe() {
   const app = await renderApp();
-  await pressControl('Create recipe');
+  await pressButton('Create recipe');
   await typeText('Name', 'Milk bread');
   await addIngredients(['Bread flour', 'Water']);
   await typeWeight('Bread flour', '1000');
@@ -36,7 +36,7 @@ describe('a new recipe', () => {
   test('is saved with its flour line flagged from the category', async () => {
     const app = await enterNewRecipe();
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(listRecipes(app)).toMatchObject([
       {
@@ -62,9 +62,9 @@ describe('a new recipe', () => {
 
   test('is replaced by its detail screen, which leads back to the list', async () => {
     const app = await enterNewRecipe();
-    await pressControl('Save');
+    await pressButton('Save');
 
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(app.getPathname()).toBe('/');
   });
@@ -72,7 +72,7 @@ describe('a new recipe', () => {
   test('needs a name and an ingredient', async () => {
     await renderApp({ url: '/recipes/new' });
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(screen.getByText('Fill this in')).toBeOnTheScreen();
     expect(screen.getByText('Add at least one ingredient')).toBeOnTheScreen();
@@ -84,12 +84,12 @@ describe('a new recipe', () => {
     const press = jest.spyOn(fireEvent, 'press');
     const app = await renderApp();
 
-    await pressControl('Create recipe');
+    await pressButton('Create recipe');
     await typeText('Name', 'Sweet bun');
-    await pressControl('Sweet dough', 'radio');
+    await pressControl('radio', 'Sweet dough');
     await addIngredients(EIGHT_INGREDIENTS);
     for (const name of EIGHT_INGREDIENTS) await typeWeight(name, '100');
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(listRecipes(app)[0].lines).toHaveLength(8);
     expect(press).toHaveBeenCalledTimes(13);
@@ -114,7 +114,7 @@ describe('weights', () => {
     await openEditor();
     await typeWeight('Water', text);
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(screen.getAllByTestId('editor-line')[1]).toHaveTextContent(expectedMessage);
     expect(screen.getByLabelText('Weight of Water')).toHaveDisplayValue(text);
@@ -122,21 +122,21 @@ describe('weights', () => {
 
   test('0.125 kg reopens as 125 g', async () => {
     await openEditor();
-    await pressControl('kg', 'radio');
+    await pressControl('radio', 'kg');
     await typeWeight('Water', '0.125');
-    await pressControl('Save');
+    await pressButton('Save');
 
-    await pressControl('Edit');
+    await pressButton('Edit');
 
     expect(screen.getByLabelText('Weight of Water')).toHaveDisplayValue('125');
   });
 
   test('a save in another unit changes no untouched weight', async () => {
     const { getRecipe } = await openEditor(buildRecipe(), { settings: { unitSystem: 'imperial' } });
-    await pressControl('lb', 'radio');
+    await pressControl('radio', 'lb');
     await typeWeight('Water', '1');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(getRecipe().lines.map((line) => line.weightG)).toEqual([1000, 453.59237]);
   });
@@ -161,7 +161,7 @@ describe('saving an existing recipe', () => {
     await typeText('Name', 'Bun');
     act(() => user.recipes.updateRecipe(recipeId, { bakingLossPct: 12, yieldCount: 24 }));
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(getRecipe()).toMatchObject({ name: 'Bun', bakingLossPct: 12, yieldCount: 24 });
   });
@@ -170,7 +170,7 @@ describe('saving an existing recipe', () => {
     const { getRecipe } = await openEditor();
     const { revisionId } = getRecipe();
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(getRecipe().revisionId).toBe(revisionId);
   });
@@ -182,7 +182,7 @@ describe('saving an existing recipe', () => {
     });
     await typeText('Name', 'Bun');
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(screen.getByText(/storage may be full/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Bun');
@@ -193,16 +193,16 @@ describe('unsaved changes', () => {
   test('an unchanged form closes without a question', async () => {
     const { getPathname, recipeId } = await openEditor();
 
-    await pressControl('Back');
+    await pressButton('Back');
 
     expect(getPathname()).toBe(`/recipes/${recipeId}`);
   });
 
   test('"Keep editing" stays in the form', async () => {
     await enterNewRecipe();
-    await pressControl('Back');
+    await pressButton('Back');
 
-    await pressControl('Keep editing');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Milk bread');
   });
@@ -213,7 +213,7 @@ describe('unsaved changes', () => {
     unmount();
     await renderApp({ services });
 
-    await pressControl('Continue editing');
+    await pressButton('Continue editing');
 
     expect(screen.getByLabelText('Weight of Water')).toHaveDisplayValue('1,5');
   });
@@ -223,7 +223,7 @@ describe('unsaved changes', () => {
     unmount();
     const app = await renderApp({ services, url: '/recipes/new' });
 
-    await pressControl('Save');
+    await pressButton('Save');
 
     expect(listRecipes(app)).toHaveLength(1);
   });
@@ -233,7 +233,7 @@ describe('unsaved changes', () => {
     ['discarded', ['Back', 'Discard']],
   ])('a %s form leaves no draft', async (_outcome, buttonNames) => {
     const { services, unmount } = await enterNewRecipe();
-    for (const name of buttonNames) await pressControl(name);
+    for (const name of buttonNames) await pressButton(name);
     unmount();
 
     await renderApp({ services, url: '/recipes/new' });

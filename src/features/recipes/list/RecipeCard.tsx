@@ -46,7 +46,12 @@ export function RecipeCard({ recipeId }: { recipeId: string }): ReactNode {
       <Text variant="subheading" numberOfLines={2}>
         {recipe.name}
       </Text>
-      <Row wrap gap="none" style={{ columnGap: spacing.lg, marginBottom: spacing.xs }}>
+      <Row
+        wrap
+        gap="none"
+        align="baseline"
+        style={{ columnGap: spacing.lg, marginBottom: spacing.xs }}
+      >
         <Figure {...formatWeightParts(calculateTotalWeight(recipe.lines))} />
         <Figure value={formatNumber(recipe.yieldCount)} unit={t('common.unit.piece')} />
         {hasCost && (

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRecipe } from '@test/fixtures/recipes';
 import { buildPriceContent } from '@test/fixtures/records';
+import { pressButton, pressControl, typeText } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
-import { pressControl, typeText } from '@test/screenSteps';
 
 function createTwoRecipes({ recipes }) {
   recipes.createRecipe(buildRecipe());
@@ -19,7 +19,7 @@ test('the empty state opens the editor', async () => {
   const app = await renderApp();
   expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
 
-  await pressControl('Create recipe');
+  await pressButton('Create recipe');
 
   expect(app.getPathname()).toBe('/recipes/new');
 });
@@ -49,17 +49,17 @@ test.each([
 test('the product type filter leaves only recipes of that type', async () => {
   await renderApp({ prepare: createTwoRecipes });
 
-  await pressControl('Butter cake', 'radio');
+  await pressControl('radio', 'Butter cake');
 
   expect(screen.getByTestId('recipe-card')).toHaveTextContent(/ထောပတ်ကိတ်/);
 });
 
 test('the no-results state clears the query and the filter', async () => {
   await renderApp({ prepare: createTwoRecipes });
-  await pressControl('Cookie', 'radio');
+  await pressControl('radio', 'Cookie');
   await typeText('Search recipes', 'pizza');
 
-  await pressControl('Show all recipes');
+  await pressButton('Show all recipes');
 
   expect(screen.getAllByTestId('recipe-card')).toHaveLength(2);
 });

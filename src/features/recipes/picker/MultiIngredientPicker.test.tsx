@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildLine, buildRecipe } from '@test/fixtures/recipes';
+import { pressButton, pressControl, typeText } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
-import { pressControl, typeText } from '@test/screenSteps';
 import { createTestServices } from '@test/services/createTestServices';
 
 async function openPicker(appOptions = {}) {
   await renderApp({ url: '/recipes/new', ...appOptions });
-  await pressControl('Add ingredients');
+  await pressButton('Add ingredients');
 }
 
 function getFirstChoice() {
@@ -43,10 +43,10 @@ test.each([
 
 test('lines are added in the order of selection', async () => {
   await openPicker();
-  await pressControl(/^Salt/, 'checkbox');
-  await pressControl(/^Water/, 'checkbox');
+  await pressControl('checkbox', /^Salt/);
+  await pressControl('checkbox', /^Water/);
 
-  await pressControl('Add 2 to the recipe');
+  await pressButton('Add 2 to the recipe');
 
   expect(screen.getAllByTestId('editor-line')[0]).toHaveTextContent(/^Salt/);
 });
@@ -66,8 +66,8 @@ test('a custom ingredient can be added before the reference is downloaded', asyn
   await openPicker({ services });
 
   await typeText('Search ingredients', 'ရွှေဂျုံ');
-  await pressControl('Add “ရွှေဂျုံ”');
-  await pressControl('Add 1 to the recipe');
+  await pressButton('Add “ရွှေဂျုံ”');
+  await pressButton('Add 1 to the recipe');
 
   expect(screen.getByLabelText('Weight of ရွှေဂျုံ')).toBeOnTheScreen();
 });
