@@ -176,11 +176,12 @@ const useStyles = createStyles(({ colors }) => ({
   background: {
     position: 'absolute',
     top: 0,
-    bottom: -OUTLINE_WIDTH,
+    bottom: 0,
     left: -OUTLINE_WIDTH,
     right: -OUTLINE_WIDTH,
     backgroundColor: colors.background,
     borderWidth: OUTLINE_WIDTH,
+    borderBottomWidth: 0,
     borderColor: colors.outline,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
