@@ -10,6 +10,7 @@ import { openSocket } from '@/services/device/openSocket';
 import type { Services } from '@/services/services';
 
 import { version } from '../../package.json';
+import { cacheFileStore } from './fileStore';
 import { browserPrinting } from './printing';
 import { localSecureStore } from './secureStore';
 
@@ -27,6 +28,7 @@ export function createPreviewServices(): Services {
     now: () => Date.now(),
     createId: randomUUID,
     openStorage: (id) => createMMKV({ id }),
+    files: cacheFileStore,
     secureStore: localSecureStore,
     photoPicker,
     network: createNetworkMonitor(),

@@ -1,4 +1,4 @@
-import { isAxiosError } from 'axios';
+import { AxiosError, isAxiosError } from 'axios';
 
 export interface ApiFailure {
   /** The server's error code, `offline` without a response, or `unknown`. */
@@ -23,4 +23,9 @@ export function describeApiError(error: unknown): ApiFailure {
     details: data?.details,
     retryAfterSeconds: Number(headers['retry-after']) || undefined,
   };
+}
+
+/** For a 200 that is not the API's, such as a captive portal's page. Its code is `offline`. */
+export function createUnexpectedBodyError(path: string): AxiosError {
+  return new AxiosError(`GET ${path} returned an unexpected body.`, AxiosError.ERR_BAD_RESPONSE);
 }

@@ -13,6 +13,7 @@ type ServedRecords = Compatible<{
   preservatives: ApiSchemas['Preservative'];
   'shelf-life-rules': ApiSchemas['ShelfLifeRule'];
   guide: ApiSchemas['GuidePage'];
+  chapters: ApiSchemas['ChapterSummary'];
 }>;
 
 export async function fetchReferenceCollection(

@@ -1,5 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
+import type { ChapterSummary } from '@/api/types';
 import type { GuidePage } from '@/lib/content';
 import type { IngredientRef, IngredientsById } from '@/lib/ingredient';
 import type {
@@ -62,6 +63,10 @@ export function useShelfLifeRules(): ReferenceList<ShelfLifeRule> {
 
 export function useGuidePages(): ReferenceList<GuidePage> {
   return useCollection('guide');
+}
+
+export function useChapterSummaries(): ReferenceList<ChapterSummary> {
+  return useCollection('chapters');
 }
 
 /** `data` is null until all four tables that the estimates need have been downloaded. */

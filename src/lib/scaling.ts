@@ -46,7 +46,10 @@ export function calculateUnitWeight(recipe: Pick<RecipeContent, 'lines' | 'yield
   return roundWeight(calculateTotalWeight(recipe.lines) / recipe.yieldCount);
 }
 
-export function calculateScaleFactor(recipe: RecipeContent, target: ScaleTarget): number {
+export function calculateScaleFactor(
+  recipe: { yieldCount: number; lines: readonly { weightG: number }[] },
+  target: ScaleTarget,
+): number {
   switch (target.mode) {
     case 'count':
       return target.value / recipe.yieldCount;

@@ -9,7 +9,12 @@ import type { TokenManager } from '@/api/tokenManager';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services, Unsubscribe } from '@/services/services';
 import { subscribeToResume } from '@/services/subscribeToResume';
+import {
+  createChapterDownloadStore,
+  type ChapterDownloadStore,
+} from '@/state/chapterDownloadStore';
 import { createPriceStore, type PriceStore } from '@/state/priceStore';
+import { createReadingStore, type ReadingStore } from '@/state/readingStore';
 import { createRecipeDraftStore, type RecipeDraftStore } from '@/state/recipeDraftStore';
 import { createRecipeStore, type RecipeStore } from '@/state/recipeStore';
 import { createReferenceStore, type ReferenceStore } from '@/state/referenceStore';
@@ -27,6 +32,8 @@ export interface UserRuntime {
   liveUpdates: LiveUpdates;
   sync: SyncEngine;
   reference: ReferenceStore;
+  chapterDownloads: ChapterDownloadStore;
+  reading: ReadingStore;
   recipeDrafts: RecipeDraftStore;
   /** Starts the background work, and returns the function that stops it. */
   start(): Unsubscribe;
@@ -48,6 +55,13 @@ export function createUserRuntime(
   const liveUpdates = createLiveUpdates(services, tokens);
   const stores = { recipes: recipes.records, prices: prices.records };
   const sync = createSyncEngine({ api, storage, stores, services, liveUpdates });
+  const chapterDownloads = createChapterDownloadStore({
+    api,
+    storage,
+    files: services.files,
+    rootDirectory: `chapters/${userId}`,
+    createId: services.createId,
+  });
   const reference = createReferenceStore(storage, (name, etag) =>
     fetchReferenceCollection(api, name, etag),
   );
@@ -63,9 +77,12 @@ export function createUserRuntime(
     liveUpdates,
     sync,
     reference,
+    chapterDownloads,
+    reading: createReadingStore(storage),
     recipeDrafts: createRecipeDraftStore(storage),
     start() {
       void reference.refresh();
+      void chapterDownloads.deleteUnusedFiles();
       const stopFunctions = [
         sync.start(),
         liveUpdates.start(),
@@ -76,6 +93,7 @@ export function createUserRuntime(
       return () => stopFunctions.forEach((stop) => stop());
     },
     wipe() {
+      chapterDownloads.wipe();
       storage.clearAll();
     },
   };

@@ -1,6 +1,7 @@
 import type { AxiosAdapter } from 'axios';
 
 import type { Haptics } from './haptics';
+import type { FileStore } from './fileStore';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { PhotoPicker } from './photoPicker';
 import type { OpenSocket } from './socket';
@@ -35,6 +36,7 @@ export interface Services {
   now(): number;
   createId(): string;
   openStorage(storageId: string): KeyValueStorage;
+  files: FileStore;
   secureStore: SecureStore;
   photoPicker: PhotoPicker;
   network: NetworkMonitor;

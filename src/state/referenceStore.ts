@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { ChapterSummary } from '@/api/types';
 import type { GuidePage } from '@/lib/content';
 import type { IngredientRef } from '@/lib/ingredient';
 import type { Preservative, ShelfLifeRule, StandardEntry } from '@/lib/referenceData';
@@ -12,6 +13,7 @@ export interface ReferenceRecords {
   preservatives: Preservative;
   'shelf-life-rules': ShelfLifeRule;
   guide: GuidePage;
+  chapters: ChapterSummary;
 }
 export type CollectionName = keyof ReferenceRecords;
 
@@ -21,6 +23,7 @@ const COLLECTION_NAMES: readonly CollectionName[] = [
   'preservatives',
   'shelf-life-rules',
   'guide',
+  'chapters',
 ];
 
 export type CollectionState<Item> =

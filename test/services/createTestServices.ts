@@ -4,6 +4,7 @@ import { createFakeApi } from './fakeApi';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createFakeSockets } from './fakeSockets';
 import { createMemoryPrinting } from './memoryPrinting';
+import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage } from './memoryStorage';
 
 export const TEST_START_TIME = Date.parse('2027-01-10T03:00:00Z');
@@ -31,6 +32,7 @@ export function createTestServices() {
       if (!storages.has(storageId)) storages.set(storageId, createMemoryStorage());
       return storages.get(storageId);
     },
+    files: createMemoryFileStore(),
     secureStore: {
       getItem: async (key) => secrets.get(key) ?? null,
       setItem: async (key, value) => void secrets.set(key, value),

@@ -1,6 +1,7 @@
 import { AxiosError } from 'axios';
 
 import { addAuthRoutes } from './authRoutes';
+import { addBookRoutes } from './bookRoutes';
 import { addReferenceRoutes } from './referenceRoutes';
 import { addSyncRoutes } from './syncRoutes';
 
@@ -55,6 +56,7 @@ export function createFakeApi({ isOnline, now }) {
 
   const getRequests = (route) => requests.filter((request) => request.route === route);
   const auth = addAuthRoutes(on, now);
+  addBookRoutes(on);
   addReferenceRoutes(on);
   const sync = addSyncRoutes(on);
   return { adapter, on, getRequests, auth, sync };

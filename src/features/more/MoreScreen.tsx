@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Info from 'lucide-react-native/icons/info';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import SettingsIcon from 'lucide-react-native/icons/settings';
+import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +35,11 @@ export function MoreScreen(): ReactNode {
           title={t('settings.more.prices')}
           onPress={() => router.push('/prices')}
         />
+        <ListRow
+          icon={Store}
+          title={t('suppliers.title')}
+          onPress={() => router.push('/suppliers')}
+        />
       </ListGroup>
       <ListGroup title={t('settings.more.reference')}>
         <ListRow
@@ -39,6 +47,7 @@ export function MoreScreen(): ReactNode {
           title={t('settings.more.standards')}
           onPress={() => router.push('/standards')}
         />
+        <ListRow icon={LifeBuoy} title={t('guide.title')} onPress={() => router.push('/guide')} />
       </ListGroup>
       <ListGroup title={t('settings.more.app')}>
         <ListRow
@@ -47,6 +56,7 @@ export function MoreScreen(): ReactNode {
           subtitle={t('settings.summary')}
           onPress={() => router.push('/settings')}
         />
+        <ListRow icon={Info} title={t('about.title')} onPress={() => router.push('/about')} />
       </ListGroup>
     </Screen>
   );

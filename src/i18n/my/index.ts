@@ -1,5 +1,10 @@
 export { default as common } from './common.json';
 export { default as markdown } from './markdown.json';
+export { default as about } from './about.json';
+export { default as guide } from './guide.json';
+export { default as suppliers } from './suppliers.json';
+export { default as practice } from './practice.json';
+export { default as learn } from './learn.json';
 export { default as validation } from './validation.json';
 export { default as editor } from './editor.json';
 export { default as errors } from './errors.json';

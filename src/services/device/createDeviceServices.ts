@@ -8,6 +8,7 @@ import type { Services } from '../services';
 import { resolveApiBaseUrl } from './apiBaseUrl';
 import { appStateMonitor } from './appState';
 import { haptics } from './haptics';
+import { deviceFileStore } from './fileStore';
 import { createNetworkMonitor } from './network';
 import { photoPicker } from './photoPicker';
 import { openSocket } from './openSocket';
@@ -22,6 +23,7 @@ export function createDeviceServices(): Services {
     now: Date.now,
     createId: randomUUID,
     openStorage: (id) => createMMKV({ id }),
+    files: deviceFileStore,
     secureStore: { getItem: getItemAsync, setItem: setItemAsync, deleteItem: deleteItemAsync },
     photoPicker,
     network: createNetworkMonitor(),

@@ -32,6 +32,7 @@ export function MarkdownTable({ cellTexts, children }: MarkdownTableProps): Reac
   return (
     <View style={styles.table}>
       <ScrollView
+        testID="markdown-table"
         horizontal
         persistentScrollbar
         contentContainerStyle={[styles.content, { width: minWidth }]}

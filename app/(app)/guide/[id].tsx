@@ -1,0 +1,1 @@
+export { GuidePageScreen as default } from '@/features/guide/GuidePageScreen';

@@ -1,0 +1,45 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { List } from '@/ui/List';
+import { ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
+
+import licenses from './licenses.json';
+
+export function LicensesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [openPackage, setOpenPackage] = useState<(typeof licenses.packages)[number] | null>(null);
+
+  return (
+    <Screen body="list" title={t('about.licenses')}>
+      <List
+        separator="divider"
+        data={licenses.packages}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            subtitle={item.license}
+            onPress={item.textIndexes.length > 0 ? () => setOpenPackage(item) : undefined}
+          />
+        )}
+      />
+      <Sheet
+        visible={openPackage !== null}
+        height="full"
+        title={openPackage?.name ?? ''}
+        subtitle={openPackage?.license}
+        onClose={() => setOpenPackage(null)}
+      >
+        {openPackage?.textIndexes.map((index) => (
+          <Text key={index} variant="note" selectable>
+            {licenses.texts[index]}
+          </Text>
+        ))}
+      </Sheet>
+    </Screen>
+  );
+}

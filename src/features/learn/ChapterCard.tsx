@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { useUserRuntime } from '@/runtime/hooks';
+import { spacing } from '@/theme';
+import { Card } from '@/ui/Card';
+import { IconTile } from '@/ui/IconTile';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { Touchable } from '@/ui/Touchable';
+
+import { ChapterDownloadButton } from './ChapterDownloadButton';
+import { CHAPTER_ICON_COMPONENTS } from './chapterIcons';
+import type { BookChapter } from './useBook';
+
+const TILE_FILLS = ['primary', 'accent', 'info'] as const;
+
+export function ChapterCard({ chapter }: { chapter: BookChapter }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { id, chapterNumber } = chapter;
+  const position = useStore(useUserRuntime().reading.state, (state) => state.positionsById[id]);
+
+  function describeProgress(): string {
+    if (position?.hasReachedEnd) return t('learn.finished');
+    if (position?.progress)
+      return t('learn.percentRead', { percent: formatNumber(position.progress * 100, 0) });
+    return t('learn.readingTime', { minutes: formatNumber(chapter.readingMinutes) });
+  }
+
+  return (
+    <Card gap="xs" padding="none" style={styles.card} testID={`chapter-${id}`}>
+      <Touchable onPress={() => router.push(`/learn/${id}`)} style={styles.summary}>
+        <IconTile
+          icon={CHAPTER_ICON_COMPONENTS[chapter.icon]}
+          fill={TILE_FILLS[chapterNumber % TILE_FILLS.length]}
+        />
+        <Stack flex gap="none">
+          <Text variant="caption" tone="secondary">
+            {`${t('learn.chapter', { number: formatNumber(chapterNumber) })} · ${describeProgress()}`}
+          </Text>
+          <Text variant="bodyStrong">{chapter.title}</Text>
+        </Stack>
+      </Touchable>
+      <ChapterDownloadButton chapter={chapter} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingRight: spacing.sm },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm + spacing.xxs,
+    paddingLeft: spacing.md,
+  },
+});

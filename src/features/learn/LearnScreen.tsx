@@ -1,0 +1,101 @@
+import { router } from 'expo-router';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Download from 'lucide-react-native/icons/download';
+import Percent from 'lucide-react-native/icons/percent';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { ErrorState } from '@/ui/ErrorState';
+import { IconButton } from '@/ui/IconButton';
+import { ListSkeleton } from '@/ui/ListSkeleton';
+import { Row } from '@/ui/Row';
+import { Screen } from '@/ui/Screen';
+import { Sheet } from '@/ui/Sheet';
+
+import { BookDownloads } from './BookDownloads';
+import { ChapterCard } from './ChapterCard';
+import { ContinueReadingCard } from './ContinueReadingCard';
+import { useBook } from './useBook';
+
+export function LearnScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { chapters, status, retry } = useBook();
+  const [isDownloadSheetOpen, setIsDownloadSheetOpen] = useState(false);
+  const hasChapters = chapters.length > 0;
+
+  return (
+    <Screen
+      header="tab"
+      eyebrow={
+        hasChapters
+          ? t('learn.chapterCount', {
+              count: chapters.length,
+              number: formatNumber(chapters.length),
+            })
+          : t('common.appName')
+      }
+      title={t('learn.title')}
+      actions={
+        hasChapters && (
+          <>
+            <IconButton
+              icon={Download}
+              label={t('learn.downloads.title')}
+              onPress={() => setIsDownloadSheetOpen(true)}
+            />
+            <IconButton
+              icon={Search}
+              label={t('learn.search.title')}
+              onPress={() => router.push('/learn/search')}
+            />
+          </>
+        )
+      }
+    >
+      <ContinueReadingCard chapters={chapters} />
+      <Row align="stretch">
+        <Button
+          flex
+          variant="secondary"
+          icon={Percent}
+          label={t('practice.title')}
+          onPress={() => router.push('/practice')}
+        />
+        <Button
+          flex
+          variant="secondary"
+          icon={ClipboardList}
+          label={t('learn.standards')}
+          onPress={() => router.push('/standards')}
+        />
+      </Row>
+      {status === 'loading' && <ListSkeleton />}
+      {status === 'error' && (
+        <ErrorState
+          variant="offline"
+          title={t('common.offline')}
+          message={t('learn.listOffline')}
+          onRetry={retry}
+        />
+      )}
+      {status === 'ready' && !hasChapters && (
+        <EmptyState title={t('learn.emptyTitle')} message={t('learn.emptyMessage')} />
+      )}
+      {chapters.map((chapter) => (
+        <ChapterCard key={chapter.id} chapter={chapter} />
+      ))}
+      <Sheet
+        visible={isDownloadSheetOpen}
+        title={t('learn.downloads.title')}
+        onClose={() => setIsDownloadSheetOpen(false)}
+      >
+        <BookDownloads chapters={chapters} />
+      </Sheet>
+    </Screen>
+  );
+}

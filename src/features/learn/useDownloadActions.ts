@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useUserRuntime } from '@/runtime/hooks';
+import { useConfirm } from '@/ui/useConfirm';
+import { useToast } from '@/ui/useToast';
+
+interface DownloadActions {
+  downloadChapters(chapterIds: string[]): void;
+  cancelDownloads(chapterIds: string[]): void;
+  /** Asks first, with `title` as the question. */
+  removeChapters(chapterIds: string[], title: string): void;
+}
+
+/** The download store's actions, with a failure shown as a toast. */
+export function useDownloadActions(): DownloadActions {
+  const { t } = useTranslation();
+  const { chapterDownloads } = useUserRuntime();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+
+  function showError(error: unknown): void {
+    showToast({ message: getErrorMessage(error), tone: 'danger' });
+  }
+
+  async function confirmRemoval(chapterIds: string[], title: string): Promise<void> {
+    const isConfirmed = await confirm({
+      title,
+      message: t('learn.downloads.removeMessage'),
+      confirmLabel: t('common.remove'),
+      isDestructive: true,
+    });
+    if (isConfirmed) chapterDownloads.removeChapters(chapterIds);
+  }
+
+  return {
+    downloadChapters: (chapterIds) =>
+      void chapterDownloads.downloadChapters(chapterIds).catch(showError),
+    cancelDownloads: chapterDownloads.cancelDownloads,
+    removeChapters: (chapterIds, title) => void confirmRemoval(chapterIds, title).catch(showError),
+  };
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Exercise, ExerciseTopic } from '@/lib/exercises';
+import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
+import { ListRow } from '@/ui/ListRow';
+import { Mascot } from '@/ui/Mascot';
+import { Notice } from '@/ui/Notice';
+import { Text } from '@/ui/Text';
+
+import { useExerciseText } from './useExerciseText';
+
+export type ExerciseOutcome = 'correct' | 'incorrect' | 'revealed';
+
+const APPEARANCES = {
+  correct: { tone: 'success', expression: 'welcome' },
+  incorrect: { tone: 'warning', expression: 'worried' },
+  revealed: { tone: 'info', expression: 'thinking' },
+} as const;
+
+const BOOK_LINKS: Record<ExerciseTopic, string> = {
+  bakersPercent: '/learn/bakers-math?section=bakers-percent',
+  scaling: '/learn/bakers-math?section=scaling',
+  bakingLoss: '/learn/bakers-math?section=baking-loss',
+  ppm: '/learn/shelf-life?section=preservatives',
+};
+
+interface ExerciseSolutionProps {
+  exercise: Exercise;
+  outcome: ExerciseOutcome;
+  typedAnswer: string;
+}
+
+export function ExerciseSolution({
+  exercise,
+  outcome,
+  typedAnswer,
+}: ExerciseSolutionProps): ReactNode {
+  const { t } = useTranslation();
+  const { rule, steps, answer } = useExerciseText(exercise);
+  const { tone, expression } = APPEARANCES[outcome];
+  return (
+    <>
+      <Notice
+        tone={tone}
+        leading={<Mascot expression={expression} size={48} />}
+        title={t(`practice.outcome.${outcome}`)}
+        message={t(outcome === 'incorrect' ? 'practice.comparison' : 'practice.answerIs', {
+          answer,
+          typedAnswer,
+        })}
+      />
+      <Card testID="exercise-working">
+        <Text role="heading" variant="label" tone="secondary">
+          {t('practice.working')}
+        </Text>
+        <Text>{rule}</Text>
+        {steps.map((step) => (
+          <Text key={step} variant="number" tone="info">
+            {step}
+          </Text>
+        ))}
+        <Divider />
+        <ListRow
+          icon={BookOpen}
+          title={t('practice.readSection')}
+          onPress={() => router.push(BOOK_LINKS[exercise.topic])}
+        />
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,160 @@
+import { calculateExactBakersPercents } from './bakersPercent';
+import { calculateBakingLoss } from './bakingLoss';
+import { calculateDoseG, calculatePpm } from './preservativeDose';
+import { removeBinaryError, roundHalfUp } from './rounding';
+import { calculateScaleFactor, scaleWeight } from './scaling';
+
+export const EXERCISE_TOPICS = ['bakersPercent', 'scaling', 'bakingLoss', 'ppm'] as const;
+export type ExerciseTopic = (typeof EXERCISE_TOPICS)[number];
+
+export type ExerciseKind = keyof typeof GENERATORS;
+
+export interface Exercise {
+  kind: ExerciseKind;
+  topic: ExerciseTopic;
+  /** The given and the intermediate values, by the names that the exercise's texts use. */
+  values: Record<string, number>;
+  /** Rounded to `decimals`. */
+  answer: number;
+  decimals: number;
+  unit: 'g' | '%' | 'ppm';
+}
+
+/** Returns a number from 0 up to but excluding 1, as `Math.random` does. */
+type Random = () => number;
+type Problem = Omit<Exercise, 'kind' | 'topic'>;
+
+function pickNumber(random: Random, min: number, max: number, step: number): number {
+  const stepCount = Math.round((max - min) / step) + 1;
+  return removeBinaryError(min + Math.floor(random() * stepCount) * step);
+}
+
+function calculatePercentOfFlour(weightG: number, flourWeightsG: number[]): number {
+  const flourLines = flourWeightsG.map((flourG) => ({ weightG: flourG, isFlour: true }));
+  return calculateExactBakersPercents([{ weightG, isFlour: false }, ...flourLines])?.[0] ?? NaN;
+}
+
+function calculateLossPct(doughG: number, bakedG: number): number {
+  const result = calculateBakingLoss(doughG, bakedG);
+  return result.status === 'ok' ? result.lossPct : NaN;
+}
+
+function generateHydration(random: Random): Problem {
+  const flourG = pickNumber(random, 400, 2000, 100);
+  const waterG = roundHalfUp(flourG * pickNumber(random, 0.52, 0.72, 0.01), -1);
+  const answer = calculatePercentOfFlour(waterG, [flourG]);
+  return { values: { flourG, waterG }, answer, decimals: 1, unit: '%' };
+}
+
+function generateTwoFlours(random: Random): Problem {
+  const breadFlourG = pickNumber(random, 600, 1600, 100);
+  const cakeFlourG = pickNumber(random, 100, 400, 50);
+  const flourG = breadFlourG + cakeFlourG;
+  const sugarG = roundHalfUp(flourG * pickNumber(random, 0.08, 0.2, 0.01), -1);
+  const answer = calculatePercentOfFlour(sugarG, [breadFlourG, cakeFlourG]);
+  return { values: { breadFlourG, cakeFlourG, flourG, sugarG }, answer, decimals: 1, unit: '%' };
+}
+
+function generateSaltWeight(random: Random): Problem {
+  const flourG = pickNumber(random, 500, 5000, 500);
+  const saltPct = pickNumber(random, 1.2, 2.2, 0.1);
+  const answer = scaleWeight(flourG, saltPct / 100);
+  return { values: { flourG, saltPct }, answer, decimals: 1, unit: 'g' };
+}
+
+function generateScaleByCount(random: Random): Problem {
+  const yieldCount = pickNumber(random, 8, 24, 4);
+  const targetCount = yieldCount * pickNumber(random, 1.25, 5, 0.25);
+  const butterG = pickNumber(random, 40, 160, 5);
+  const factor = calculateScaleFactor(
+    { yieldCount, lines: [] },
+    { mode: 'count', value: targetCount },
+  );
+  const answer = scaleWeight(butterG, factor);
+  return { values: { yieldCount, targetCount, butterG, factor }, answer, decimals: 1, unit: 'g' };
+}
+
+function generateScaleByTotal(random: Random): Problem {
+  const flourG = pickNumber(random, 500, 1500, 100);
+  const totalG = roundHalfUp(flourG * pickNumber(random, 1.7, 2, 0.1));
+  const targetG = totalG * pickNumber(random, 1.5, 6, 0.5);
+  const factor = calculateScaleFactor(
+    { yieldCount: 1, lines: [{ weightG: totalG }] },
+    { mode: 'total', value: targetG },
+  );
+  const answer = scaleWeight(flourG, factor);
+  return { values: { flourG, totalG, targetG, factor }, answer, decimals: 1, unit: 'g' };
+}
+
+function generateLossPercent(random: Random): Problem {
+  const doughG = pickNumber(random, 50, 600, 10);
+  const lostG = roundHalfUp(doughG * pickNumber(random, 0.08, 0.18, 0.01));
+  const bakedG = doughG - lostG;
+  const answer = calculateLossPct(doughG, bakedG);
+  return { values: { doughG, bakedG, lostG }, answer, decimals: 1, unit: '%' };
+}
+
+function generateDoughWeight(random: Random): Problem {
+  const doughG = pickNumber(random, 100, 700, 50);
+  const bakedG = doughG - (doughG * pickNumber(random, 8, 16, 2)) / 100;
+  const lossPct = calculateLossPct(doughG, bakedG);
+  const values = { bakedG, lossPct, remainingShare: 1 - lossPct / 100 };
+  return { values, answer: doughG, decimals: 1, unit: 'g' };
+}
+
+/** The doses stay within the sorbate limit for bread, also after baking. */
+function pickDose(random: Random): { totalG: number; ppm: number; doseG: number } {
+  const totalG = pickNumber(random, 1000, 10_000, 500);
+  const ppm = pickNumber(random, 300, 800, 100);
+  return { totalG, ppm, doseG: calculateDoseG(ppm, totalG) };
+}
+
+function generatePpm(random: Random): Problem {
+  const { totalG, doseG } = pickDose(random);
+  return {
+    values: { totalG, doseG },
+    answer: calculatePpm(doseG, totalG),
+    decimals: 0,
+    unit: 'ppm',
+  };
+}
+
+function generateDose(random: Random): Problem {
+  const { totalG, ppm, doseG } = pickDose(random);
+  return { values: { totalG, ppm }, answer: doseG, decimals: 2, unit: 'g' };
+}
+
+const GENERATORS = {
+  hydration: { topic: 'bakersPercent', generate: generateHydration },
+  scaleByCount: { topic: 'scaling', generate: generateScaleByCount },
+  lossPercent: { topic: 'bakingLoss', generate: generateLossPercent },
+  ppm: { topic: 'ppm', generate: generatePpm },
+  saltWeight: { topic: 'bakersPercent', generate: generateSaltWeight },
+  scaleByTotal: { topic: 'scaling', generate: generateScaleByTotal },
+  doughWeight: { topic: 'bakingLoss', generate: generateDoughWeight },
+  dose: { topic: 'ppm', generate: generateDose },
+  twoFlours: { topic: 'bakersPercent', generate: generateTwoFlours },
+} as const;
+
+export const EXERCISE_KINDS = Object.keys(GENERATORS) as ExerciseKind[];
+
+export function generateExercise(kind: ExerciseKind, random: Random): Exercise {
+  const { topic, generate } = GENERATORS[kind];
+  const problem = generate(random);
+  return { ...problem, kind, topic, answer: roundHalfUp(problem.answer, problem.decimals) };
+}
+
+/** Cycles through the kinds of `topic`, or through every kind when `topic` is null. */
+export function getNextKind(
+  topic: ExerciseTopic | null,
+  previousKind?: ExerciseKind,
+): ExerciseKind {
+  const kinds = EXERCISE_KINDS.filter((kind) => topic === null || GENERATORS[kind].topic === topic);
+  const previousIndex = previousKind ? kinds.indexOf(previousKind) : -1;
+  return kinds[(previousIndex + 1) % kinds.length] ?? 'hydration';
+}
+
+/** An answer with more decimals than the exercise asks for is rounded first. */
+export function isCorrectAnswer({ answer, decimals }: Exercise, givenAnswer: number): boolean {
+  return roundHalfUp(givenAnswer, decimals) === answer;
+}

@@ -1,0 +1,142 @@
+import { SUPPLIERS } from '../fixtures/suppliers';
+import { expect, test } from './fixtures';
+
+const GUIDE_PAGES = ['recipes', 'prices'].map((id) => ({
+  id,
+  titleMy: 'ဖော်မြူလာ ရေးခြင်း',
+  bodyMy:
+    'ပါဝင်ပစ္စည်းနှင့် အလေးချိန်ကို ထည့်ပါ။\n\n## အဆင့်များ\n\n1. **ဖန်တီးပါ** ကို နှိပ်ပါ။\n2. [ဈေးနှုန်း](/prices) ထည့်ပါ။',
+  titleEn: 'Writing a recipe',
+  bodyEn:
+    'Enter each ingredient and its weight.\n\n## Steps\n\n1. Tap **Create**.\n2. Add [prices](/prices).',
+}));
+
+const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
+
+function serveJson(device, path, json) {
+  return device.page.route(`${device.apiUrl}${path}`, (route) =>
+    route.fulfill({ json, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+}
+
+test('learn tab, downloads and search', async ({ page, device, t, capture }) => {
+  await device.signIn({ path: '/learn' });
+  await page.getByTestId('chapter-flour').waitFor();
+  await capture('learn-new');
+
+  await pressButton(page, t('learn.search.title'));
+  await page.getByText(t('learn.search.noDownloads')).waitFor();
+  await capture('learn-search-no-downloads');
+  await pressButton(page, t('common.back'));
+
+  await page.getByTestId('chapter-flour').getByRole('button').last().click();
+  await expect(page.getByTestId('chapter-flour')).not.toContainText(/kB|%/);
+  await page.goto('/learn/flour?section=gluten');
+  await page.getByTestId('block-gluten/0').waitFor();
+  await pressButton(page, t('common.back'));
+  await page.goto('/learn');
+  await page.route(`${device.apiUrl}/images/*`, () => undefined);
+  await page.getByTestId('chapter-yeast').getByRole('button').last().click();
+  await capture('learn-reading');
+  await pressButton(page, t('learn.downloads.title'));
+  await capture('learn-downloads');
+
+  await page.goto('/learn/search');
+  await page.getByRole('searchbox').fill('ဂလူတင်');
+  await page.getByTestId('search-result').first().waitFor();
+  await capture('learn-search');
+  await page.getByTestId('search-result').nth(2).click();
+  await page.getByTestId('reader-scroll').waitFor();
+  await capture('reader-search-result');
+
+  await device.goOffline();
+  await page.goto('/learn/sugar');
+  await page.getByText(t('common.offline')).waitFor();
+  await capture('reader-offline');
+});
+
+test('reader', async ({ page, device, t, capture }) => {
+  await device.signIn({ path: '/learn/bakers-math?section=bakers-percent' });
+  await page.getByTestId('reader-scroll').waitFor();
+  await capture('reader-section', { height: 1500 });
+  await pressButton(page, t('learn.reader.contents'));
+  await capture('reader-contents');
+  await pressButton(page, t('common.close'));
+  await page.getByTestId('markdown-image').first().click();
+  await pressButton(page, t('markdown.zoomIn'));
+  await capture('reader-image');
+  await pressButton(page, t('common.close'));
+  await page.getByTestId('block-end').scrollIntoViewIfNeeded();
+  await capture('reader-end');
+  await pressButton(page, t('learn.reader.textSize'));
+  await pressButton(page, t('learn.reader.largerText'));
+  await capture('reader-text-size');
+});
+
+test('each chapter, its diagrams and its tables', async ({ page, device }, { project }) => {
+  test.slow();
+  const { api } = await device.signIn({ path: null });
+  for (const { id } of await (await api.get('/chapters')).json()) {
+    const pathPrefix = `screenshots/${project.name}/book/${id}`;
+    await page.goto(`/learn/${id}`);
+    await page.getByTestId('reader-scroll').waitFor();
+    await page.screenshot({ path: `${pathPrefix}.png` });
+    for (const kind of ['image', 'table']) {
+      for (const [index, element] of (await page.getByTestId(`markdown-${kind}`).all()).entries()) {
+        await element.screenshot({ path: `${pathPrefix}-${kind}-${index + 1}.png` });
+      }
+    }
+  }
+});
+
+test('practice', async ({ page, device, t, capture }) => {
+  await device.signIn({ path: '/practice' });
+  await page.getByTestId('exercise-question').waitFor();
+  await capture('practice-question');
+  await pressButton(page, t('practice.reveal'));
+  await page.getByRole('radio', { name: t('practice.topics.bakingLoss') }).click();
+  await page.getByLabel(t('practice.yourAnswer')).fill('99');
+  await pressButton(page, t('practice.check'));
+  await page.getByTestId('exercise-working').waitFor();
+  await capture('practice-working');
+});
+
+test('suppliers', async ({ page, device, t, capture }) => {
+  await serveJson(device, '/suppliers', []);
+  await device.signIn({ path: '/suppliers' });
+  await page.getByText(t('suppliers.emptyTitle')).waitFor();
+  await capture('suppliers-empty');
+
+  await serveJson(device, '/suppliers', SUPPLIERS);
+  await page.reload();
+  await page.getByTestId('supplier-card').first().waitFor();
+  await capture('suppliers-list');
+  await page.getByTestId('supplier-card').first().click();
+  await page.getByText(t('suppliers.products')).waitFor();
+  await capture('suppliers-detail');
+
+  await page.unrouteAll();
+  await device.goOffline();
+  await page.goto('/suppliers');
+  await page.getByText(t('common.offline')).waitFor();
+  await capture('suppliers-offline');
+});
+
+test('user guide and about', async ({ page, device, t, capture }) => {
+  await serveJson(device, '/guide', GUIDE_PAGES);
+  await device.signIn({ path: '/guide' });
+  await page.getByRole('searchbox').waitFor();
+  await capture('guide-list');
+  await page.goto('/guide/recipes');
+  await page.getByText(t('guide.nextPage')).waitFor();
+  await capture('guide-page');
+
+  await page.goto('/about');
+  await page.getByText('GB 2760', { exact: true }).waitFor();
+  await capture('about', { height: 1700 });
+  await pressButton(page, t('about.licenses'));
+  await page.getByText('axios').waitFor();
+  await capture('about-licenses');
+  await page.getByText('axios').click();
+  await capture('about-license-text');
+});
