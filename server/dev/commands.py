@@ -1,4 +1,6 @@
-"""`flask dev prepare` and `flask dev destroy`."""
+"""`flask dev prepare|sessions|destroy`."""
+
+import json
 
 import click
 import flask_migrate
@@ -8,7 +10,8 @@ from sqlalchemy.exc import DBAPIError
 
 from dev import storage
 from dev.sample_suppliers import add_sample_suppliers
-from montsaya.auth.models import Role
+from montsaya.auth.models import Role, User
+from montsaya.auth.sessions import start_session
 from montsaya.auth.users import get_or_create_user
 from montsaya.background import REDIS_TIMEOUTS
 from montsaya.content.seed import seed_command
@@ -34,6 +37,18 @@ def prepare_database(context: click.Context) -> None:
         get_or_create_user(phone).role = role
         click.echo(f"Test login ({role}): {phone.replace('+95', '0')}")
     db.session.commit()
+
+
+@dev_commands.command("sessions")
+@click.argument("account_count", type=int)
+@click.argument("device_count", type=int)
+def create_sessions(account_count: int, device_count: int) -> None:
+    """Create accounts that have no phone number, and print their devices' tokens as JSON."""
+    users = [User() for _ in range(account_count)]
+    db.session.add_all(users)
+    db.session.commit()
+    accounts = [[start_session(user) for _ in range(device_count)] for user in users]
+    click.echo(json.dumps(accounts, default=vars))
 
 
 @dev_commands.command("destroy")

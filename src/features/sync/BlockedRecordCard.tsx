@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { usePrices } from '@/hooks/usePrices';
+import { useRecipe } from '@/hooks/useRecipes';
+import { parseIngredientKey } from '@/lib/ingredientKey';
+import { useUserRuntime } from '@/runtime/hooks';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+
+import { useRejectionReason } from './useRejectionReason';
+import { STATUS_STYLES, type BlockedRecord } from './useSyncStatus';
+
+/** Names a record that waits for the user, and opens the screen on which to settle it. */
+export function BlockedRecordCard({ record }: { record: BlockedRecord }): ReactNode {
+  const { kind, key, syncState } = record;
+  const { t } = useTranslation();
+  const user = useUserRuntime();
+  const getRejectionReason = useRejectionReason();
+  const getIngredientNames = useIngredientNames();
+  const recipe = useRecipe(kind === 'recipe' ? key : undefined);
+  const price = usePrices().get(key);
+  const priceRejectionCode = useStore(
+    user.prices.records.state,
+    () => user.prices.records.read(key)?.rejectionCode,
+  );
+  const isConflict = syncState === 'conflict';
+
+  const title =
+    kind === 'recipe'
+      ? (recipe?.name ?? t('sync.conflict.deleted'))
+      : t('sync.priceOf', { name: getIngredientNames(parseIngredientKey(key, price?.customName)).name });
+
+  function openRecord(): void {
+    if (kind === 'price') router.push('/prices');
+    else router.push(isConflict ? `/recipes/${key}/conflict` : `/recipes/${key}`);
+  }
+
+  return (
+    <Card padding="md">
+      <ListRow
+        leading={<Icon {...STATUS_STYLES[syncState]} />}
+        title={title}
+        subtitle={
+          isConflict
+            ? t('sync.state.conflict')
+            : getRejectionReason(recipe?.rejectionCode ?? priceRejectionCode)
+        }
+        onPress={openRecord}
+      />
+    </Card>
+  );
+}

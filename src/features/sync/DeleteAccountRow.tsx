@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeApiError } from '@/api/apiError';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useAppRuntime, useUserRuntime } from '@/runtime/hooks';
+import { ListRow } from '@/ui/ListRow';
+import { useConfirm } from '@/ui/useConfirm';
+import { useToast } from '@/ui/useToast';
+
+export function DeleteAccountRow(): ReactNode {
+  const { t } = useTranslation();
+  const { endSession } = useAppRuntime();
+  const { api } = useUserRuntime();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const getErrorMessage = useErrorMessage();
+
+  const deletion = useMutation({
+    mutationFn: () => api.delete('/account'),
+    // The phone is wiped only once the server has confirmed.
+    onSuccess: () => endSession('account_deleted'),
+    onError(error) {
+      const { code } = describeApiError(error);
+      // A repeat after a lost response gets this code, and the session has then ended already.
+      if (code === 'account_deleted') return;
+      const message = code === 'offline' ? t('sync.deleteAccount.offline') : getErrorMessage(error);
+      showToast({ tone: 'danger', message });
+    },
+  });
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('sync.deleteAccount.title'),
+      message: t('sync.deleteAccount.message'),
+      confirmLabel: t('sync.deleteAccount.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate();
+  }
+
+  return (
+    <ListRow
+      icon={UserX}
+      tone="danger"
+      title={t(deletion.isPending ? 'sync.deleteAccount.pending' : 'sync.deleteAccount.row')}
+      chevron={false}
+      disabled={deletion.isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}

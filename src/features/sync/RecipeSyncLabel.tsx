@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SyncState } from '@/state/records/storedRecord';
+
+import { StatusLabel } from './StatusLabel';
+
+export function RecipeSyncLabel({ syncState }: { syncState: SyncState }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StatusLabel testID="recipe-sync-state" status={syncState} label={t(`sync.state.${syncState}`)} />
+  );
+}

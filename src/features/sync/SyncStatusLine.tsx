@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { Touchable } from '@/ui/Touchable';
+
+import { StatusLabel } from './StatusLabel';
+import { useSyncStatus } from './useSyncStatus';
+
+/** The line above the recipe list's title. It opens the sync screen. */
+export function SyncStatusLine({ recipeCount }: { recipeCount: number }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { status, conflictCount, rejectedCount } = useSyncStatus();
+  const label =
+    status === 'synced' && recipeCount === 0
+      ? t('sync.state.synced')
+      : t(`sync.line.${status}`, {
+          recipeCount: formatNumber(recipeCount),
+          conflictCount: formatNumber(conflictCount),
+          rejectedCount: formatNumber(rejectedCount),
+        });
+
+  return (
+    <Touchable testID="sync-status" onPress={() => router.push('/sync')} style={styles.line}>
+      <StatusLabel status={status} label={label} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The touch target overlaps the surrounding space instead of adding to it.
+  line: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -spacing.md, zIndex: 1 },
+});

@@ -1,0 +1,132 @@
+/**
+ * What can happen to a device in one step. Each edit carries a unique marker in `method`, and
+ * `history` records markers from what the user saw, independently of the protocol's ids.
+ */
+import { keepAllVersions, keepVersion } from '@/state/recipeConflicts';
+import { SaveError } from '@/state/records/errors';
+import { buildPriceContent, buildRecipeContent } from '@test/fixtures/records';
+
+import { sendOverHttp } from '../support/client';
+import { assertExpectedError } from './device';
+
+export function createHistory() {
+  return {
+    savedMarkers: new Set(),
+    /** Seen by the user, and then overwritten, deleted or not chosen. */
+    supersededMarkers: new Set(),
+    /** Chosen in a conflict, which saves the same content again. */
+    keptMarkers: new Set(),
+    markerCount: 0,
+  };
+}
+
+export const listMarkers = (versions) => versions.flatMap(({ content }) => content?.method ?? []);
+const addAll = (set, markers) => markers.forEach((marker) => set.add(marker));
+
+function pickRecipe({ device, random }, syncState = undefined) {
+  const { recipes } = device.client;
+  const summaries = recipes.getSummaries();
+  const candidates = summaries.filter((summary) => !syncState || summary.syncState === syncState);
+  const id = random.pick(candidates)?.id;
+  return id && { ...recipes.getRecipe(id), versions: recipes.records.read(id).revisions };
+}
+
+function saveEdit({ device, history }, base) {
+  const content = buildRecipeContent({ method: `edit-${++history.markerCount}` });
+  if (base) device.client.recipes.saveRecipe(base, content);
+  else device.client.recipes.createRecipe(content);
+  history.savedMarkers.add(content.method);
+  if (base) history.supersededMarkers.add(base.method);
+}
+
+function deleteRecipe(step) {
+  const recipe = pickRecipe(step);
+  if (!recipe) return;
+  step.device.client.recipes.deleteRecipe(recipe.id);
+  addAll(step.history.supersededMarkers, listMarkers(recipe.versions));
+}
+
+function keepOneVersion(step) {
+  const conflict = pickRecipe(step, 'conflict');
+  if (!conflict) return;
+  const kept = step.random.pick(conflict.versions);
+  keepVersion(step.device.client.recipes.records, conflict, kept.content);
+  const discarded = listMarkers(conflict.versions).filter((marker) => marker !== kept.content?.method);
+  addAll(step.history.supersededMarkers, discarded);
+  addAll(step.history.keptMarkers, listMarkers([kept]));
+}
+
+function keepEveryVersion(step) {
+  const conflict = pickRecipe(step, 'conflict');
+  if (!conflict) return;
+  addAll(step.history.keptMarkers, listMarkers(conflict.versions));
+  keepAllVersions(step.device.client.recipes.records, conflict, (name) => name);
+}
+
+function changePrice({ device, random }) {
+  const ingredientKey = random.pick(['custom:flour', 'custom:sugar']);
+  const packPriceMmk = random.drawInteger(5) * 1000;
+  if (packPriceMmk === 0) device.client.prices.deletePrice(ingredientKey);
+  else device.client.prices.savePrice(buildPriceContent({ ingredientKey, packPriceMmk }));
+}
+
+function saveOpenedRecipe(step) {
+  const { openedRecipe } = step.device;
+  step.device.openedRecipe = undefined;
+  if (openedRecipe) saveEdit(step, openedRecipe);
+}
+
+/** Moves the oldest exchange one leg further: to the server, or back to the phone. */
+export async function advanceExchange({ device }, options = undefined) {
+  const [exchange] = device.exchanges;
+  if (exchange?.isDelivered()) await device.exchanges.shift().deliverResponse();
+  else await exchange?.deliverRequest(options);
+}
+
+export async function completeSync({ device }) {
+  const sync = device.client.sync.syncNow();
+  let isComplete = false;
+  void sync.then(() => (isComplete = true));
+  while (!isComplete) {
+    await advanceExchange({ device });
+    await new Promise(setImmediate);
+  }
+}
+
+async function repeatPush({ device, random }) {
+  const config = random.pick(device.sentPushes);
+  if (config) await sendOverHttp({ ...config, signal: undefined }).catch(assertExpectedError);
+}
+
+const WEIGHTED_ACTIONS = [
+  [2, (step) => saveEdit(step)],
+  [12, (step) => saveEdit(step, pickRecipe(step))],
+  [3, (step) => (step.device.openedRecipe = pickRecipe(step))],
+  [3, saveOpenedRecipe],
+  [2, deleteRecipe],
+  [3, keepOneVersion],
+  [2, keepEveryVersion],
+  [4, changePrice],
+  [7, completeSync],
+  [24, (step) => advanceExchange(step)],
+  [3, (step) => advanceExchange(step, { isTokenExpired: true })],
+  // Before delivery this loses the request, and after it the response.
+  [7, ({ device }) => device.exchanges.shift()?.drop()],
+  [4, repeatPush],
+  [2, ({ device }) => device.skewClock()],
+  [1, ({ device }) => device.restart()],
+  [3, ({ device, random }) => device.crashAfterWrites(random.drawInteger(8))],
+];
+
+const ACTIONS = WEIGHTED_ACTIONS.flatMap(([weight, action]) => Array(weight).fill(action));
+
+export async function runRandomAction(step) {
+  try {
+    await step.random.pick(ACTIONS)(step);
+  } catch (error) {
+    // The save reported its failure, so it does not count as saved.
+    if (!(error instanceof SaveError)) throw error;
+  }
+  await new Promise(setImmediate);
+  if (step.device.hasCrashed) step.device.restart();
+}

@@ -1,0 +1,62 @@
+/** Runs the real API on loopback, with a database and a Redis prefix of its own. */
+import { execFile, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
+
+import type { TokenPair } from '@/api/tokenManager';
+
+import { PYTHON, SERVER_DIRECTORY } from '../../../dev/paths';
+import { getApiArguments, getFlaskArguments } from '../../../dev/serverCommands';
+
+export const SECRET_KEY = 'integration-test-key-that-protects-nothing';
+
+export async function createBackend() {
+  const runName = `montsaya_integration_${randomUUID().slice(0, 8)}`;
+  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
+  databaseUrl.pathname = runName;
+  const env = { ...process.env, DATABASE_URL: databaseUrl.href, REDIS_PREFIX: runName, SECRET_KEY };
+  const stopFunctions: (() => Promise<unknown>)[] = [];
+
+  async function runFlask(...command: string[]) {
+    const options = { cwd: SERVER_DIRECTORY, env, maxBuffer: Infinity };
+    return (await promisify(execFile)(PYTHON, getFlaskArguments(...command), options)).stdout;
+  }
+
+  /** Starts one more API process, and returns its address. */
+  async function startApi(overrides: Record<string, string> = {}) {
+    const child = spawn(PYTHON, getApiArguments('127.0.0.1:0'), {
+      cwd: SERVER_DIRECTORY,
+      env: { ...env, ...overrides },
+      stdio: ['ignore', 'ignore', 'pipe'],
+    });
+    const exit = once(child, 'exit');
+    stopFunctions.push(() => (child.kill(), exit));
+    const url = await new Promise<string>((resolve, reject) => {
+      void exit.then(() => reject(new Error('The API exited before it listened.')));
+      createInterface(child.stderr).on('line', (line) => {
+        const address = /Listening at: (\S+)/.exec(line)?.[1];
+        if (address) resolve(address);
+      });
+    });
+    await fetch(`${url}/health`);
+    return url;
+  }
+
+  /** Returns the tokens of each device of each new account. */
+  async function createAccounts(accountCount: number, deviceCount: number): Promise<TokenPair[][]> {
+    const json = await runFlask('dev', 'sessions', String(accountCount), String(deviceCount));
+    return JSON.parse(json).map((sessions: Record<string, string>[]) =>
+      sessions.map((pair) => ({ accessToken: pair.access_token, refreshToken: pair.refresh_token })),
+    );
+  }
+
+  async function destroy() {
+    await Promise.all(stopFunctions.map((stop) => stop()));
+    await runFlask('dev', 'destroy', '--yes');
+  }
+
+  await runFlask('dev', 'prepare');
+  return { databaseUrl: databaseUrl.href, runFlask, startApi, createAccounts, destroy };
+}
