@@ -4,6 +4,7 @@ from montsaya.auth.tasks import delete_expired_sign_in_data
 from montsaya.background import enqueue
 from tests.auth.helpers import get_error, post_code, post_refresh, post_verify, post_wrong_codes
 from tests.network import open_hanging_port, open_refusing_port
+from tests.sync.helpers import build_new_recipes
 
 
 @pytest.fixture(params=[open_refusing_port, open_hanging_port], ids=["refusing", "hanging"])
@@ -23,6 +24,22 @@ def test_sign_in_works_without_redis(app_without_redis, code_sender):
     post_code(client)
 
     assert post_verify(client, code_sender.last_code).status_code == 200
+
+
+def test_sync_works_without_redis(app_without_redis, user):
+    client = app_without_redis.test_client()
+    client.environ_base.update(user.client.environ_base)
+
+    client.post("/sync/push", json={"recipes": build_new_recipes(1)})
+
+    assert len(client.get("/sync/pull").json["recipes"]) == 1
+
+
+def test_account_deletion_works_without_redis(app_without_redis, user):
+    client = app_without_redis.test_client()
+    client.environ_base.update(user.client.environ_base)
+
+    assert client.delete("/account").status_code == 204
 
 
 def test_code_locks_without_redis(app_without_redis, code_sender):

@@ -1,4 +1,5 @@
 import { buildPriceContent, buildRecipeContent } from '@test/fixtures/records';
+import { storeServerRecipe } from '@test/fixtures/serverRecipe';
 import { createErrorResponse } from '@test/services/fakeApi';
 import { startUser } from '@test/startUser';
 
@@ -10,11 +11,6 @@ const listSyncStates = (user) => user.recipes.getSummaries().map(({ syncState })
 const failWith = (status, code, options) => () => createErrorResponse(status, code, options);
 const buildWeighedRecipe = (weightG) =>
   buildRecipeContent({ lines: [{ id: 'a', customName: 'Water', weightG, isFlour: false }] });
-
-function storeRemoteRecipe(fakeApi, key, content = buildRecipeContent()) {
-  const revision = { id: crypto.randomUUID(), updatedAt: '2027-01-09T00:00:00.000Z', content };
-  fakeApi.sync.storeRecord('recipes', { key, revisions: [revision] });
-}
 
 function createRecipes(user, count, fields = {}) {
   return Array.from({ length: count }, () => user.recipes.createRecipe(buildRecipeContent(fields)));
@@ -53,8 +49,8 @@ describe('triggers', () => {
       (services) => [false, true].forEach((value) => services.setForeground(value)),
     ],
   ])('pulls after %s', async (_name, trigger) => {
-    const { user, services, fakeApi } = await startUser();
-    storeRemoteRecipe(fakeApi, 'remote');
+    const { user, services } = await startUser();
+    storeServerRecipe(services, 'remote', buildRecipeContent());
 
     trigger(services);
     await settle();
@@ -112,10 +108,10 @@ describe('an edit during a request', () => {
   });
 
   it('is not overwritten by a pull', async () => {
-    const { user, fakeApi } = await startUser();
+    const { user, services, fakeApi } = await startUser();
     const id = user.recipes.createRecipe(buildWeighedRecipe(600));
     await settle();
-    storeRemoteRecipe(fakeApi, id, buildWeighedRecipe(700));
+    storeServerRecipe(services, id, buildWeighedRecipe(700));
     const page = {
       recipes: [fakeApi.sync.recipes.get(id)],
       prices: [],

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/features/auth/useSignOut';
+import { DeleteAccountRow } from '@/features/sync/DeleteAccountRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatPhoneNumber } from '@/lib/phoneNumber';
 import { UNIT_SYSTEMS } from '@/lib/preferences';
@@ -81,6 +82,7 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/disclaimer')}
         />
         <ListRow icon={LogOut} title={t('settings.signOut')} chevron={false} onPress={signOut} />
+        <DeleteAccountRow />
       </ListGroup>
     </Screen>
   );

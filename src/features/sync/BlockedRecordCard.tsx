@@ -33,7 +33,9 @@ export function BlockedRecordCard({ record }: { record: BlockedRecord }): ReactN
   const title =
     kind === 'recipe'
       ? (recipe?.name ?? t('sync.conflict.deleted'))
-      : t('sync.priceOf', { name: getIngredientNames(parseIngredientKey(key, price?.customName)).name });
+      : t('sync.priceOf', {
+          name: getIngredientNames(parseIngredientKey(key, price?.customName)).name,
+        });
 
   function openRecord(): void {
     if (kind === 'price') router.push('/prices');

@@ -8,6 +8,10 @@ import { StatusLabel } from './StatusLabel';
 export function RecipeSyncLabel({ syncState }: { syncState: SyncState }): ReactNode {
   const { t } = useTranslation();
   return (
-    <StatusLabel testID="recipe-sync-state" status={syncState} label={t(`sync.state.${syncState}`)} />
+    <StatusLabel
+      testID="recipe-sync-state"
+      status={syncState}
+      label={t(`sync.state.${syncState}`)}
+    />
   );
 }

@@ -58,7 +58,12 @@ export function SyncScreen(): ReactNode {
       title={t('sync.title')}
       body="list"
       footer={
-        <Button label={t('sync.syncNow')} icon={RefreshCw} loading={refreshing} onPress={onRefresh} />
+        <Button
+          label={t('sync.syncNow')}
+          icon={RefreshCw}
+          loading={refreshing}
+          onPress={onRefresh}
+        />
       }
     >
       <List

@@ -33,5 +33,10 @@ export function SyncStatusLine({ recipeCount }: { recipeCount: number }): ReactN
 
 const styles = StyleSheet.create({
   // The touch target overlaps the surrounding space instead of adding to it.
-  line: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -spacing.md, zIndex: 1 },
+  line: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginVertical: -spacing.md,
+    zIndex: 1,
+  },
 });

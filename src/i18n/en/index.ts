@@ -8,6 +8,7 @@ export { default as learn } from './learn.json';
 export { default as validation } from './validation.json';
 export { default as editor } from './editor.json';
 export { default as errors } from './errors.json';
+export { default as sync } from './sync.json';
 export { default as ui } from './ui.json';
 export { default as reference } from './reference.json';
 export { default as recipes } from './recipes.json';

@@ -51,7 +51,9 @@ function keepOneVersion(step) {
   if (!conflict) return;
   const kept = step.random.pick(conflict.versions);
   keepVersion(step.device.client.recipes.records, conflict, kept.content);
-  const discarded = listMarkers(conflict.versions).filter((marker) => marker !== kept.content?.method);
+  const discarded = listMarkers(conflict.versions).filter(
+    (marker) => marker !== kept.content?.method,
+  );
   addAll(step.history.supersededMarkers, discarded);
   addAll(step.history.keptMarkers, listMarkers([kept]));
 }

@@ -1,22 +1,12 @@
-import { createHmac } from 'node:crypto';
-
 import { AxiosError } from 'axios';
 
 import { limitWrites } from '@test/services/faultyStorage';
 import { createMemoryStorage } from '@test/services/memoryStorage';
 
-import { SECRET_KEY } from '../support/backend';
 import { createClient, createClientServices, sendOverHttp } from '../support/client';
+import { resignToken } from '../support/tokens';
 
 const DAY_MS = 86_400_000;
-
-/** Returns the same token, correctly signed, with an expiry in the past. */
-function expireToken(token) {
-  const [header, payload] = token.split('.');
-  const claims = { ...JSON.parse(Buffer.from(payload, 'base64url').toString()), exp: 1 };
-  const signedPart = `${header}.${Buffer.from(JSON.stringify(claims)).toString('base64url')}`;
-  return `${signedPart}.${createHmac('sha256', SECRET_KEY).update(signedPart).digest('base64url')}`;
-}
 
 /**
  * A phone whose requests wait in `exchanges` until the simulation delivers or drops them.
@@ -53,7 +43,7 @@ export async function createSimulatedDevice({ apiUrl, tokenPair, random, address
         async deliverRequest({ isTokenExpired = false } = {}) {
           const headers = config.headers.concat();
           const token = headers.Authorization?.replace('Bearer ', '');
-          if (token && isTokenExpired) headers.Authorization = `Bearer ${expireToken(token)}`;
+          if (token && isTokenExpired) headers.Authorization = `Bearer ${resignToken(token, 1)}`;
           if (config.url === '/sync/push') device.sentPushes.push(config);
           response = sendOverHttp({ ...config, headers });
           await response.catch(assertExpectedError);

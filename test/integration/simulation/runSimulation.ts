@@ -12,7 +12,10 @@ function readRecords({ state, read }) {
 }
 
 function readDevice({ client }) {
-  return { recipes: readRecords(client.recipes.records), prices: readRecords(client.prices.records) };
+  return {
+    recipes: readRecords(client.recipes.records),
+    prices: readRecords(client.prices.records),
+  };
 }
 
 /** Runs random steps on the devices of one account, lets the faults end, and reports the result. */

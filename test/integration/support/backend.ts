@@ -48,7 +48,10 @@ export async function createBackend() {
   async function createAccounts(accountCount: number, deviceCount: number): Promise<TokenPair[][]> {
     const json = await runFlask('dev', 'sessions', String(accountCount), String(deviceCount));
     return JSON.parse(json).map((sessions: Record<string, string>[]) =>
-      sessions.map((pair) => ({ accessToken: pair.access_token, refreshToken: pair.refresh_token })),
+      sessions.map((pair) => ({
+        accessToken: pair.access_token,
+        refreshToken: pair.refresh_token,
+      })),
     );
   }
 

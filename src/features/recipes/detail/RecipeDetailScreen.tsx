@@ -7,6 +7,8 @@ import { EstimateSection } from '@/features/estimates/EstimateSection';
 import { DoseCard } from '@/features/estimates/preservative/DoseCard';
 import { PreservativeReview } from '@/features/estimates/preservative/PreservativeReview';
 import { PrintRecipeButton } from '@/features/print/PrintRecipeButton';
+import { RecipeSyncLabel } from '@/features/sync/RecipeSyncLabel';
+import { RecipeSyncNotice } from '@/features/sync/RecipeSyncNotice';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe } from '@/hooks/useRecipes';
 import { calculateRecipeCost } from '@/lib/cost';
@@ -33,6 +35,7 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
 
   return (
     <Screen
+      eyebrow={<RecipeSyncLabel syncState={recipe.syncState} />}
       title={recipe.name}
       footer={
         <Row justify="flex-end">
@@ -50,6 +53,7 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
         </>
       }
     >
+      <RecipeSyncNotice recipe={recipe} />
       <PreservativeReview recipe={recipe} />
       <CostCard cost={cost} onPressMissingPrices={() => router.push('/prices')} />
       <RecipeTiles recipe={recipe} />

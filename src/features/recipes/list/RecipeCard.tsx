@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { WaterActivityBadge } from '@/features/estimates/WaterActivityBadge';
+import { RecipeSyncLabel } from '@/features/sync/RecipeSyncLabel';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe } from '@/hooks/useRecipes';
@@ -65,6 +66,7 @@ export function RecipeCard({ recipeId }: { recipeId: string }): ReactNode {
         <Badge label={t(`common.productType.${recipe.productType}`)} />
         <WaterActivityBadge lines={recipe.lines} />
       </Row>
+      {recipe.syncState !== 'synced' && <RecipeSyncLabel syncState={recipe.syncState} />}
     </Card>
   );
 }

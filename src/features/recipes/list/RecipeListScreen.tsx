@@ -4,6 +4,10 @@ import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DownloadProgress } from '@/features/sync/DownloadProgress';
+import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
+import { useIsAwaitingFirstPull } from '@/features/sync/useIsAwaitingFirstPull';
+import { useManualSync } from '@/features/sync/useManualSync';
 import { useRecipeSummaries } from '@/hooks/useRecipes';
 import type { ProductType } from '@/lib/recipe';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -11,6 +15,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Fab } from '@/ui/Fab';
 import { IconButton } from '@/ui/IconButton';
 import { List } from '@/ui/List';
+import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
 
@@ -31,6 +36,8 @@ export function RecipeListScreen(): ReactNode {
   const [productType, setProductType] = useState<ProductType | null>(null);
   const deferredQuery = useDeferredValue(query);
   const hasRecipes = summaries.length > 0;
+  const isLoading = useIsAwaitingFirstPull() && !hasRecipes;
+  const refreshProps = useManualSync();
 
   function clearFilters(): void {
     setQuery('');
@@ -68,6 +75,7 @@ export function RecipeListScreen(): ReactNode {
     <Screen
       header="tab"
       body="list"
+      eyebrow={<SyncStatusLine recipeCount={summaries.length} />}
       title={t('recipes.list.title')}
       actions={
         <IconButton
@@ -86,8 +94,14 @@ export function RecipeListScreen(): ReactNode {
         data={filterRecipes(summaries, deferredQuery, productType)}
         keyExtractor={(summary) => summary.id}
         renderItem={({ item }) => <RecipeCard recipeId={item.id} />}
-        ListHeaderComponent={RecipeListNotices}
-        ListEmptyComponent={emptyState}
+        ListHeaderComponent={
+          <>
+            <DownloadProgress />
+            <RecipeListNotices />
+          </>
+        }
+        ListEmptyComponent={isLoading ? <ListSkeleton /> : emptyState}
+        {...refreshProps}
       />
     </Screen>
   );

@@ -53,7 +53,9 @@ function VersionChooser({ conflict }: { conflict: RecipeConflict }): ReactNode {
     <Screen
       title={t('sync.conflict.title')}
       footer={
-        hasSeveralEdits && <Button label={t('sync.conflict.keepAll')} icon={Copy} onPress={keepAll} />
+        hasSeveralEdits && (
+          <Button label={t('sync.conflict.keepAll')} icon={Copy} onPress={keepAll} />
+        )
       }
     >
       <Text tone="secondary">

@@ -48,7 +48,11 @@ export function VersionCard({
         </Stack>
         {isInUse && <Badge tone="info" label={t('sync.conflict.inUse')} />}
       </Row>
-      {isDeleted ? <Notice tone="warning" icon={Trash} message={t('sync.conflict.deleted')} /> : children}
+      {isDeleted ? (
+        <Notice tone="warning" icon={Trash} message={t('sync.conflict.deleted')} />
+      ) : (
+        children
+      )}
       <Button
         variant="secondary"
         icon={isDeleted ? Trash : Check}

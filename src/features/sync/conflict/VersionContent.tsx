@@ -47,7 +47,10 @@ export function VersionContent({
       {(isMethodDifferent || (showsAll && !!recipe.method)) && (
         <ComparisonRow row={methodRow}>
           {recipe.method?.split('\n').map((line, index) => (
-            <Text key={index} variant={comparison.sharedMethodLines.has(line) ? 'note' : 'bodyStrong'}>
+            <Text
+              key={index}
+              variant={comparison.sharedMethodLines.has(line) ? 'note' : 'bodyStrong'}
+            >
               {line}
             </Text>
           ))}
