@@ -1,7 +1,6 @@
 import { AxiosError } from 'axios';
 
 import { limitWrites } from '@test/services/faultyStorage';
-import { createMemoryStorage } from '@test/services/memoryStorage';
 
 import { createClient, createClientServices, sendOverHttp } from '../support/client';
 import { resignToken } from '../support/tokens';
@@ -13,10 +12,10 @@ const DAY_MS = 86_400_000;
  * Its storage outlives `restart`; its memory and its requests in flight do not.
  */
 export async function createSimulatedDevice({ apiUrl, tokenPair, random, address, clock }) {
-  const disk = createMemoryStorage();
   const services = { ...createClientServices(apiUrl), createId: random.drawId };
-  // In the background the engine sets no retry in motion, so only the simulation starts a sync.
-  services.setForeground(false);
+  // In the background the engine starts no retry, so only the simulation starts a sync.
+  services.appState.isForeground = () => false;
+  const disk = services.storage;
   let storage = disk;
   let clockOffsetMs = 0;
   let stopEngine;
@@ -71,13 +70,18 @@ export async function createSimulatedDevice({ apiUrl, tokenPair, random, address
     stopEngine?.();
     Object.assign(device, { exchanges: [], hasCrashed: false });
     storage = disk;
-    const openStorage = () => ({
+    const crashingStorage = {
       ...disk,
       set: (key, value) => write(() => storage.set(key, value)),
       remove: (key) => write(() => storage.remove(key)),
-    });
+    };
     const now = () => clock.nowMs + clockOffsetMs;
-    device.client = createClient({ ...services, httpAdapter: holdRequest, openStorage, now });
+    device.client = createClient({
+      ...services,
+      httpAdapter: holdRequest,
+      storage: crashingStorage,
+      now,
+    });
     stopEngine = device.client.sync.start();
   }
 

@@ -7,11 +7,10 @@ import { createAuthorizedClient, createPublicClient } from '@/api/client';
 import { createLiveUpdates } from '@/api/liveUpdates';
 import { createTokenManager, type TokenPair } from '@/api/tokenManager';
 import { openSocket } from '@/services/device/openSocket';
-import type { Services } from '@/services/services';
 import { createPriceStore } from '@/state/priceStore';
 import { createRecipeStore } from '@/state/recipeStore';
 import { createSyncEngine } from '@/sync/syncEngine';
-import { createTestServices } from '@test/services/createTestServices';
+import { createMemoryStorage } from '@test/services/memoryStorage';
 
 // gunicorn closes an idle connection after 2 seconds, which would race with its reuse.
 const httpAgent = new Agent({ keepAlive: false });
@@ -19,30 +18,45 @@ const httpAgent = new Agent({ keepAlive: false });
 export const sendOverHttp: AxiosAdapter = (config) =>
   getAdapter('http')({ ...config, httpAgent, proxy: false });
 
-/** In-memory storage with real HTTP and real sockets. */
+/** Real HTTP and real sockets, with storage in memory and a network that never changes. */
 export function createClientServices(apiBaseUrl: string) {
-  const real = { httpAdapter: sendOverHttp, openSocket, now: Date.now, createId: randomUUID };
-  return { ...createTestServices(), ...real, apiBaseUrl };
+  const secrets = new Map<string, string>();
+  const storage = createMemoryStorage();
+  const subscribe = () => () => undefined;
+  return {
+    apiBaseUrl,
+    httpAdapter: sendOverHttp,
+    openSocket,
+    now: Date.now,
+    createId: (): string => randomUUID(),
+    storage,
+    secureStore: {
+      getItem: async (key: string) => secrets.get(key) ?? null,
+      setItem: async (key: string, value: string) => void secrets.set(key, value),
+      deleteItem: async (key: string) => void secrets.delete(key),
+    },
+    network: { isOnline: () => true, subscribe },
+    appState: { isForeground: () => true, subscribe },
+  };
 }
 
 /** One run of the app's sync stack, composed as in createUserRuntime. Nothing is started. */
-export function createClient(services: Services) {
-  const storage = services.openStorage('user');
-  const sessionEndReasons: string[] = [];
+export function createClient(services: ReturnType<typeof createClientServices>) {
+  const { storage } = services;
   const tokens = createTokenManager({
     ...services,
     userId: 'user',
     publicClient: createPublicClient(services),
     onRole: () => undefined,
-    onSessionEnd: (reason) => sessionEndReasons.push(reason),
+    onSessionEnd: () => undefined,
   });
   const api = createAuthorizedClient(services, tokens);
-  const recipes = createRecipeStore({ ...services, storage });
-  const prices = createPriceStore({ ...services, storage });
+  const recipes = createRecipeStore(services);
+  const prices = createPriceStore(services);
   const liveUpdates = createLiveUpdates(services, tokens);
   const stores = { recipes: recipes.records, prices: prices.records };
   const sync = createSyncEngine({ api, storage, stores, services, liveUpdates });
-  return { api, tokens, recipes, prices, liveUpdates, sync, sessionEndReasons };
+  return { api, tokens, recipes, prices, liveUpdates, sync };
 }
 
 export async function signInClient(apiBaseUrl: string, tokenPair: TokenPair) {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildRecipeContent } from '@test/fixtures/records';
 import { storeServerRecipe } from '@test/fixtures/serverRecipe';
@@ -98,8 +98,9 @@ it('keeps a version that arrives while the confirmation is open', async () => {
   const { user } = await renderConflict([TWELVE_PIECES, TWENTY_PIECES]);
   await press('Keep this version', 1);
 
-  user.recipes.saveRecipe({ id: 'bread', revisionId: 'earlier' }, buildRecipeContent());
-  await advanceTime();
+  await act(async () =>
+    user.recipes.saveRecipe({ id: 'bread', revisionId: 'earlier' }, buildRecipeContent()),
+  );
   await press('Yes, keep it');
 
   const { revisions } = user.recipes.records.read('bread');
