@@ -4,7 +4,7 @@ import type { Services, Unsubscribe } from '@/services/services';
 import type { TokenManager } from './tokenManager';
 
 /** The events of `notify_user` and `notify_editors` on the server. Each means "refetch". */
-export type LiveEvent = 'records_changed';
+export type LiveEvent = 'records_changed' | 'questions_changed' | 'review_changed';
 
 export interface LiveUpdates {
   /** `listener` also runs each time the socket opens, because events may have been missed. */

@@ -4,6 +4,7 @@ import type { AxiosInstance } from 'axios';
 import { createAuthorizedClient } from '@/api/client';
 import { createLiveUpdates, type LiveUpdates } from '@/api/liveUpdates';
 import { createQueryClient } from '@/api/queryClient';
+import type { QuestionScope } from '@/api/questions';
 import { fetchReferenceCollection } from '@/api/reference';
 import type { TokenManager } from '@/api/tokenManager';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
@@ -15,6 +16,7 @@ import {
 } from '@/state/chapterDownloadStore';
 import { createPriceStore, type PriceStore } from '@/state/priceStore';
 import { createReadingStore, type ReadingStore } from '@/state/readingStore';
+import { createQuestionDraftStore, type QuestionDraftStore } from '@/state/questionDraftStore';
 import { createRecipeDraftStore, type RecipeDraftStore } from '@/state/recipeDraftStore';
 import { createRecipeStore, type RecipeStore } from '@/state/recipeStore';
 import { createReferenceStore, type ReferenceStore } from '@/state/referenceStore';
@@ -31,6 +33,7 @@ export interface UserRuntime {
   prices: PriceStore;
   liveUpdates: LiveUpdates;
   sync: SyncEngine;
+  questionDraft: QuestionDraftStore;
   reference: ReferenceStore;
   chapterDownloads: ChapterDownloadStore;
   reading: ReadingStore;
@@ -66,6 +69,12 @@ export function createUserRuntime(
     fetchReferenceCollection(api, name, etag),
   );
 
+  function invalidateScope(scope: QuestionScope): void {
+    const filters = { queryKey: [scope] };
+    // A first load that is still in flight may predate the event, and invalidation alone keeps it.
+    void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+  }
+
   return {
     userId,
     storage,
@@ -76,6 +85,7 @@ export function createUserRuntime(
     prices,
     liveUpdates,
     sync,
+    questionDraft: createQuestionDraftStore(storage, services.createId),
     reference,
     chapterDownloads,
     reading: createReadingStore(storage),
@@ -86,6 +96,8 @@ export function createUserRuntime(
       const stopFunctions = [
         sync.start(),
         liveUpdates.start(),
+        liveUpdates.subscribe('questions_changed', () => invalidateScope('questions')),
+        liveUpdates.subscribe('review_changed', () => invalidateScope('review')),
         subscribeToResume(services, () => void reference.refresh()),
         subscribeToResume(services, () => void queryClient.invalidateQueries()),
         () => queryClient.clear(),

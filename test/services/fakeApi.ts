@@ -2,6 +2,7 @@ import { AxiosError } from 'axios';
 
 import { addAuthRoutes } from './authRoutes';
 import { addBookRoutes } from './bookRoutes';
+import { addQuestionRoutes } from './questionRoutes';
 import { addReferenceRoutes } from './referenceRoutes';
 import { addSyncRoutes } from './syncRoutes';
 
@@ -57,7 +58,8 @@ export function createFakeApi({ isOnline, now }) {
   const getRequests = (route) => requests.filter((request) => request.route === route);
   const auth = addAuthRoutes(on, now);
   addBookRoutes(on);
+  const questions = addQuestionRoutes(on);
   addReferenceRoutes(on);
   const sync = addSyncRoutes(on);
-  return { adapter, on, getRequests, auth, sync };
+  return { adapter, on, getRequests, auth, questions, sync };
 }

@@ -37,7 +37,7 @@ def submit_question(
     db.session.execute(select(User.id).where(User.id == owner_id).with_for_update(key_share=True))
     if stored_question := db.session.get(Question, question_id):
         if stored_question.owner_id != owner_id:
-            raise ApiError(409, "duplicate_record", "Another question has this id.")
+            raise ApiError(409, "duplicate_id", "Another question has this id.")
         return stored_question
 
     now = get_now()

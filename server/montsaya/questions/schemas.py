@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from typing import Any
 
-from marshmallow import ValidationError, fields, validate
+from marshmallow import ValidationError, fields, post_dump, validate
 
 from montsaya.images import Base64
 from montsaya.questions import models
@@ -75,15 +75,20 @@ class QuestionPageSchema(CamelCaseSchema):
 class QuestionSchema(QuestionSummarySchema):
     """The asker's view, which never holds a draft."""
 
-    answer = fields.Nested(
-        AnswerSchema, attribute="published_answer", required=True, allow_none=True
-    )
+    answer = fields.Nested(AnswerSchema, attribute="published_answer")
+
+    @post_dump
+    def omit_absent_answer(self, data: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+        # OpenAPI 3.0 has no exact type for a nullable reference.
+        if data["answer"] is None:
+            del data["answer"]
+        return data
 
 
-class ReviewQuestionSchema(QuestionSummarySchema):
+class ReviewQuestionSchema(QuestionSchema):
     """An editor's view, which holds the draft and nothing about the asker."""
 
-    answer = fields.Nested(AnswerSchema, required=True, allow_none=True)
+    answer = fields.Nested(AnswerSchema)
     version = fields.Integer(required=True)
 
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection } from '@/api/editor';
+import { ReviewQueueCard } from '@/features/questions/review/ReviewQueueCard';
 import { IconTile } from '@/ui/IconTile';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -21,6 +22,7 @@ export function EditorHomeScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('editor.title')}>
+      <ReviewQueueCard />
       {GROUPS.map(({ key, fill, collections }) => (
         <ListGroup key={key} title={t(`editor.groups.${key}`)}>
           {collections.map((collection) => (

@@ -12,6 +12,8 @@ export { default as sync } from './sync.json';
 export { default as ui } from './ui.json';
 export { default as reference } from './reference.json';
 export { default as recipes } from './recipes.json';
+export { default as questions } from './questions.json';
+export { default as review } from './review.json';
 export { default as auth } from './auth.json';
 export { default as settings } from './settings.json';
 export { default as shell } from './shell.json';

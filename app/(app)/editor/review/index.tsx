@@ -1,0 +1,1 @@
+export { ReviewQueueScreen as default } from '@/features/questions/review/ReviewQueueScreen';

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+
+import type { Answer } from '@/api/questions';
+import { ListGroup } from '@/ui/ListGroup';
+import { ListRow } from '@/ui/ListRow';
+
+export function RelatedSections({ title, answer }: { title: string; answer: Answer }): ReactNode {
+  if (answer.relatedSections.length === 0) return null;
+  return (
+    <ListGroup title={title}>
+      {answer.relatedSections.map(({ chapterId, sectionId, title: sectionTitle }, index) => (
+        <ListRow
+          key={index}
+          icon={BookOpen}
+          title={sectionTitle}
+          onPress={() =>
+            router.push(`/learn/${chapterId}${sectionId ? `?section=${sectionId}` : ''}`)
+          }
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import Eraser from 'lucide-react-native/icons/eraser';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { QUESTION_LENGTH, type QuestionTopic } from '@/api/questions';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useFormatter } from '@/hooks/useFormatter';
+import { countCodePoints } from '@/lib/text';
+import { useUserRuntime } from '@/runtime/hooks';
+import { Button } from '@/ui/Button';
+import { FormChipGroup } from '@/ui/FormChipGroup';
+import { FormTextField } from '@/ui/FormTextField';
+import { IconButton } from '@/ui/IconButton';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { useConfirmDiscard } from '@/ui/useConfirm';
+
+import { useQuestionQuota } from '../queries';
+import { PhotoField } from './PhotoField';
+import { QuotaNotice } from './QuotaNotice';
+import { useHasQuestionDraft } from './useHasQuestionDraft';
+import { useQuestionForm } from './useQuestionForm';
+import { useSendQuestion } from './useSendQuestion';
+
+const TOPICS: QuestionTopic[] = ['production_problems', 'ingredients', 'recipes', 'techniques'];
+
+/** Every change goes to the stored draft, so leaving this screen loses nothing. */
+export function AskScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { questionDraft } = useUserRuntime();
+  const getErrorMessage = useErrorMessage();
+  const confirmDiscard = useConfirmDiscard();
+  const quota = useQuestionQuota();
+  const hasDraft = useHasQuestionDraft();
+  const send = useSendQuestion();
+  const { control, handleSubmit } = useQuestionForm();
+  const [topic, text] = useWatch({ control, name: ['topic', 'text'] });
+
+  const submit = handleSubmit((values) =>
+    send.mutate(values, { onSuccess: ({ id }) => router.replace(`/questions/${id}`) }),
+  );
+
+  async function discardDraft(): Promise<void> {
+    if (!(await confirmDiscard())) return;
+    questionDraft.clear();
+    send.reset();
+  }
+
+  return (
+    <Screen
+      title={t('questions.ask.title')}
+      actions={
+        <IconButton
+          icon={Eraser}
+          label={t('questions.ask.discard')}
+          disabled={!hasDraft || send.isPending}
+          onPress={discardDraft}
+        />
+      }
+      footer={
+        <>
+          {send.isError && (
+            <Notice
+              tone="danger"
+              title={getErrorMessage(send.error)}
+              message={t('questions.ask.kept')}
+            />
+          )}
+          <Button
+            icon={Send}
+            label={t('questions.ask.send')}
+            loading={send.isPending}
+            disabled={!send.isPending && quota?.remainingCount === 0}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <QuotaNotice quota={quota} />
+      <FormChipGroup
+        control={control}
+        name="topic"
+        layout="wrap"
+        label={t('questions.ask.topic')}
+        options={TOPICS.map((value) => ({ value, label: t(`questions.topics.${value}`) }))}
+      />
+      <FormTextField
+        control={control}
+        name="text"
+        multiline
+        editable={!send.isPending}
+        label={t('questions.ask.text')}
+        placeholder={t(`questions.ask.examples.${topic}`)}
+        hint={t('questions.ask.hint')}
+        counter={`${formatNumber(countCodePoints(text.trim()))} / ${formatNumber(QUESTION_LENGTH.maxLength)}`}
+      />
+      <PhotoField disabled={send.isPending} />
+    </Screen>
+  );
+}
