@@ -20,3 +20,5 @@ export { default as shell } from './shell.json';
 export { default as estimates } from './estimates.json';
 export { default as standards } from './standards.json';
 export { default as print } from './print.json';
+export { default as prices } from './prices.json';
+export { default as scale } from './scale.json';

@@ -1,17 +1,21 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EstimateSection } from '@/features/estimates/EstimateSection';
 import { DoseCard } from '@/features/estimates/preservative/DoseCard';
 import { PreservativeReview } from '@/features/estimates/preservative/PreservativeReview';
+import { findUnpricedLines, getPricedIngredient } from '@/features/prices/pricedIngredients';
+import { PriceSheet } from '@/features/prices/PriceSheet';
 import { PrintRecipeButton } from '@/features/print/PrintRecipeButton';
 import { RecipeSyncLabel } from '@/features/sync/RecipeSyncLabel';
 import { RecipeSyncNotice } from '@/features/sync/RecipeSyncNotice';
+import { ScaleButton } from '@/features/scale/ScaleButton';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe } from '@/hooks/useRecipes';
 import { calculateRecipeCost } from '@/lib/cost';
+import type { RecipeLine } from '@/lib/recipe';
 import type { SavedRecipe } from '@/state/recipeStore';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
@@ -31,14 +35,17 @@ export function RecipeDetailScreen(): ReactNode {
 
 function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
   const { t } = useTranslation();
-  const cost = calculateRecipeCost(recipe, usePrices());
+  const prices = usePrices();
+  const cost = calculateRecipeCost(recipe, prices);
+  const [linesToPrice, setLinesToPrice] = useState<RecipeLine[]>([]);
 
   return (
     <Screen
       eyebrow={<RecipeSyncLabel syncState={recipe.syncState} />}
       title={recipe.name}
       footer={
-        <Row justify="flex-end">
+        <Row>
+          <ScaleButton recipe={recipe} />
           <PrintRecipeButton recipe={recipe} />
         </Row>
       }
@@ -55,11 +62,24 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
     >
       <RecipeSyncNotice recipe={recipe} />
       <PreservativeReview recipe={recipe} />
-      <CostCard cost={cost} onPressMissingPrices={() => router.push('/prices')} />
+      <CostCard
+        cost={cost}
+        onPressMissingPrices={() => setLinesToPrice(findUnpricedLines(recipe.lines, prices))}
+      />
       <RecipeTiles recipe={recipe} />
-      <LineTable lines={recipe.lines} cost={cost} onPressCost={() => router.push('/prices')} />
+      <LineTable
+        lines={recipe.lines}
+        cost={cost}
+        onPressCost={(index) => setLinesToPrice(recipe.lines.slice(index, index + 1))}
+      />
       <DoseCard recipe={recipe} />
       <EstimateSection recipe={recipe} />
+      {linesToPrice.length > 0 && (
+        <PriceSheet
+          ingredients={linesToPrice.map((line) => getPricedIngredient(line, prices))}
+          onClose={() => setLinesToPrice([])}
+        />
+      )}
     </Screen>
   );
 }

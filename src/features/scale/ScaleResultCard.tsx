@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { calculateTotalWeight } from '@/lib/recipe';
+import { calculateUnitWeight } from '@/lib/scaling';
+import { Badge } from '@/ui/Badge';
+import { ResultCard } from '@/ui/ResultCard';
+import { Text } from '@/ui/Text';
+
+import type { ScaledBatch } from './useScaleForm';
+
+export const FACTOR_DECIMALS = 3;
+
+export function ScaleResultCard({ batch }: { batch: ScaledBatch | null }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber, formatWeight, formatWeightParts } = useFormatter();
+  const total = batch && formatWeightParts(calculateTotalWeight(batch.recipe.lines));
+
+  return (
+    <ResultCard
+      testID="scale-result"
+      label={t('scale.totalWeight')}
+      value={total?.value ?? '—'}
+      unit={total?.unit}
+      aside={
+        batch && (
+          <Badge tone="outlined" label={`× ${formatNumber(batch.factor, FACTOR_DECIMALS)}`} />
+        )
+      }
+    >
+      <Text variant="note">
+        {batch
+          ? t('scale.pieces', {
+              pieceCount: formatNumber(batch.recipe.yieldCount),
+              weight: formatWeight(calculateUnitWeight(batch.recipe)),
+            })
+          : t('scale.enterTarget')}
+      </Text>
+    </ResultCard>
+  );
+}
