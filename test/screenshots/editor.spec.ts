@@ -23,7 +23,7 @@ test('editor lists', async ({ page, device, t, capture }) => {
 
   await device.setApiReachable(false);
   await page.goto('/editor/guide');
-  await expect(page.getByText(t('ui.offlineTitle'))).toBeVisible();
+  await expect(page.getByText(t('common.offline'))).toBeVisible();
   await capture('editor-list-offline');
 });
 

@@ -6,6 +6,7 @@ from typing import Any
 
 from montsaya.api import Blueprint
 from montsaya.auth.guards import View, require_editor
+from montsaya.caching import revalidate_by_etag
 from montsaya.content import chapters, models, records, schemas
 from montsaya.content.models import ChapterImage, ContentRecord
 from montsaya.extensions import db
@@ -77,6 +78,7 @@ def register_collection(collection: Collection) -> None:
         return register_view
 
     @add_route("GET", "")
+    @revalidate_by_etag
     @blueprint.response(200, record_schema(many=True))
     def list_records() -> Sequence[ContentRecord]:
         """List every record, archived ones included."""

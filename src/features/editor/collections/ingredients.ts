@@ -55,7 +55,7 @@ export const ingredients: CollectionDefinition<EditorRecords['ingredients']> = {
   ],
   summarize: (ingredient, { t, language }) => ({
     ...summarizeBilingual(ingredient.nameMy, ingredient.nameEn, language),
-    value: t(`editor.ingredientCategories.${ingredient.category}`),
+    badge: { label: t(`editor.ingredientCategories.${ingredient.category}`), tone: 'neutral' },
     keywords: ingredient.aliases,
   }),
 };

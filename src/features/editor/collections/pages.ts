@@ -2,6 +2,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 
 import type { EditorRecords } from '@/api/editor';
+import { CHAPTER_ICON_COMPONENTS } from '@/features/learn/chapterIcons';
 import { CHAPTER_ICONS } from '@/lib/content';
 
 import { summarizeBilingual } from './summaries';
@@ -20,13 +21,19 @@ export const chapters: CollectionDefinition<EditorRecords['chapters']> = {
         kind: 'choice',
         name: 'icon',
         control: 'select',
-        options: CHAPTER_ICONS.map((value) => ({ value, labelKey: `editor.icons.${value}` })),
+        options: CHAPTER_ICONS.map((value) => ({
+          value,
+          labelKey: `editor.icons.${value}`,
+          icon: CHAPTER_ICON_COMPONENTS[value],
+        })),
       },
     ],
     [{ kind: 'markdown', name: 'bodyMy', acceptsImages: true }],
   ],
-  summarize: (chapter, { language }) =>
-    summarizeBilingual(chapter.titleMy, chapter.titleEn, language),
+  summarize: (chapter, { language }) => ({
+    ...summarizeBilingual(chapter.titleMy, chapter.titleEn, language),
+    icon: CHAPTER_ICON_COMPONENTS[chapter.icon],
+  }),
 };
 
 export const guide: CollectionDefinition<EditorRecords['guide']> = {

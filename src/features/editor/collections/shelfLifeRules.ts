@@ -42,6 +42,9 @@ export const shelfLifeRules: CollectionDefinition<EditorRecords['shelf-life-rule
   summarize: (rule, { t, formatter }) => ({
     title: t(`common.productType.${rule.productType}`),
     subtitle: t(`estimates.storage.types.${rule.storageType}`),
-    value: t('editor.days', { days: formatter.formatNumber(rule.baseDays) }),
+    badge: {
+      label: t('editor.days', { days: formatter.formatNumber(rule.baseDays) }),
+      tone: 'info',
+    },
   }),
 };

@@ -56,13 +56,14 @@ export const standards: CollectionDefinition<EditorRecords['standards']> = {
   ],
   summarize(entry, { t, formatter, language }) {
     const categoryName = language === 'my' ? entry.foodCategoryMy : entry.foodCategory;
+    const limitText =
+      entry.maxUseGPerKg === null
+        ? t(`standards.status.${entry.status}`)
+        : `${formatter.formatNumber(entry.maxUseGPerKg, 3)} g/kg`;
     return {
       title: entry.additive,
       subtitle: `${entry.standard} · ${entry.foodCategoryCode} ${categoryName}`,
-      value:
-        entry.maxUseGPerKg === null
-          ? t(`standards.status.${entry.status}`)
-          : `${formatter.formatNumber(entry.maxUseGPerKg, 3)} g/kg`,
+      badge: { label: limitText, tone: entry.status === 'not_permitted' ? 'danger' : 'info' },
       keywords: [...entry.insNumbers, entry.foodCategory, entry.foodCategoryMy],
     };
   },

@@ -22,7 +22,7 @@ export const suppliers: CollectionDefinition<EditorRecords['suppliers']> = {
         name: 'categories',
         options: SUPPLIER_CATEGORIES.map((value) => ({
           value,
-          labelKey: `editor.supplierCategories.${value}`,
+          labelKey: `suppliers.category.${value}`,
         })),
       },
       { kind: 'text', name: 'products', maxLength: noteLength, isMultiline: true },

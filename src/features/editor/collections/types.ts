@@ -4,6 +4,7 @@ import type { editor } from '@/i18n/en';
 import type { Formatter } from '@/lib/format';
 import type { NumberRules } from '@/lib/numberInput';
 import type { Language } from '@/lib/preferences';
+import type { BadgeTone } from '@/ui/Badge';
 import type { IconComponent } from '@/ui/Icon';
 
 /** A property of a record; `editor.fields.<name>` is its label. */
@@ -47,7 +48,8 @@ export const CONTENT_LIMITS = {
 export interface RecordSummary {
   title: string;
   subtitle: string;
-  value?: string;
+  icon?: IconComponent;
+  badge?: { label: string; tone: BadgeTone };
   /** Searched in addition to `title` and `subtitle`. */
   keywords?: string[];
 }

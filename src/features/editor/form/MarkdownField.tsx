@@ -4,24 +4,26 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/ui/Button';
+import { Field } from '@/ui/Field';
 import { FormTextField } from '@/ui/FormTextField';
 import { Row } from '@/ui/Row';
-import { Stack } from '@/ui/Stack';
 
 import { AddImageButton } from './AddImageButton';
 import type { BoundFieldProps } from './formValues';
 import { insertParagraph } from './insertParagraph';
 import { MarkdownPreviewSheet } from './MarkdownPreviewSheet';
 
-// A chapter scrolls inside the field, so that the buttons below it stay within reach.
+// A chapter scrolls inside the field, so that the buttons above it stay within reach.
 const VISIBLE_LINE_COUNT = 12;
 
 export function MarkdownField({
+  control,
+  name,
+  label,
   acceptsImages,
-  ...props
 }: BoundFieldProps & { acceptsImages?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const { field } = useController({ control: props.control, name: props.name });
+  const { field } = useController({ control, name });
   const source = field.value as string;
   const cursorIndex = useRef(Infinity);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
@@ -32,16 +34,7 @@ export function MarkdownField({
   }
 
   return (
-    <Stack gap="sm">
-      <FormTextField
-        {...props}
-        multiline
-        numberOfLines={VISIBLE_LINE_COUNT}
-        hint={t('editor.hints.markdown')}
-        onSelectionChange={(event) => {
-          cursorIndex.current = event.nativeEvent.selection.end;
-        }}
-      />
+    <Field label={label}>
       <Row wrap>
         <Button
           variant="secondary"
@@ -53,6 +46,17 @@ export function MarkdownField({
         />
         {acceptsImages && <AddImageButton onUpload={insertImage} />}
       </Row>
+      <FormTextField
+        control={control}
+        name={name}
+        accessibilityLabel={label}
+        multiline
+        numberOfLines={VISIBLE_LINE_COUNT}
+        hint={t('editor.hints.markdown')}
+        onSelectionChange={(event) => {
+          cursorIndex.current = event.nativeEvent.selection.end;
+        }}
+      />
       {isPreviewOpen && (
         <MarkdownPreviewSheet
           source={source}
@@ -60,6 +64,6 @@ export function MarkdownField({
           onClose={() => setIsPreviewOpen(false)}
         />
       )}
-    </Stack>
+    </Field>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
+import { IconTile } from '@/ui/IconTile';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -18,14 +19,15 @@ interface RecordCardProps {
 export function RecordCard({ summary, onPress }: RecordCardProps): ReactNode {
   return (
     <Card onPress={onPress}>
-      <Row>
+      <Row gap="md">
+        {summary.icon && <IconTile icon={summary.icon} fill="info" />}
         <Stack flex gap="xxs">
           <Text variant="bodyStrong">{summary.title}</Text>
-          <Row wrap justify="space-between">
-            <Text variant="caption" tone="secondary">
+          <Row>
+            <Text flex variant="caption" tone="secondary">
               {summary.subtitle}
             </Text>
-            {summary.value ? <Badge label={summary.value} tone="info" /> : null}
+            {summary.badge && <Badge {...summary.badge} />}
           </Row>
         </Stack>
         <Icon icon={ChevronRight} />
