@@ -93,6 +93,9 @@ export function StandardsScreen(): ReactNode {
             {matches.length > 0 && <TableHeader entries={matches} />}
           </Stack>
         }
+        ListFooterComponent={
+          matches.length > 0 ? <Notice message={t('standards.disclaimer')} /> : null
+        }
         ListEmptyComponent={
           <EmptyState
             title={t('common.noResults')}
@@ -110,8 +113,10 @@ function TableHeader({ entries }: { entries: readonly StandardEntry[] }): ReactN
   const { t } = useTranslation();
   const versions = new Set(entries.map((entry) => `${entry.standard}, ${entry.sourceVersion}`));
   return (
-    <Stack>
-      <Notice message={[...versions, t('standards.disclaimer')].join('\n')} />
+    <Stack gap="sm">
+      <Text variant="caption" tone="secondary">
+        {[...versions].join('\n')}
+      </Text>
       <Row justify="space-between">
         <Text flex variant="label" tone="secondary">
           {t('standards.additive')}

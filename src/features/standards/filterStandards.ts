@@ -16,25 +16,42 @@ export interface StandardsFilter {
   query: string;
 }
 
+function findPreservatives(
+  entry: StandardEntry,
+  preservatives: readonly Preservative[],
+): Preservative[] {
+  return preservatives.filter(({ insNumber }) => entry.insNumbers.includes(insNumber));
+}
+
 /** An entry is also found by the Burmese names of the preservatives that it covers. */
+function createEntryKey(entry: StandardEntry, preservatives: readonly Preservative[]): string {
+  return joinSearchKeys([
+    entry.additive,
+    entry.foodCategory,
+    entry.foodCategoryMy,
+    entry.functionalClass ?? '',
+    ...entry.insNumbers.flatMap((insNumber) => [`INS ${insNumber}`, `E${insNumber}`]),
+    ...findPreservatives(entry, preservatives).flatMap(({ nameEn, nameMy }) => [nameEn, nameMy]),
+  ]);
+}
+
+/** The preservatives that the app can dose come first; the rest follow by additive and category. */
 export function indexStandards(
   entries: readonly StandardEntry[],
   preservatives: readonly Preservative[],
 ): SearchableEntry[] {
-  return entries.map((entry) => {
-    const preservativeNames = preservatives
-      .filter(({ insNumber }) => entry.insNumbers.includes(insNumber))
-      .flatMap(({ nameEn, nameMy }) => [nameEn, nameMy]);
-    const searchKey = joinSearchKeys([
-      entry.additive,
-      entry.foodCategory,
-      entry.foodCategoryMy,
-      entry.functionalClass ?? '',
-      ...entry.insNumbers.flatMap((insNumber) => [`INS ${insNumber}`, `E${insNumber}`]),
-      ...preservativeNames,
-    ]);
-    return { entry, searchKey };
-  });
+  function getRank(entry: StandardEntry): number {
+    return findPreservatives(entry, preservatives).length > 0 ? 0 : 1;
+  }
+
+  return [...entries]
+    .sort(
+      (first, second) =>
+        getRank(first) - getRank(second) ||
+        first.additive.localeCompare(second.additive) ||
+        first.foodCategoryCode.localeCompare(second.foodCategoryCode),
+    )
+    .map((entry) => ({ entry, searchKey: createEntryKey(entry, preservatives) }));
 }
 
 /** The standard against which doses are checked comes first. */
@@ -76,16 +93,6 @@ function concernsCategory(entryCode: string, categoryCode: string): boolean {
   );
 }
 
-/** Preservatives first, then by additive, so that an additive's categories are adjacent. */
-function compareEntries(first: StandardEntry, second: StandardEntry): number {
-  return (
-    Number(second.functionalClass === 'preservative') -
-      Number(first.functionalClass === 'preservative') ||
-    first.additive.localeCompare(second.additive) ||
-    first.foodCategoryCode.localeCompare(second.foodCategoryCode)
-  );
-}
-
 export function filterStandards(
   index: readonly SearchableEntry[],
   { standard, categoryCode, query }: StandardsFilter,
@@ -94,6 +101,5 @@ export function filterStandards(
   return index
     .filter(({ entry, searchKey }) => entry.standard === standard && matchesQuery(searchKey))
     .map(({ entry }) => entry)
-    .filter((entry) => !categoryCode || concernsCategory(entry.foodCategoryCode, categoryCode))
-    .sort(compareEntries);
+    .filter((entry) => !categoryCode || concernsCategory(entry.foodCategoryCode, categoryCode));
 }
