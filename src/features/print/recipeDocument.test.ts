@@ -94,6 +94,14 @@ test('the dose is in grams in any unit system', () => {
   expect(text).toContain('• Potassium sorbate: 2 g · 1,000 ppm');
 });
 
+test('a preservative line is in grams in any unit system', () => {
+  const recipe = createReferenceRecipe({ ...TWO_KG_DOUGH_G, calcium_propionate: 2.559 });
+
+  const text = renderText(createDocument(recipe, {}, 'imperial'), PAGE);
+
+  expect(text).toContain('• Calcium propionate: 2.55 g');
+});
+
 test('a perishable ingredient is named beside the shelf life', () => {
   const recipe = createReferenceRecipe({ ...TWO_KG_DOUGH_G, whipping_cream: 200 });
 

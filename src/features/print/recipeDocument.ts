@@ -4,8 +4,8 @@ import { calculateExactBakersPercents } from '@/lib/bakersPercent';
 import { calculateRecipeCost, type PricesByKey, type RecipeCost } from '@/lib/cost';
 import { estimateRecipe, type RecipeEstimates } from '@/lib/estimates';
 import { resolveIngredientNames } from '@/lib/ingredientName';
-import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';
-import { calculateUnitWeight } from '@/lib/scaling';
+import { calculateTotalWeight, type RecipeContent, type RecipeLine } from '@/lib/recipe';
+import { calculateUnitWeight, roundPreservativeWeight } from '@/lib/scaling';
 
 import type { DocumentContext, PrintDocument, PrintFact, PrintSection } from './printDocument';
 
@@ -21,6 +21,16 @@ function formatCost(amountMmk: number | null, { t, formatter }: DocumentContext)
   return `${formatter.formatKyat(amountMmk)} ${t('common.mmk')}`;
 }
 
+/** A preservative is printed in grams and rounded down: other units round too coarsely. */
+function formatLineWeight(
+  { ingredientRefId = '', weightG }: Pick<RecipeLine, 'ingredientRefId' | 'weightG'>,
+  { formatter, referenceData }: DocumentContext,
+): string {
+  return referenceData.ingredientsById.get(ingredientRefId)?.role === 'preservative'
+    ? formatter.formatWeight(roundPreservativeWeight(weightG), 'g')
+    : formatter.formatWeight(weightG);
+}
+
 function createIngredientSection(
   { lines }: RecipeContent,
   cost: RecipeCost | undefined,
@@ -31,7 +41,7 @@ function createIngredientSection(
   const rows = lines.map((line, index) => {
     const percent = percents?.[index];
     const values = [
-      formatter.formatWeight(line.weightG),
+      formatLineWeight(line, context),
       percent === undefined ? '—' : formatter.formatPercent(percent),
     ];
     if (cost) values.push(formatCost(cost.lineCostsMmk[index] ?? null, context));
