@@ -81,6 +81,10 @@ test('each chapter, its diagrams and its tables', async ({ page, device }, { pro
     await page.goto(`/learn/${id}`);
     await page.getByTestId('reader-scroll').waitFor();
     await page.screenshot({ path: `${pathPrefix}.png` });
+    for (const image of await page.getByTestId('markdown-image').locator('img').all()) {
+      await image.scrollIntoViewIfNeeded();
+      await image.evaluate((element) => element.decode());
+    }
     for (const kind of ['image', 'table']) {
       for (const [index, element] of (await page.getByTestId(`markdown-${kind}`).all()).entries()) {
         await element.screenshot({ path: `${pathPrefix}-${kind}-${index + 1}.png` });

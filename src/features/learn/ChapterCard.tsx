@@ -8,16 +8,13 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useUserRuntime } from '@/runtime/hooks';
 import { spacing } from '@/theme';
 import { Card } from '@/ui/Card';
-import { IconTile } from '@/ui/IconTile';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
 
 import { ChapterDownloadButton } from './ChapterDownloadButton';
-import { CHAPTER_ICON_COMPONENTS } from './chapterIcons';
+import { ChapterTile } from './ChapterTile';
 import type { BookChapter } from './useBook';
-
-const TILE_FILLS = ['primary', 'accent', 'info'] as const;
 
 export function ChapterCard({ chapter }: { chapter: BookChapter }): ReactNode {
   const { t } = useTranslation();
@@ -35,10 +32,7 @@ export function ChapterCard({ chapter }: { chapter: BookChapter }): ReactNode {
   return (
     <Card gap="xs" padding="none" style={styles.card} testID={`chapter-${id}`}>
       <Touchable onPress={() => router.push(`/learn/${id}`)} style={styles.summary}>
-        <IconTile
-          icon={CHAPTER_ICON_COMPONENTS[chapter.icon]}
-          fill={TILE_FILLS[chapterNumber % TILE_FILLS.length]}
-        />
+        <ChapterTile icon={chapter.icon} chapterNumber={chapterNumber} />
         <Stack flex gap="none">
           <Text variant="caption" tone="secondary">
             {`${t('learn.chapter', { number: formatNumber(chapterNumber) })} · ${describeProgress()}`}
@@ -52,7 +46,7 @@ export function ChapterCard({ chapter }: { chapter: BookChapter }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingRight: spacing.sm },
+  card: { flexDirection: 'row', paddingRight: spacing.md },
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { ImageSource } from '@/lib/markdownLinks';
 import { OUTLINE_WIDTH, radii, spacing } from '@/theme';
@@ -14,6 +14,7 @@ import { ImageViewer } from '../ImageViewer';
 import { Row } from '../Row';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { useTheme } from '../ThemeProvider';
 import { Touchable } from '../Touchable';
 import { MarkdownContext } from './MarkdownContext';
 import { MarkdownText } from './MarkdownText';
@@ -28,11 +29,12 @@ export function MarkdownImage({ path, caption }: { path: string; caption: string
 
 function Figure({ source, caption }: { source: ImageSource; caption: string }): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const styles = useStyles();
   const [loadedSize, setLoadedSize] = useState<{ width: number; height: number }>();
   const [hasFailed, setHasFailed] = useState(false);
   const [isEnlarged, setIsEnlarged] = useState(false);
-  const { width, height } = loadedSize ?? source;
+  const { width, height } = source.width ? source : (loadedSize ?? source);
   const aspectRatio = width && height ? width / height : DEFAULT_ASPECT_RATIO;
 
   return (
@@ -43,6 +45,7 @@ function Figure({ source, caption }: { source: ImageSource; caption: string }): 
         style={styles.figure}
       >
         <Stack align="center" justify="center" gap="sm" style={[styles.frame, { aspectRatio }]}>
+          {!hasFailed && !loadedSize && <ActivityIndicator color={colors.textSecondary} />}
           {hasFailed ? (
             <>
               <Icon icon={ImageOff} size="large" tone="secondary" />
@@ -57,7 +60,7 @@ function Figure({ source, caption }: { source: ImageSource; caption: string }): 
               alt={caption}
               contentFit="contain"
               style={StyleSheet.absoluteFill}
-              onLoad={(event) => setLoadedSize(source.width ? undefined : event.source)}
+              onLoad={(event) => setLoadedSize(event.source)}
               onError={() => setHasFailed(true)}
             />
           )}

@@ -15,14 +15,13 @@ import { GUTTER, spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { createStyles } from '@/ui/createStyles';
 import { Icon } from '@/ui/Icon';
-import { IconTile } from '@/ui/IconTile';
 import { Markdown } from '@/ui/markdown/Markdown';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { ChapterDownloadButton } from '../ChapterDownloadButton';
-import { CHAPTER_ICON_COMPONENTS } from '../chapterIcons';
+import { ChapterTile } from '../ChapterTile';
 import { useBook, type BookChapter } from '../useBook';
 import { AnchoredScrollView, type AnchoredScrollHandle } from './AnchoredScrollView';
 
@@ -88,7 +87,7 @@ function ChapterTitle({ chapter }: Pick<ChapterContent, 'chapter'>): ReactNode {
   return (
     <Stack gap="sm" style={styles.block}>
       <Row gap="md">
-        <IconTile icon={CHAPTER_ICON_COMPONENTS[chapter.icon]} />
+        <ChapterTile icon={chapter.icon} chapterNumber={listedChapter?.chapterNumber ?? 1} />
         <Stack flex gap="none">
           {language === 'en' && <Text variant="bodyStrong">{chapter.titleEn}</Text>}
           <Text variant="note" tone="secondary">

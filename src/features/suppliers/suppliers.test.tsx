@@ -1,0 +1,89 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+
+import { SUPPLIERS } from '@test/fixtures/suppliers';
+import { pressButton, pressText, typeText } from '@test/interactions';
+import { renderApp } from '@test/renderApp';
+import { createTestServices } from '@test/services/createTestServices';
+
+jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
+
+function renderDirectory({ url = '/suppliers', suppliers = SUPPLIERS, isOnline = true } = {}) {
+  const services = createTestServices();
+  services.fakeApi.on('GET /suppliers', () => suppliers);
+  services.setOnline(isOnline);
+  return renderApp({ url, services });
+}
+
+const selectChip = (name) => fireEvent.press(screen.getByRole('radio', { name }));
+
+beforeEach(() => {
+  jest.mocked(openURL).mockReset().mockResolvedValue(true);
+});
+
+test('the city and category filters combine', async () => {
+  await renderDirectory();
+
+  selectChip('ရန်ကုန်');
+  selectChip('Packaging');
+
+  expect(screen.getByTestId('supplier-card')).toHaveTextContent(/^Sample Boxes/);
+});
+
+test('search finds a supplier by product', async () => {
+  await renderDirectory();
+
+  await typeText('Search by name or product', 'BUTTER');
+
+  expect(screen.getByTestId('supplier-card')).toHaveTextContent(/^Sample Dairy/);
+});
+
+test('filters that match nothing can be cleared with one press', async () => {
+  await renderDirectory();
+  selectChip('ရန်ကုန်');
+  selectChip('Dairy');
+
+  await pressButton('Show all suppliers');
+
+  expect(screen.getAllByTestId('supplier-card')).toHaveLength(3);
+});
+
+test('an empty directory explains itself', async () => {
+  await renderDirectory({ suppliers: [] });
+
+  expect(screen.getByText('No suppliers yet')).toBeOnTheScreen();
+});
+
+test('offline, the directory shows the offline message', async () => {
+  await renderDirectory({ isOnline: false });
+
+  expect(screen.getByText('Offline — try again')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Call', 'tel:+959250000013'],
+  ['Message', 'sms:+959250000013'],
+])('%s opens %s', async (buttonName, expectedUrl) => {
+  await renderDirectory();
+  await pressText('Sample Boxes');
+
+  await pressButton(buttonName);
+
+  expect(openURL).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('a landline has no message button', async () => {
+  await renderDirectory({ url: '/suppliers/dairy' });
+
+  expect(screen.getByRole('button', { name: 'Call' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Message' })).toBeNull();
+});
+
+test('a device that cannot call shows the number', async () => {
+  jest.mocked(openURL).mockRejectedValue(new Error('No activity found'));
+  await renderDirectory({ url: '/suppliers/boxes' });
+
+  await pressButton('Call');
+
+  expect(screen.getByText(/The number is \+95 9 250 000 013/)).toBeOnTheScreen();
+});
