@@ -128,6 +128,7 @@ export const typeScale = {
   captionStrong: { font: 'bodyBold', size: 13, lineHeight: 19, myanmarSize: 12 },
   numberHero: { font: 'number', size: 56, lineHeight: 64, myanmarSize: 48 },
   numberDisplay: { font: 'number', size: 40, lineHeight: 48, myanmarSize: 34 },
+  numberXLarge: { font: 'number', size: 28, lineHeight: 34, myanmarSize: 24 },
   numberLarge: { font: 'number', size: 20, lineHeight: 26, myanmarSize: 18 },
   number: { font: 'number', size: 16, lineHeight: 23, myanmarSize: 15 },
   numberSmall: { font: 'number', size: 13, lineHeight: 19, myanmarSize: 13 },

@@ -4,6 +4,7 @@ import { createMMKV } from 'react-native-mmkv';
 
 import { appStateMonitor } from '@/services/device/appState';
 import { haptics } from '@/services/device/haptics';
+import { keepAwake } from '@/services/device/keepAwake';
 import { createNetworkMonitor } from '@/services/device/network';
 import { photoPicker } from '@/services/device/photoPicker';
 import { openSocket } from '@/services/device/openSocket';
@@ -34,6 +35,7 @@ export function createPreviewServices(): Services {
     network: createNetworkMonitor(),
     appState: appStateMonitor,
     haptics,
+    keepAwake,
     printing: browserPrinting,
   };
 }

@@ -1,8 +1,11 @@
 import type { IngredientsById } from './ingredient';
+import type { IngredientIdentity } from './ingredientKey';
 import { calculateTotalWeight, RECIPE_LIMITS, type RecipeContent, type RecipeLine } from './recipe';
 import { countDecimalsForTwoDigits, removeBinaryError, roundDown, roundHalfUp } from './rounding';
 
 export const SCALE_FACTOR_LIMITS = { min: 0.01, max: 100 } as const;
+/** For display only: a factor is never rounded in a calculation. */
+export const FACTOR_DECIMALS = 3;
 
 export type ScaleMode = 'count' | 'total' | 'factor';
 
@@ -60,16 +63,31 @@ export function calculateScaleFactor(
   }
 }
 
+export function isPreservativeLine(
+  { ingredientRefId }: IngredientIdentity,
+  ingredientsById: IngredientsById,
+): boolean {
+  return ingredientsById.get(ingredientRefId ?? '')?.role === 'preservative';
+}
+
+export function roundLineWeight(
+  line: IngredientIdentity,
+  weightG: number,
+  ingredientsById: IngredientsById,
+): number {
+  const round = isPreservativeLine(line, ingredientsById) ? roundPreservativeWeight : roundWeight;
+  return round(weightG);
+}
+
 export function scaleLines(
   lines: readonly RecipeLine[],
   factor: number,
   ingredientsById: IngredientsById,
 ): RecipeLine[] {
-  return lines.map((line) => {
-    const role = line.ingredientRefId && ingredientsById.get(line.ingredientRefId)?.role;
-    const round = role === 'preservative' ? roundPreservativeWeight : roundWeight;
-    return { ...line, weightG: round(line.weightG * factor) };
-  });
+  return lines.map((line) => ({
+    ...line,
+    weightG: roundLineWeight(line, line.weightG * factor, ingredientsById),
+  }));
 }
 
 function findExceededBound(recipe: RecipeContent): RecipeBound | null {

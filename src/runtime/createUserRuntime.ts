@@ -20,6 +20,7 @@ import { createQuestionDraftStore, type QuestionDraftStore } from '@/state/quest
 import { createRecipeDraftStore, type RecipeDraftStore } from '@/state/recipeDraftStore';
 import { createRecipeStore, type RecipeStore } from '@/state/recipeStore';
 import { createReferenceStore, type ReferenceStore } from '@/state/referenceStore';
+import { createWeighingStore, type WeighingStore } from '@/state/weighingStore';
 import { createSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 
 /** The stores and clients of one signed-in user. */
@@ -37,6 +38,7 @@ export interface UserRuntime {
   reference: ReferenceStore;
   chapterDownloads: ChapterDownloadStore;
   reading: ReadingStore;
+  weighing: WeighingStore;
   recipeDrafts: RecipeDraftStore;
   /** Starts the background work, and returns the function that stops it. */
   start(): Unsubscribe;
@@ -89,6 +91,7 @@ export function createUserRuntime(
     reference,
     chapterDownloads,
     reading: createReadingStore(storage),
+    weighing: createWeighingStore(storage, services.now),
     recipeDrafts: createRecipeDraftStore(storage),
     start() {
       void reference.refresh();

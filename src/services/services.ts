@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { Haptics } from './haptics';
 import type { FileStore } from './fileStore';
+import type { KeepAwake } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { PhotoPicker } from './photoPicker';
 import type { OpenSocket } from './socket';
@@ -42,5 +43,6 @@ export interface Services {
   network: NetworkMonitor;
   appState: AppStateMonitor;
   haptics: Haptics;
+  keepAwake: KeepAwake;
   printing: Printing;
 }

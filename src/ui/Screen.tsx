@@ -78,7 +78,7 @@ export function Screen({
   );
 }
 
-function navigateBack(): void {
+export function navigateBack(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createFakeApi } from './fakeApi';
+import { createFakeKeepAwake } from './fakeKeepAwake';
 import { createFakePhotoPicker } from './fakePhotoPicker';
 import { createFakeSockets } from './fakeSockets';
 import { createMemoryPrinting } from './memoryPrinting';
@@ -42,6 +43,7 @@ export function createTestServices() {
     network: { isOnline: isOnline.getState, subscribe: isOnline.subscribe },
     appState: { isForeground: isForeground.getState, subscribe: isForeground.subscribe },
     haptics: { notifyWarning: jest.fn() },
+    keepAwake: createFakeKeepAwake(),
     printing: createMemoryPrinting(),
 
     fakeApi,

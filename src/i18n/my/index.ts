@@ -11,6 +11,8 @@ export { default as errors } from './errors.json';
 export { default as sync } from './sync.json';
 export { default as ui } from './ui.json';
 export { default as reference } from './reference.json';
+export { default as method } from './method.json';
+export { default as weighing } from './weighing.json';
 export { default as recipes } from './recipes.json';
 export { default as questions } from './questions.json';
 export { default as review } from './review.json';

@@ -9,6 +9,7 @@ import { resolveApiBaseUrl } from './apiBaseUrl';
 import { appStateMonitor } from './appState';
 import { haptics } from './haptics';
 import { deviceFileStore } from './fileStore';
+import { keepAwake } from './keepAwake';
 import { createNetworkMonitor } from './network';
 import { photoPicker } from './photoPicker';
 import { openSocket } from './openSocket';
@@ -29,6 +30,7 @@ export function createDeviceServices(): Services {
     network: createNetworkMonitor(),
     appState: appStateMonitor,
     haptics,
+    keepAwake,
     printing,
   };
 }

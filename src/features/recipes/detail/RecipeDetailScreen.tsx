@@ -26,6 +26,7 @@ import { CostCard } from './CostCard';
 import { LineTable } from './LineTable';
 import { RecipeMenu } from './RecipeMenu';
 import { RecipeTiles } from './RecipeTiles';
+import { WorkdayRows } from './WorkdayRows';
 
 export function RecipeDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -74,6 +75,7 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
       />
       <DoseCard recipe={recipe} />
       <EstimateSection recipe={recipe} />
+      <WorkdayRows recipe={recipe} />
       {linesToPrice.length > 0 && (
         <PriceSheet
           ingredients={linesToPrice.map((line) => getPricedIngredient(line, prices))}

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { WeighingRows } from '@/features/weighing/WeighingRows';
+import type { SavedRecipe } from '@/state/recipeStore';
+import { ListGroup } from '@/ui/ListGroup';
+
+import { MethodRow } from '../method/MethodRow';
+
+/** Links to the tasks that use a finished recipe. */
+export function WorkdayRows({ recipe }: { recipe: SavedRecipe }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ListGroup title={t('recipes.detail.workday')} testID="workday-rows">
+      <WeighingRows recipeId={recipe.id} />
+      <MethodRow recipe={recipe} />
+    </ListGroup>
+  );
+}

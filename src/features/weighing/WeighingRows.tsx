@@ -1,0 +1,45 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { Fragment, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { FACTOR_DECIMALS } from '@/lib/scaling';
+import { useUserRuntime } from '@/runtime/hooks';
+import { Divider } from '@/ui/Divider';
+import { ListRow } from '@/ui/ListRow';
+
+import { openWeighing } from './openWeighing';
+
+/** A row for the recipe as saved, and one for each scaled batch that is partly weighed. */
+export function WeighingRows({ recipeId }: { recipeId: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const { batches } = useStore(useUserRuntime().weighing.state);
+  const startedFactors = batches
+    .filter((batch) => batch.recipeId === recipeId && batch.batchKey === undefined)
+    .map((batch) => batch.factor);
+  const scaledFactors = startedFactors.filter((factor) => factor !== 1);
+
+  return (
+    <>
+      <ListRow
+        icon={ListChecks}
+        title={t('weighing.title')}
+        subtitle={t(startedFactors.includes(1) ? 'weighing.resume' : 'weighing.summary')}
+        onPress={() => openWeighing(recipeId, 1)}
+      />
+      {scaledFactors.map((factor) => (
+        <Fragment key={factor}>
+          <Divider />
+          <ListRow
+            icon={ListChecks}
+            title={t('weighing.scaledTitle', { factor: formatNumber(factor, FACTOR_DECIMALS) })}
+            subtitle={t('weighing.resume')}
+            onPress={() => openWeighing(recipeId, factor)}
+          />
+        </Fragment>
+      ))}
+    </>
+  );
+}

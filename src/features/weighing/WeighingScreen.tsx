@@ -1,0 +1,137 @@
+import dayjs from 'dayjs';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type ReactNode, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PreservativeWarning } from '@/features/estimates/preservative/PreservativeWarning';
+import { MethodSteps } from '@/features/recipes/method/MethodSteps';
+import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useRecipe } from '@/hooks/useRecipes';
+import { useIngredients } from '@/hooks/useReferenceData';
+import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';
+import { FACTOR_DECIMALS, scaleLines } from '@/lib/scaling';
+import { useServices } from '@/runtime/hooks';
+import type { WeighingBatch } from '@/state/weighingStore';
+import { Button } from '@/ui/Button';
+import { IconButton } from '@/ui/IconButton';
+import { ListGroup } from '@/ui/ListGroup';
+import { Notice } from '@/ui/Notice';
+import { ProgressBar } from '@/ui/ProgressBar';
+import { Row } from '@/ui/Row';
+import { navigateBack, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { useConfirm } from '@/ui/useConfirm';
+
+import { NextItemCard } from './NextItemCard';
+import { useWeighingItems } from './useWeighingItems';
+import { useWeighingProgress } from './useWeighingProgress';
+import { WeighingLine } from './WeighingLine';
+
+export function WeighingScreen(): ReactNode {
+  const params = useLocalSearchParams<{ id: string; factor?: string; batch?: string }>();
+  const recipe = useRecipe(params.id);
+  const { byId } = useIngredients();
+  const factor = Number(params.factor ?? 1);
+  if (!recipe || !Number.isFinite(factor) || factor <= 0) return <RecipeNotFound />;
+
+  // Scaling rounds to 0.1 g, which would change the saved weights of an unscaled batch.
+  const lines = factor === 1 ? recipe.lines : scaleLines(recipe.lines, factor, byId);
+  return (
+    <Weighing
+      recipe={{ ...recipe, lines }}
+      batch={{ recipeId: recipe.id, factor, batchKey: params.batch }}
+    />
+  );
+}
+
+function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBatch }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDigits, formatNumber, formatWeight } = useFormatter();
+  const { keepAwake } = useServices();
+  const confirm = useConfirm();
+  const items = useWeighingItems(recipe);
+  const { checkedKeys, resumedFrom, toggleItem, clearProgress } = useWeighingProgress(batch, items);
+  useFocusEffect(useCallback(() => keepAwake.acquire(), [keepAwake]));
+
+  const nextItem = items.find((item) => !checkedKeys.includes(item.key));
+  const progressText = t('weighing.progress', {
+    checkedCount: formatNumber(checkedKeys.length),
+    itemCount: formatNumber(items.length),
+  });
+
+  async function confirmRestart(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('weighing.restartTitle'),
+      message: t('weighing.restartMessage'),
+      confirmLabel: t('weighing.restart'),
+    });
+    if (isConfirmed) clearProgress();
+  }
+
+  function finishWeighing(): void {
+    navigateBack();
+    clearProgress();
+  }
+
+  return (
+    <Screen
+      eyebrow={
+        batch.factor === 1
+          ? t('weighing.title')
+          : t('weighing.scaledTitle', { factor: formatNumber(batch.factor, FACTOR_DECIMALS) })
+      }
+      title={recipe.name}
+      actions={
+        checkedKeys.length > 0 && (
+          <IconButton icon={RotateCcw} label={t('weighing.restart')} onPress={confirmRestart} />
+        )
+      }
+      toolbar={
+        <>
+          <Row wrap justify="space-between">
+            <Text variant="bodyStrong">{progressText}</Text>
+            <Text variant="note" tone="secondary">
+              {t('recipes.total')} {formatWeight(calculateTotalWeight(recipe.lines))}
+            </Text>
+          </Row>
+          <ProgressBar progress={checkedKeys.length / items.length} label={progressText} />
+        </>
+      }
+      footer={
+        nextItem ? (
+          <Button
+            icon={Check}
+            label={t('weighing.check', { name: nextItem.name })}
+            onPress={() => toggleItem(nextItem.key)}
+          />
+        ) : (
+          <Button variant="ink" label={t('weighing.finish')} onPress={finishWeighing} />
+        )
+      }
+    >
+      {resumedFrom !== undefined && (
+        <Notice
+          message={t('weighing.resumed', {
+            time: formatDigits(dayjs(resumedFrom).format('D/M/YYYY HH:mm')),
+          })}
+        />
+      )}
+      <PreservativeWarning recipe={recipe} />
+      <NextItemCard item={nextItem} />
+      <ListGroup>
+        {items.map((item) => (
+          <WeighingLine
+            key={item.key}
+            item={item}
+            isChecked={checkedKeys.includes(item.key)}
+            onPress={() => toggleItem(item.key)}
+          />
+        ))}
+      </ListGroup>
+      {recipe.method && <MethodSteps title={t('method.title')} method={recipe.method} />}
+    </Screen>
+  );
+}

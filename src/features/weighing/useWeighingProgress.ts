@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { useUserRuntime } from '@/runtime/hooks';
+import { isSameBatch, type WeighingBatch } from '@/state/weighingStore';
+import { useToast } from '@/ui/useToast';
+
+import type { WeighingItem } from './useWeighingItems';
+
+interface WeighingProgress {
+  checkedKeys: string[];
+  /** The time of the last change, while the progress is as it was when the screen opened. */
+  resumedFrom: number | undefined;
+  toggleItem: (itemKey: string) => void;
+  clearProgress: () => void;
+}
+
+export function useWeighingProgress(batch: WeighingBatch, items: WeighingItem[]): WeighingProgress {
+  const { t } = useTranslation();
+  const { weighing } = useUserRuntime();
+  const showToast = useToast();
+  const progress = useStore(weighing.state, ({ batches }) =>
+    batches.find((other) => isSameBatch(other, batch)),
+  );
+  const [initialProgress] = useState(progress);
+  const checkedKeys = items
+    .map((item) => item.key)
+    .filter((key) => progress?.checkedItemKeys.includes(key));
+
+  function saveCheckedKeys(keys: string[]): void {
+    if (!weighing.saveProgress(batch, keys)) {
+      showToast({ tone: 'danger', message: t('weighing.notStored') });
+    }
+  }
+
+  function toggleItem(itemKey: string): void {
+    const otherKeys = checkedKeys.filter((key) => key !== itemKey);
+    saveCheckedKeys(checkedKeys.includes(itemKey) ? otherKeys : [...otherKeys, itemKey]);
+  }
+
+  const isResumed = progress === initialProgress && checkedKeys.length > 0;
+  return {
+    checkedKeys,
+    resumedFrom: isResumed ? progress?.updatedAt : undefined,
+    toggleItem,
+    clearProgress: () => saveCheckedKeys([]),
+  };
+}
