@@ -19,7 +19,7 @@ import { Text } from '@/ui/Text';
 import type { PickedIngredient } from '../picker/ingredientChoices';
 import { IngredientPicker } from '../picker/IngredientPicker';
 
-const MAX_VALUES = { waterPct: 100, groverE: 20, ph: 14 } as const;
+const MAX_VALUES = { waterPct: 100, groverE: 100, ph: 14 } as const;
 const VALUE_NAMES = ['waterPct', 'groverE', 'ph'] as const;
 
 type CustomIngredient = Pick<RecipeLine, 'customName' | 'waterPct' | 'groverE' | 'ph'>;

@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, use } from 'react';
+import { createContext, type ReactNode, use, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +24,9 @@ export function FlourWeightProvider({ control, children }: FlourWeightProviderPr
     control,
     compute: (values) => calculateFlourWeight(readLines(values)),
   });
-  return <FlourWeightContext value={flourG}>{children}</FlourWeightContext>;
+  // A flour keystroke changes every percentage; deferring them shows the typed digit first.
+  const deferredFlourG = useDeferredValue(flourG);
+  return <FlourWeightContext value={deferredFlourG}>{children}</FlourWeightContext>;
 }
 
 /** `weightG` is null while the line has no valid weight. */
