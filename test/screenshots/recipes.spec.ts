@@ -39,7 +39,7 @@ test('a first recipe', async ({ page, device, t, capture }) => {
 test('saved recipes', async ({ page, device, language, t, capture }) => {
   await signInWithSampleRecords(device, language);
   await page.goto('/');
-  await expect(page.getByTestId('recipe-card').first()).toBeVisible();
+  await expect(page.getByTestId('recipe-card').first()).toContainText('aW');
   await capture('recipes-list');
 
   await page.getByRole('searchbox').fill('pizza');
@@ -48,7 +48,7 @@ test('saved recipes', async ({ page, device, language, t, capture }) => {
   await page.getByRole('button', { name: t('recipes.list.showAll') }).click();
   await page.getByTestId('recipe-card').first().click();
   await expect(page.getByTestId('cost-card')).toBeVisible();
-  await capture('recipes-detail');
+  await capture('recipes-detail', { height: 844 });
 
   await page.getByRole('button', { name: t('recipes.detail.menu') }).click();
   await capture('recipes-detail-menu');
@@ -59,7 +59,7 @@ test('saved recipes', async ({ page, device, language, t, capture }) => {
   await page.getByRole('button', { name: t('common.cancel') }).click();
   await page.getByRole('button', { name: t('common.edit'), exact: true }).click();
   await expect(page.getByTestId('editor-line').first()).toBeVisible();
-  await capture('recipes-editor');
+  await capture('recipes-editor', { height: 844 });
 
   await page.getByTestId('editor-line').first().getByRole('button').click();
   await page.getByRole('button', { name: t('recipes.line.costSource') }).click();

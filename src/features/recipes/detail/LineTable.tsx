@@ -20,6 +20,7 @@ import { Touchable } from '@/ui/Touchable';
 
 import { FlourIcon } from '../FlourIcon';
 
+const PERCENT_COLUMN_WIDTH = 50;
 const COST_COLUMN_WIDTH = 56;
 const COST_PADDING = 6;
 
@@ -41,7 +42,9 @@ export function LineTable({ lines, cost, onPressCost }: LineTableProps): ReactNo
           <TableCell isHeader variant="captionStrong">
             {unitLabels[inputUnit]}
           </TableCell>
-          <TableCell isHeader>%</TableCell>
+          <TableCell isHeader width={PERCENT_COLUMN_WIDTH}>
+            %
+          </TableCell>
           <TableCell isHeader width={COST_COLUMN_WIDTH + spacing.xs}>
             {t('common.mmk')}
           </TableCell>
@@ -90,7 +93,7 @@ function LineTableRow({ line, percent, costMmk, onPressCost }: LineTableRowProps
       <TableCell tone="primary" accessibilityLabel={formatWeight(line.weightG, inputUnit)}>
         {formatWeightParts(line.weightG, inputUnit).value}
       </TableCell>
-      <TableCell tone="info" variant="numberSmall">
+      <TableCell tone="info" variant="numberSmall" width={PERCENT_COLUMN_WIDTH}>
         {percent === undefined ? '—' : formatPercent(percent)}
       </TableCell>
       <Touchable

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildLine, buildRecipe } from '@test/fixtures/recipes';
 import { buildPriceContent } from '@test/fixtures/records';
@@ -90,6 +90,18 @@ test('a confirmed deletion returns to the empty list', async () => {
   await pressButton('Delete');
 
   expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
+});
+
+test('a deletion also removes the draft of the recipe', async () => {
+  const { user } = await openRecipe();
+  const baseRecipe = user.recipes.getRecipe(user.recipes.getSummaries()[0].id);
+  act(() => user.recipeDrafts.setDraft(baseRecipe.id, { baseRecipe, values: { name: 'Bun' } }));
+  await pressButton('Recipe options');
+  await pressButton('Delete');
+
+  await pressButton('Delete');
+
+  expect(screen.queryByText('Not saved yet: Bun')).toBeNull();
 });
 
 test('a cancelled deletion keeps the recipe', async () => {

@@ -1,7 +1,7 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
@@ -19,6 +19,9 @@ import { useFormInput } from '@/ui/useFormInput';
 import { FlourIcon } from '../FlourIcon';
 import { LivePercent } from './LiveFigures';
 import { readLineWeight, type RecipeFormControl } from './recipeForm';
+
+/** In a narrower window the percentage sits below the name, in place of the second name. */
+const PERCENT_COLUMN_MIN_WINDOW_WIDTH = 350;
 
 interface LineRowProps {
   control: RecipeFormControl;
@@ -42,6 +45,10 @@ export function LineRow({
   const { unitLabels } = useFormatter();
   const { name, secondaryName } = useIngredientNames()(line);
   const input = useFormInput({ control, name: `lines.${index}.weightText` });
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < PERCENT_COLUMN_MIN_WINDOW_WIDTH;
+  const weightG = readLineWeight({ ...line, weightText: input.value }, weightUnit);
+  const percent = <LivePercent weightG={weightG} />;
 
   return (
     <Stack testID="editor-line" style={styles.line}>
@@ -52,18 +59,19 @@ export function LineRow({
               <Text style={styles.name}>{name}</Text>
               {line.isFlour && <FlourIcon />}
             </Row>
-            {secondaryName && (
+            {isNarrow && percent}
+            {!isNarrow && secondaryName && (
               <Text variant="caption" tone="secondary" numberOfLines={1}>
                 {secondaryName}
               </Text>
             )}
           </Stack>
           <Row gap="none" style={styles.controls}>
-            <Row justify="flex-end" style={styles.percent}>
-              <LivePercent
-                weightG={readLineWeight({ ...line, weightText: input.value }, weightUnit)}
-              />
-            </Row>
+            {!isNarrow && (
+              <Row justify="flex-end" style={styles.percent}>
+                {percent}
+              </Row>
+            )}
             <NumberField
               {...input}
               compact

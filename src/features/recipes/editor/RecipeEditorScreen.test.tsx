@@ -166,6 +166,21 @@ describe('saving an existing recipe', () => {
     expect(getRecipe()).toMatchObject({ name: 'Bun', bakingLossPct: 12, yieldCount: 24 });
   });
 
+  test('writes no other recipe', async () => {
+    const { user, recipeId } = await openEditor(buildRecipe(), {
+      prepare: ({ recipes }) => recipes.createRecipe(buildRecipe({ name: 'Other' })),
+    });
+    await typeText('Name', 'Bun');
+    const set = jest.spyOn(user.storage, 'set');
+
+    await pressButton('Save');
+
+    const recordKeys = set.mock.calls
+      .map(([key]) => key)
+      .filter((key) => key.startsWith('recipe/'));
+    expect(new Set(recordKeys)).toEqual(new Set([`recipe/${recipeId}`]));
+  });
+
   test('writes no revision when nothing changed', async () => {
     const { getRecipe } = await openEditor();
     const { revisionId } = getRecipe();

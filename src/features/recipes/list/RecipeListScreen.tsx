@@ -35,7 +35,9 @@ export function RecipeListScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [productType, setProductType] = useState<ProductType | null>(null);
   const deferredQuery = useDeferredValue(query);
+  const matchingSummaries = filterRecipes(summaries, deferredQuery, productType);
   const hasRecipes = summaries.length > 0;
+  const hasMatches = matchingSummaries.length > 0;
   const isLoading = useIsAwaitingFirstPull() && !hasRecipes;
   const refreshProps = useManualSync();
 
@@ -85,13 +87,13 @@ export function RecipeListScreen(): ReactNode {
         />
       }
       toolbar={hasRecipes && filters}
-      fab={hasRecipes && <Fab label={t('recipes.list.create')} onPress={openNewRecipe} />}
+      fab={hasMatches && <Fab label={t('recipes.list.create')} onPress={openNewRecipe} />}
     >
       <List
         // A new filter remounts the list, so that its results start at the top.
         key={`${productType}:${deferredQuery}`}
-        hasFab={hasRecipes}
-        data={filterRecipes(summaries, deferredQuery, productType)}
+        hasFab={hasMatches}
+        data={matchingSummaries}
         keyExtractor={(summary) => summary.id}
         renderItem={({ item }) => <RecipeCard recipeId={item.id} />}
         ListHeaderComponent={
