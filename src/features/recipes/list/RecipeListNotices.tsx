@@ -9,12 +9,14 @@ import { spacing } from '@/theme';
 import { Notice } from '@/ui/Notice';
 import { Stack } from '@/ui/Stack';
 
+import { useDamageReport } from './useDamageReport';
+
 /** Reports damaged records, and leads back to each draft that an interrupted editor left. */
 export function RecipeListNotices(): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { recipes, recipeDrafts } = useUserRuntime();
-  const damagedCount = useStore(recipes.records.state, (state) => state.quarantineCount);
+  const { recipeDrafts } = useUserRuntime();
+  const { damagedCount, dismissReport } = useDamageReport();
   const draftsByKey = useStore(recipeDrafts.state, (state) => state.drafts);
   const drafts = Object.values(draftsByKey).filter((draft) => draft !== undefined);
   if (damagedCount === 0 && drafts.length === 0) return null;
@@ -25,6 +27,7 @@ export function RecipeListNotices(): ReactNode {
         <Notice
           tone="warning"
           message={t('recipes.list.damaged', { recipeCount: formatNumber(damagedCount) })}
+          action={{ label: t('common.close'), onPress: dismissReport }}
         />
       )}
       {drafts.map(({ baseRecipe, values }) => (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildRecipe } from '@test/fixtures/recipes';
 import { buildPriceContent } from '@test/fixtures/records';
@@ -64,16 +64,37 @@ test('the no-results state clears the query and the filter', async () => {
   expect(screen.getAllByTestId('recipe-card')).toHaveLength(2);
 });
 
-test('a truncated recipe is reported and the others are listed', async () => {
-  const app = await renderApp({ prepare: createTwoRecipes });
-  const { storage, recipes } = app.user;
-  const { id } = recipes.getSummaries().find(({ name }) => name === 'Milk bread');
-  storage.set(`recipe/${id}`, storage.getString(`recipe/${id}`).slice(0, 40));
+describe('a truncated recipe', () => {
+  async function restartWithTruncatedRecipe({ isOnline }) {
+    const app = await renderApp({ prepare: createTwoRecipes });
+    const { storage, recipes } = app.user;
+    const { id } = recipes.getSummaries().find(({ name }) => name === 'Milk bread');
+    act(() => app.services.setOnline(isOnline));
+    storage.set(`recipe/${id}`, storage.getString(`recipe/${id}`).slice(0, 40));
+    return restartApp(app);
+  }
 
-  await restartApp(app);
+  test('is reported, and the others are listed', async () => {
+    await restartWithTruncatedRecipe({ isOnline: false });
 
-  expect(screen.getByText(/Damaged recipes that could not be opened: 1/)).toBeOnTheScreen();
-  expect(screen.getByTestId('recipe-card')).toHaveTextContent(/ထောပတ်ကိတ်/);
+    expect(screen.getByText(/^Damaged recipes found on this phone: 1/)).toBeOnTheScreen();
+    expect(screen.getByTestId('recipe-card')).toHaveTextContent(/ထောပတ်ကိတ်/);
+  });
+
+  test('is restored from the server', async () => {
+    await restartWithTruncatedRecipe({ isOnline: true });
+
+    expect(screen.getByText('Milk bread')).toBeOnTheScreen();
+  });
+
+  test('is not reported again after the report is closed', async () => {
+    const app = await restartWithTruncatedRecipe({ isOnline: false });
+    await pressButton('Close');
+
+    await restartApp(app);
+
+    expect(screen.queryByText(/^Damaged recipes/)).toBeNull();
+  });
 });
 
 test('with 5,000 recipes only the visible rows are mounted and read', async () => {
