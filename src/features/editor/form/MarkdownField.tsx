@@ -7,6 +7,7 @@ import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { FormTextField } from '@/ui/FormTextField';
 import { Row } from '@/ui/Row';
+import { Stack } from '@/ui/Stack';
 
 import { AddImageButton } from './AddImageButton';
 import type { BoundFieldProps } from './formValues';
@@ -35,28 +36,30 @@ export function MarkdownField({
 
   return (
     <Field label={label}>
-      <Row wrap>
-        <Button
-          variant="secondary"
-          size="small"
-          icon={Eye}
-          label={t('editor.markdown.preview')}
-          disabled={source.trim() === ''}
-          onPress={() => setIsPreviewOpen(true)}
+      <Stack gap="sm">
+        <Row wrap>
+          <Button
+            variant="secondary"
+            size="small"
+            icon={Eye}
+            label={t('editor.markdown.preview')}
+            disabled={source.trim() === ''}
+            onPress={() => setIsPreviewOpen(true)}
+          />
+          {acceptsImages && <AddImageButton onUpload={insertImage} />}
+        </Row>
+        <FormTextField
+          control={control}
+          name={name}
+          accessibilityLabel={label}
+          multiline
+          numberOfLines={VISIBLE_LINE_COUNT}
+          hint={t('editor.hints.markdown')}
+          onSelectionChange={(event) => {
+            cursorIndex.current = event.nativeEvent.selection.end;
+          }}
         />
-        {acceptsImages && <AddImageButton onUpload={insertImage} />}
-      </Row>
-      <FormTextField
-        control={control}
-        name={name}
-        accessibilityLabel={label}
-        multiline
-        numberOfLines={VISIBLE_LINE_COUNT}
-        hint={t('editor.hints.markdown')}
-        onSelectionChange={(event) => {
-          cursorIndex.current = event.nativeEvent.selection.end;
-        }}
-      />
+      </Stack>
       {isPreviewOpen && (
         <MarkdownPreviewSheet
           source={source}
