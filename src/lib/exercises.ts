@@ -3,9 +3,17 @@ import { calculateBakingLoss } from './bakingLoss';
 import { calculateDoseG, calculatePpm } from './preservativeDose';
 import { removeBinaryError, roundHalfUp } from './rounding';
 import { calculateScaleFactor, scaleWeight } from './scaling';
+import type { BookSection } from './suggestions';
 
 export const EXERCISE_TOPICS = ['bakersPercent', 'scaling', 'bakingLoss', 'ppm'] as const;
 export type ExerciseTopic = (typeof EXERCISE_TOPICS)[number];
+
+export const TOPIC_SECTIONS: Record<ExerciseTopic, BookSection> = {
+  bakersPercent: { chapterId: 'bakers-math', section: 'bakers-percent' },
+  scaling: { chapterId: 'bakers-math', section: 'scaling' },
+  bakingLoss: { chapterId: 'bakers-math', section: 'baking-loss' },
+  ppm: { chapterId: 'shelf-life', section: 'preservatives' },
+};
 
 export type ExerciseKind = keyof typeof GENERATORS;
 

@@ -98,14 +98,17 @@ export interface BookSection {
   section: string;
 }
 
-const RANGE_SECTIONS: Record<RangeMeasure, BookSection> = {
+export const RANGE_SECTIONS: Record<RangeMeasure, BookSection> = {
   salt: { chapterId: 'ingredient-functions', section: 'salt' },
   yeast: { chapterId: 'yeast', section: 'yeast-amount' },
   sugar: { chapterId: 'sugar', section: 'sugar-amount' },
   hydration: { chapterId: 'ingredient-functions', section: 'hydration' },
 };
 
-const SUGGESTION_SECTIONS: Record<Exclude<Suggestion['kind'], 'out_of_range'>, BookSection> = {
+export const SUGGESTION_SECTIONS: Record<
+  Exclude<Suggestion['kind'], 'out_of_range'>,
+  BookSection
+> = {
   aw_green: { chapterId: 'shelf-life', section: 'water-activity' },
   aw_partial: { chapterId: 'shelf-life', section: 'water-activity' },
   aw_red_bread: { chapterId: 'shelf-life', section: 'water-activity' },

@@ -30,7 +30,7 @@ export function ChapterCard({ chapter }: { chapter: BookChapter }): ReactNode {
   }
 
   return (
-    <Card gap="xs" padding="none" style={styles.card} testID={`chapter-${id}`}>
+    <Card gap="none" padding="none" style={styles.card} testID={`chapter-${id}`}>
       <Touchable onPress={() => router.push(`/learn/${id}`)} style={styles.summary}>
         <ChapterTile icon={chapter.icon} chapterNumber={chapterNumber} />
         <Stack flex gap="none">
@@ -46,7 +46,7 @@ export function ChapterCard({ chapter }: { chapter: BookChapter }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingRight: spacing.md },
+  card: { flexDirection: 'row' },
   summary: {
     flex: 1,
     flexDirection: 'row',

@@ -71,7 +71,8 @@ export function ChapterDownloadButton({ chapter }: { chapter: BookChapter }): Re
 
 const styles = StyleSheet.create({
   button: {
-    minWidth: MIN_TOUCH_SIZE + spacing.sm,
+    minWidth: MIN_TOUCH_SIZE + spacing.lg,
+    paddingHorizontal: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Exercise, ExerciseTopic } from '@/lib/exercises';
+import { TOPIC_SECTIONS, type Exercise } from '@/lib/exercises';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
@@ -21,13 +21,6 @@ const APPEARANCES = {
   revealed: { tone: 'info', expression: 'thinking' },
 } as const;
 
-const BOOK_LINKS: Record<ExerciseTopic, string> = {
-  bakersPercent: '/learn/bakers-math?section=bakers-percent',
-  scaling: '/learn/bakers-math?section=scaling',
-  bakingLoss: '/learn/bakers-math?section=baking-loss',
-  ppm: '/learn/shelf-life?section=preservatives',
-};
-
 interface ExerciseSolutionProps {
   exercise: Exercise;
   outcome: ExerciseOutcome;
@@ -42,6 +35,7 @@ export function ExerciseSolution({
   const { t } = useTranslation();
   const { rule, steps, answer } = useExerciseText(exercise);
   const { tone, expression } = APPEARANCES[outcome];
+  const { chapterId, section } = TOPIC_SECTIONS[exercise.topic];
   return (
     <>
       <Notice
@@ -67,7 +61,7 @@ export function ExerciseSolution({
         <ListRow
           icon={BookOpen}
           title={t('practice.readSection')}
-          onPress={() => router.push(BOOK_LINKS[exercise.topic])}
+          onPress={() => router.push(`/learn/${chapterId}?section=${section}`)}
         />
       </Card>
     </>

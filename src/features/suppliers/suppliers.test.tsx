@@ -1,21 +1,24 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { SUPPLIERS } from '@test/fixtures/suppliers';
-import { pressButton, pressText, typeText } from '@test/interactions';
+import { pressButton, pressControl, pressText, typeText } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/services/createTestServices';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
-function renderDirectory({ url = '/suppliers', suppliers = SUPPLIERS, isOnline = true } = {}) {
+async function renderDirectory({
+  url = '/suppliers',
+  suppliers = SUPPLIERS,
+  isOnline = true,
+} = {}) {
   const services = createTestServices();
   services.fakeApi.on('GET /suppliers', () => suppliers);
   services.setOnline(isOnline);
-  return renderApp({ url, services });
+  await renderApp({ url, services });
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
 }
-
-const selectChip = (name) => fireEvent.press(screen.getByRole('radio', { name }));
 
 beforeEach(() => {
   jest.mocked(openURL).mockReset().mockResolvedValue(true);
@@ -24,8 +27,8 @@ beforeEach(() => {
 test('the city and category filters combine', async () => {
   await renderDirectory();
 
-  selectChip('ရန်ကုန်');
-  selectChip('Packaging');
+  await pressControl('radio', 'ရန်ကုန်');
+  await pressControl('radio', 'Packaging');
 
   expect(screen.getByTestId('supplier-card')).toHaveTextContent(/^Sample Boxes/);
 });
@@ -40,8 +43,8 @@ test('search finds a supplier by product', async () => {
 
 test('filters that match nothing can be cleared with one press', async () => {
   await renderDirectory();
-  selectChip('ရန်ကုန်');
-  selectChip('Dairy');
+  await pressControl('radio', 'ရန်ကုန်');
+  await pressControl('radio', 'Dairy');
 
   await pressButton('Show all suppliers');
 
