@@ -101,6 +101,10 @@ export function createUserRuntime(
         liveUpdates.start(),
         liveUpdates.subscribe('questions_changed', () => invalidateScope('questions')),
         liveUpdates.subscribe('review_changed', () => invalidateScope('review')),
+        // The server can come back without any change in the phone's network.
+        sync.activity.subscribe(({ failure }, previous) => {
+          if (previous.failure && !failure) void reference.refresh();
+        }),
         subscribeToResume(services, () => void reference.refresh()),
         subscribeToResume(services, () => void queryClient.invalidateQueries()),
         () => queryClient.clear(),

@@ -290,3 +290,15 @@ it('wipes the phone when the account was deleted on another device', async () =>
 
   expect(user.storage.getAllKeys()).toEqual([]);
 });
+
+it('downloads the reference data once the server answers again', async () => {
+  const { user, fakeApi } = await startUser();
+  fakeApi.on('POST /sync/push', failWith(503, 'service_unavailable'));
+  createRecipes(user, 1);
+  await settle();
+
+  fakeApi.on('POST /sync/push', fakeApi.sync.acceptPush);
+  await settle(2_000);
+
+  expect(fakeApi.getRequests('GET /ingredients')).toHaveLength(2);
+});

@@ -1,26 +1,22 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildRecipeContent } from '@test/fixtures/records';
-import { advanceTime, renderApp } from '@test/renderApp';
-
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
-}
+import { pressButton } from '@test/interactions';
+import { renderApp } from '@test/renderApp';
 
 async function openConfirmation() {
   const app = await renderApp({
     url: '/settings',
     prepare: (user) => user.recipes.createRecipe(buildRecipeContent()),
   });
-  await press('Delete account');
+  await pressButton('Delete account');
   return app;
 }
 
 it('wipes the phone and signs out once the server has deleted the account', async () => {
   const { user, getPathname } = await openConfirmation();
 
-  await press('Delete for good');
+  await pressButton('Delete for good');
 
   expect(user.storage.getAllKeys()).toEqual([]);
   expect(getPathname()).toBe('/welcome');
@@ -29,7 +25,7 @@ it('wipes the phone and signs out once the server has deleted the account', asyn
 it('sends nothing when cancelled', async () => {
   const { services } = await openConfirmation();
 
-  await press('Cancel');
+  await pressButton('Cancel');
 
   expect(services.fakeApi.getRequests('DELETE /account')).toEqual([]);
 });
@@ -38,7 +34,7 @@ it('deletes nothing offline, and says that a connection is needed', async () => 
   const { user, services } = await openConfirmation();
   act(() => services.setOnline(false));
 
-  await press('Delete for good');
+  await pressButton('Delete for good');
 
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   expect(user.storage.getAllKeys()).toContainEqual(expect.stringMatching(/^recipe\//));

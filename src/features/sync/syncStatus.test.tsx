@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native';
 
 import { buildPriceContent, buildRecipeContent } from '@test/fixtures/records';
 import { storeServerRecipe } from '@test/fixtures/serverRecipe';
+import { pressText } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/services/createTestServices';
 import { createErrorResponse } from '@test/services/fakeApi';
@@ -19,11 +20,6 @@ function createServices(route, handler) {
 function createRejectingServices(code) {
   const results = [{ error: { code, message: code } }];
   return createServices('POST /sync/push', () => ({ recipes: results, prices: results }));
-}
-
-async function press(element) {
-  fireEvent.press(element);
-  await advanceTime(500);
 }
 
 describe('the status line', () => {
@@ -66,8 +62,8 @@ describe('the status line', () => {
     storeServerRecipe(services, 'bread', buildRecipeContent(), null);
     const { getPathname } = await renderApp({ services });
 
-    await press(screen.getByText('Needs a choice: 1'));
-    await press(screen.getByText('Milk bread'));
+    await pressText('Needs a choice: 1');
+    await pressText('Milk bread');
 
     expect(getPathname()).toBe('/recipes/bread/conflict');
   });
@@ -76,7 +72,7 @@ describe('the status line', () => {
 it('gives the reason on a rejected recipe', async () => {
   await renderApp({ services: createRejectingServices('recipe_limit'), prepare: addRecipe });
 
-  await press(screen.getByTestId('recipe-card'));
+  await pressText('Milk bread');
 
   expect(screen.getByText(/limit of 10,000 recipes/)).toBeOnTheScreen();
 });

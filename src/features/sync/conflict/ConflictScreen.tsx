@@ -63,6 +63,11 @@ function VersionChooser({ conflict }: { conflict: RecipeConflict }): ReactNode {
           name: recipes[0]?.name,
         })}
       </Text>
+      {hasSeveralEdits && (
+        <ListGroup>
+          <SwitchRow title={t('sync.conflict.showAll')} value={showsAll} onChange={setShowsAll} />
+        </ListGroup>
+      )}
       {[...edits, ...tombstones].map((version, index) => (
         <VersionCard
           key={version.id}
@@ -81,11 +86,6 @@ function VersionChooser({ conflict }: { conflict: RecipeConflict }): ReactNode {
           )}
         </VersionCard>
       ))}
-      {hasSeveralEdits && (
-        <ListGroup>
-          <SwitchRow title={t('sync.conflict.showAll')} value={showsAll} onChange={setShowsAll} />
-        </ListGroup>
-      )}
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
-import dayjs from 'dayjs';
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDateTimeFormat } from '@/hooks/useDateTimeFormat';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { RecipeVersion } from '@/state/recipeConflicts';
 import { Badge } from '@/ui/Badge';
@@ -32,7 +32,8 @@ export function VersionCard({
   children,
 }: VersionCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatDigits, formatNumber } = useFormatter();
+  const { formatNumber } = useFormatter();
+  const formatDateTime = useDateTimeFormat();
   const isDeleted = version.content === null;
 
   return (
@@ -43,7 +44,7 @@ export function VersionCard({
             {t('sync.conflict.version', { versionNumber: formatNumber(versionNumber) })}
           </Text>
           <Text variant="note" tone="secondary">
-            {formatDigits(dayjs(version.updatedAt).format('D/M/YYYY · HH:mm'))}
+            {formatDateTime(version.updatedAt)}
           </Text>
         </Stack>
         {isInUse && <Badge tone="info" label={t('sync.conflict.inUse')} />}

@@ -63,6 +63,7 @@ export function VersionContent({
 function ComparisonRow({ row, children }: { row: VersionRow; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const value = row.value ?? t('sync.conflict.notSet');
   return (
     <Stack
       gap="none"
@@ -76,8 +77,12 @@ function ComparisonRow({ row, children }: { row: VersionRow; children?: ReactNod
           )}
           <Text style={styles.shrink}>{row.label}</Text>
         </Row>
-        <Text variant={row.isDifferent ? 'bodyStrong' : 'body'} align="right" style={styles.value}>
-          {row.value ?? t('sync.conflict.notSet')}
+        <Text
+          variant={/^\d/.test(value) ? 'number' : 'bodyStrong'}
+          align="right"
+          style={styles.value}
+        >
+          {value}
         </Text>
       </Row>
       {row.details?.map((detail) => (
