@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPriceContent } from '@test/fixtures/records';
 import { createReferenceRecipe } from '@test/fixtures/referenceRecipe';
-import { pressButton, pressText } from '@test/interactions';
+import { pressButton, pressText, typeText } from '@test/interactions';
 import { openRecipe } from '@test/openRecipe';
 
 const WEIGHTS_G = { bread_flour: 1000, water: 600 };
@@ -82,4 +82,18 @@ test('a failure is shown in the sheet', async () => {
   await pressText('Share as PDF');
 
   expect(screen.getByText(/That did not work/)).toBeOnTheScreen();
+});
+
+test('the Scale sheet shares the scaled batch with its scaled dose', async () => {
+  const dose = { preservativeId: 'calcium_propionate', preservativePpm: 2000 };
+  const { services } = await openRecipe(createReferenceRecipe(WEIGHTS_G, dose));
+  await pressButton('Scale');
+  await typeText('Target pieces', '20');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Print or share' }).at(-1));
+
+  await pressText('Share as text');
+
+  expect(getLastContent(services.printing.shareText)).toMatch(
+    /Pieces: 20\nTotal weight: 3,200 g[^]*Calcium propionate: 6\.4 g/,
+  );
 });

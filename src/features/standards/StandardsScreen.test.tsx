@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { pressText, typeText } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
@@ -9,14 +9,15 @@ async function searchStandards(query) {
   await typeText('Additive or INS number', query);
 }
 
-function getRows() {
-  return screen.getAllByTestId('standard-row');
+/** FlashList recycles its cells, so their order in the tree is not the displayed order. */
+function getRow(category) {
+  return screen.getAllByTestId('standard-row').find((row) => within(row).queryByText(category));
 }
 
 test('a row shows the category and the maximum use', async () => {
   await searchStandards('INS 202');
 
-  expect(getRows()[0]).toHaveTextContent(
+  expect(getRow('Bread')).toHaveTextContent(
     'Sorbic acid, potassium sorbateBread1 g/kg1,000 ppmINS 200, 202 · as sorbic acid',
   );
 });
@@ -49,7 +50,7 @@ test('the table names its version date', async () => {
 test('a row opens its source', async () => {
   await searchStandards('INS 202');
 
-  fireEvent.press(getRows()[0]);
+  fireEvent.press(getRow('Bread'));
   await advanceTime();
 
   expect(screen.getByText('GB 2760-2024, Table A.1, PDF page 104')).toBeOnTheScreen();
@@ -58,9 +59,9 @@ test('a row opens its source', async () => {
 test('in Burmese the category and the basis are Burmese', async () => {
   await renderApp({ url: '/standards', settings: { language: 'my' } });
 
-  await typeText('ဆေးအမည် သို့မဟုတ် INS နံပါတ်', 'sorbate');
+  await typeText('ဆေးအမည် သို့မဟုတ် INS နံပါတ်', 'INS 202');
 
-  expect(getRows()[0]).toHaveTextContent(/ပေါင်မုန့်.*Sorbic acid အဖြစ် တွက်သည်/);
+  expect(getRow('ပေါင်မုန့်')).toHaveTextContent(/Sorbic acid အဖြစ် တွက်သည်/);
 });
 
 test('an additive that is not listed is not presented as permitted', async () => {

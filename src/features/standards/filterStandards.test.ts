@@ -19,6 +19,15 @@ test.each(['potassium sorbate', 'INS 202', 'e202', 'ဆောဘိတ်'])('%p
   expect(findCodes(query)).toEqual(['07.01', '07.02', '07.03', '07.04']);
 });
 
+test('a preservative that the app can dose is listed before other matches', () => {
+  const filter = { standard: 'GB 2760', categoryCode: '07.01', query: 'sorbate' };
+
+  expect(filterStandards(INDEX, filter).map((entry) => entry.additive)).toEqual([
+    'Sorbic acid, potassium sorbate',
+    'Polysorbates',
+  ]);
+});
+
 test('only the chosen standard is listed', () => {
   expect(findCodes('INS 202', null, 'Codex GSFA (CXS 192-1995)')).toEqual(['07.0']);
 });
