@@ -28,7 +28,8 @@ export interface RangeDeviation {
   maxPct: number;
 }
 
-function calculateMeasureWeights(
+/** In grams: yeast as instant, and hydration as the water in every line that is not flour. */
+export function calculateMeasureWeights(
   composition: readonly LineComposition[],
 ): Record<RangeMeasure, number> {
   const weights = {
