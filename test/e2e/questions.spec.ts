@@ -76,7 +76,9 @@ test('the reason for a rejection reaches the baker live', async ({
   const editor = await openDevice();
   await editor.signIn({ path: `/editor/review/${id}`, role: 'editor' });
   await editor.page.getByRole('button', { name: t('review.reject.action') }).click();
-  await editor.page.getByLabel(t('review.reject.reason')).fill('Not about baking.');
+  await editor.page
+    .getByRole('textbox', { name: t('review.reject.reason') })
+    .fill('Not about baking.');
   await editor.page.getByRole('button', { name: t('review.reject.send') }).click();
 
   await expect(page.getByText('Not about baking.')).toBeVisible();

@@ -18,8 +18,8 @@ from montsaya.questions.sections import BookSection
 MAX_SECTION_COUNT = 3
 # A section is dropped if it scores less than this share of the best score.
 MIN_RELATIVE_SCORE = 0.5
-TITLE_WEIGHT = 3
-BM25_K1 = 1.2
+TITLE_WEIGHT = 5
+BM25_K1 = 2.0
 BM25_B = 0.75
 
 SEARCH_TERMS_FILE = Path(__file__).with_name("search_terms.csv")
