@@ -66,7 +66,7 @@ function StepRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): Rea
           variant={isUpcoming ? 'body' : 'bodyStrong'}
           tone={isUpcoming ? 'secondary' : 'default'}
         >
-          {t(`questions.status.${status}`)}
+          {t(`questions.timeline.steps.${status}`)}
         </Text>
         {reachedAt && (
           <Text variant="caption" tone="secondary">
@@ -93,7 +93,7 @@ const useStyles = createStyles(({ colors }) => ({
   upcoming: { borderColor: colors.surfaceMuted, backgroundColor: colors.surfaceMuted },
   rejected: { backgroundColor: colors.primary },
   line: { flex: 1, width: OUTLINE_WIDTH, backgroundColor: colors.surfaceMuted },
-  doneLine: { backgroundColor: colors.outline },
+  doneLine: { backgroundColor: colors.fieldBorder },
   texts: {
     minHeight: MARKER_SIZE,
     marginBottom: spacing.md,

@@ -84,7 +84,7 @@ export function AskScreen(): ReactNode {
       <FormChipGroup
         control={control}
         name="topic"
-        layout="wrap"
+        layout="scroll"
         label={t('questions.ask.topic')}
         options={TOPICS.map((value) => ({ value, label: t(`questions.topics.${value}`) }))}
       />
