@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildAnswer, buildQuestion, QUESTION_TEXT } from '@test/fixtures/questions';
 import { pressButton, pressText } from '@test/interactions';
@@ -58,7 +58,7 @@ describe('list', () => {
     await renderApp({ url: '/questions', services, prepare: () => services.setOnline(false) });
     expect(screen.getByText('Offline — try again')).toBeOnTheScreen();
 
-    services.setOnline(true);
+    act(() => services.setOnline(true));
     await advanceTime();
 
     expect(screen.getByText(QUESTION_TEXT)).toBeOnTheScreen();
@@ -68,7 +68,7 @@ describe('list', () => {
     storeQuestion();
     await renderApp({ url: '/questions', services });
 
-    services.setOnline(false);
+    act(() => services.setOnline(false));
     await emitChange();
 
     expect(screen.getByText(QUESTION_TEXT)).toBeOnTheScreen();

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { QUESTION_TEXT } from '@test/fixtures/questions';
 import { pressButton, pressText, typeText } from '@test/interactions';
@@ -90,7 +90,7 @@ test('disables sending at the limit until the count resets', async () => {
 
 test('says offline and keeps the typed question', async () => {
   await typeQuestion();
-  services.setOnline(false);
+  act(() => services.setOnline(false));
 
   await pressButton('Send question');
 

@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
 import { buildAnswer, buildQuestion, QUESTION_TEXT } from '@test/fixtures/questions';
 import { pressButton, pressText, typeText } from '@test/interactions';
@@ -168,7 +168,7 @@ test("a colleague's approval closes the form and leaves the typed text readable"
 test('an approval while offline says so and keeps the text', async () => {
   await renderAsEditor();
   await typeText('AI draft', OWN_TEXT);
-  services.setOnline(false);
+  act(() => services.setOnline(false));
 
   await approve();
 
