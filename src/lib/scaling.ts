@@ -1,5 +1,5 @@
 import type { IngredientsById } from './ingredient';
-import type { IngredientIdentity } from './ingredientKey';
+import { getIngredientKey, type IngredientIdentity } from './ingredientKey';
 import { calculateTotalWeight, RECIPE_LIMITS, type RecipeContent, type RecipeLine } from './recipe';
 import { countDecimalsForTwoDigits, removeBinaryError, roundDown, roundHalfUp } from './rounding';
 
@@ -7,13 +7,14 @@ export const SCALE_FACTOR_LIMITS = { min: 0.01, max: 100 } as const;
 /** For display only: a factor is never rounded in a calculation. */
 export const FACTOR_DECIMALS = 3;
 
-export type ScaleMode = 'count' | 'total' | 'factor';
+export type ScaleTarget =
+  /** `value` is a piece count, a total weight in grams or a factor, according to `mode`. */
+  | { mode: 'count' | 'total' | 'factor'; value: number }
+  /** `weightG` is shared among all the lines of the ingredient. */
+  | { mode: 'ingredient'; ingredientKey: string; weightG: number }
+  | { mode: 'baked'; pieceCount: number; bakedPieceG: number; lossPct: number };
 
-export interface ScaleTarget {
-  mode: ScaleMode;
-  /** A piece count, a total weight in grams or a factor, according to `mode`. */
-  value: number;
-}
+export type ScaleMode = ScaleTarget['mode'];
 
 export type RecipeBound = 'line_weight' | 'yield_count';
 
@@ -50,7 +51,7 @@ export function calculateUnitWeight(recipe: Pick<RecipeContent, 'lines' | 'yield
 }
 
 export function calculateScaleFactor(
-  recipe: { yieldCount: number; lines: readonly { weightG: number }[] },
+  recipe: { yieldCount: number; lines: readonly (IngredientIdentity & { weightG: number })[] },
   target: ScaleTarget,
 ): number {
   switch (target.mode) {
@@ -60,6 +61,14 @@ export function calculateScaleFactor(
       return target.value / calculateTotalWeight(recipe.lines);
     case 'factor':
       return target.value;
+    case 'ingredient': {
+      const lines = recipe.lines.filter((line) => getIngredientKey(line) === target.ingredientKey);
+      return target.weightG / calculateTotalWeight(lines);
+    }
+    case 'baked': {
+      const doughPieceG = target.bakedPieceG / (1 - target.lossPct / 100);
+      return (target.pieceCount * doughPieceG) / calculateTotalWeight(recipe.lines);
+    }
   }
 }
 
@@ -107,7 +116,10 @@ export function scaleRecipe(
 
   const scaledRecipe = {
     ...recipe,
-    yieldCount: Math.max(1, roundHalfUp(recipe.yieldCount * factor)),
+    yieldCount:
+      target.mode === 'baked'
+        ? target.pieceCount
+        : Math.max(1, roundHalfUp(recipe.yieldCount * factor)),
     lines: scaleLines(recipe.lines, factor, ingredientsById),
   };
   return {

@@ -1,5 +1,5 @@
 import type { UnitSystem } from './preferences';
-import { removeBinaryError } from './rounding';
+import { removeBinaryError, roundDown, roundHalfUp } from './rounding';
 
 export const WEIGHT_UNITS = ['g', 'kg', 'lb', 'oz', 'viss', 'kyattha'] as const;
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
@@ -38,4 +38,17 @@ export function convertFromGrams(weightG: number, unit: WeightUnit): number {
 export function selectDisplayUnit(weightG: number, unitSystem: UnitSystem): WeightUnit {
   const { small, large, largeThresholdG } = SYSTEM_UNITS[unitSystem];
   return removeBinaryError(weightG) >= largeThresholdG ? large : small;
+}
+
+/** Splits a weight into whole `large` units and the rest, which is rounded to 0.01 `small`. */
+export function splitWeight(
+  weightG: number,
+  large: WeightUnit,
+  small: WeightUnit,
+): { wholeCount: number; remainderG: number } {
+  const smallCount = roundHalfUp(convertFromGrams(weightG, small), 2);
+  const smallPerLarge = convertFromGrams(GRAMS_PER_UNIT[large], small);
+  const wholeCount = roundDown(smallCount / smallPerLarge);
+  const remainder = roundHalfUp(smallCount - wholeCount * smallPerLarge, 2);
+  return { wholeCount, remainderG: convertToGrams(remainder, small) };
 }

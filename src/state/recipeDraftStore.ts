@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { PercentBasis } from '@/lib/percentFormula';
 import type { ProductType, RecipeLine } from '@/lib/recipe';
 import type { WeightUnit } from '@/lib/units';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
@@ -14,6 +15,10 @@ export interface LineFormValues extends Omit<RecipeLine, 'weightG'> {
   weightText: string;
   /** The weight that `text` was rounded from. It applies while `weightText` equals `text`. */
   exactWeight?: { text: string; weightG: number };
+  /** Set only in the percent view. */
+  percentText?: string;
+  /** The percentage that `text` was rounded from. It applies while `percentText` equals `text`. */
+  exactPercent?: { text: string; percent: number };
 }
 
 export interface RecipeFormValues {
@@ -22,6 +27,12 @@ export interface RecipeFormValues {
   yieldCount: string;
   weightUnit: WeightUnit;
   lines: LineFormValues[];
+  method: string;
+  /** Set only in the percent view: what `baseText` is the weight of. */
+  percentBasis?: PercentBasis;
+  baseText?: string;
+  /** The weight that `text` was rounded from. It applies while `baseText` equals `text`. */
+  exactBase?: { text: string; weightG: number };
 }
 
 export interface RecipeDraft {

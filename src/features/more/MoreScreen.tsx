@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Info from 'lucide-react-native/icons/info';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -9,6 +10,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ToolRows } from '@/features/tools/ToolRows';
 import { useProfile } from '@/runtime/hooks';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
@@ -36,11 +38,17 @@ export function MoreScreen(): ReactNode {
           onPress={() => router.push('/prices')}
         />
         <ListRow
+          icon={BookOpenText}
+          title={t('templates.title')}
+          onPress={() => router.push('/templates')}
+        />
+        <ListRow
           icon={Store}
           title={t('suppliers.title')}
           onPress={() => router.push('/suppliers')}
         />
       </ListGroup>
+      <ToolRows />
       <ListGroup title={t('settings.more.reference')}>
         <ListRow
           icon={ClipboardList}

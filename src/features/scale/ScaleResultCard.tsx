@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { calculateTotalWeight } from '@/lib/recipe';
-import { calculateUnitWeight } from '@/lib/scaling';
+import { calculateUnitWeight, FACTOR_DECIMALS } from '@/lib/scaling';
 import { Badge } from '@/ui/Badge';
 import { ResultCard } from '@/ui/ResultCard';
 import { Text } from '@/ui/Text';
 
 import type { ScaledBatch } from './useScaleForm';
-
-export const FACTOR_DECIMALS = 3;
 
 export function ScaleResultCard({ batch }: { batch: ScaledBatch | null }): ReactNode {
   const { t } = useTranslation();

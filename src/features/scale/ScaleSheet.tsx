@@ -1,28 +1,36 @@
 import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DoseCard } from '@/features/estimates/preservative/DoseCard';
 import { PreservativeWarning } from '@/features/estimates/preservative/PreservativeWarning';
 import { PrintRecipeButton } from '@/features/print/PrintRecipeButton';
+import { openWeighing } from '@/features/weighing/openWeighing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipeActions } from '@/hooks/useRecipes';
 import { useTrySave } from '@/hooks/useTrySave';
-import { calculateTotalWeight, RECIPE_LIMITS, type Recipe } from '@/lib/recipe';
+import { RECIPE_LIMITS, type Recipe } from '@/lib/recipe';
+import { FACTOR_DECIMALS, type ScaleMode } from '@/lib/scaling';
 import { appendSuffix } from '@/lib/text';
 import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
-import { FormNumberField } from '@/ui/FormNumberField';
+import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
+import { Stack } from '@/ui/Stack';
 import { useToast } from '@/ui/useToast';
 
 import { ScaledLineTable } from './ScaledLineTable';
-import { FACTOR_DECIMALS, ScaleResultCard } from './ScaleResultCard';
+import { ScaleResultCard } from './ScaleResultCard';
+import { ScaleTargetFields } from './ScaleTargetFields';
 import { useScaleForm } from './useScaleForm';
 
-const MODES = ['count', 'total', 'factor'] as const;
+const MODE_ROWS: ScaleMode[][] = [
+  ['count', 'total', 'factor'],
+  ['ingredient', 'baked'],
+];
 
 interface ScaleSheetProps {
   recipe: Recipe;
@@ -31,21 +39,13 @@ interface ScaleSheetProps {
 
 export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber, formatWeight, inputUnit, unitLabels } = useFormatter();
+  const { formatNumber, formatWeight } = useFormatter();
   const { createRecipe } = useRecipeActions();
   const trySave = useTrySave();
   const showToast = useToast();
-  const { form, mode, setMode, batch, factorError } = useScaleForm(recipe);
+  const scaleForm = useScaleForm(recipe);
+  const { form, mode, setMode, batch } = scaleForm;
 
-  const originalWeight = formatWeight(calculateTotalWeight(recipe.lines), inputUnit);
-  const fieldUnits = {
-    count: t('scale.unitAndOriginal', {
-      unit: t('common.unit.piece'),
-      original: formatNumber(recipe.yieldCount),
-    }),
-    total: t('scale.unitAndOriginal', { unit: unitLabels[inputUnit], original: originalWeight }),
-    factor: '×',
-  };
   const boundMessage =
     batch?.exceededBound &&
     t(`scale.exceeds.${batch.exceededBound}`, {
@@ -66,6 +66,12 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
     });
   });
 
+  const weighBatch = form.handleSubmit(() => {
+    if (!batch) return;
+    onClose();
+    openWeighing(recipe.id, batch.factor);
+  });
+
   return (
     <Sheet
       visible
@@ -75,27 +81,30 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
       footer={
         <Row>
           <Button flex label={t('scale.saveAsNew')} onPress={() => void saveAsNew()} />
+          <IconButton
+            size="large"
+            icon={ListChecks}
+            label={t('scale.weigh')}
+            onPress={() => void weighBatch()}
+          />
           <PrintRecipeButton recipe={batch?.recipe ?? null} scaleFactor={batch?.factor} />
         </Row>
       }
     >
       <ScaleResultCard batch={batch} />
-      <ChipGroup
-        layout="segmented"
-        accessibilityLabel={t('scale.modeLabel')}
-        options={MODES.map((value) => ({ value, label: t(`scale.mode.${value}`) }))}
-        value={mode}
-        onChange={setMode}
-      />
-      <FormNumberField
-        key={mode}
-        control={form.control}
-        name={mode}
-        autoFocus
-        accessibilityLabel={t(`scale.target.${mode}`)}
-        unit={fieldUnits[mode]}
-        error={factorError}
-      />
+      <Stack>
+        {MODE_ROWS.map((modes, index) => (
+          <ChipGroup
+            key={index}
+            layout="segmented"
+            accessibilityLabel={t('scale.modeLabel')}
+            options={modes.map((value) => ({ value, label: t(`scale.mode.${value}`) }))}
+            value={mode}
+            onChange={setMode}
+          />
+        ))}
+      </Stack>
+      <ScaleTargetFields recipe={recipe} scaleForm={scaleForm} />
       {boundMessage && <Notice tone="warning" message={boundMessage} />}
       <ScaledLineTable lines={recipe.lines} scaledLines={batch?.recipe.lines} />
       {batch && <DoseCard recipe={batch.recipe} />}

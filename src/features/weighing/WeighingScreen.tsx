@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -8,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { PreservativeWarning } from '@/features/estimates/preservative/PreservativeWarning';
 import { MethodSteps } from '@/features/recipes/method/MethodSteps';
 import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
+import { useDateTimeFormat } from '@/hooks/useDateTimeFormat';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipe } from '@/hooks/useRecipes';
 import { useIngredients } from '@/hooks/useReferenceData';
@@ -49,7 +49,8 @@ export function WeighingScreen(): ReactNode {
 
 function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBatch }): ReactNode {
   const { t } = useTranslation();
-  const { formatDigits, formatNumber, formatWeight } = useFormatter();
+  const { formatNumber, formatWeight } = useFormatter();
+  const formatDateTime = useDateTimeFormat();
   const { keepAwake } = useServices();
   const confirm = useConfirm();
   const items = useWeighingItems(recipe);
@@ -113,11 +114,7 @@ function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBat
       }
     >
       {resumedFrom !== undefined && (
-        <Notice
-          message={t('weighing.resumed', {
-            time: formatDigits(dayjs(resumedFrom).format('D/M/YYYY HH:mm')),
-          })}
-        />
+        <Notice message={t('weighing.resumed', { time: formatDateTime(resumedFrom) })} />
       )}
       <PreservativeWarning recipe={recipe} />
       <NextItemCard item={nextItem} />

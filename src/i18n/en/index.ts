@@ -13,6 +13,8 @@ export { default as ui } from './ui.json';
 export { default as reference } from './reference.json';
 export { default as method } from './method.json';
 export { default as weighing } from './weighing.json';
+export { default as templates } from './templates.json';
+export { default as tools } from './tools.json';
 export { default as recipes } from './recipes.json';
 export { default as questions } from './questions.json';
 export { default as review } from './review.json';

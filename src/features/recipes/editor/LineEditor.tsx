@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { RECIPE_LIMITS } from '@/lib/recipe';
-import { SYSTEM_UNITS, type WeightUnit } from '@/lib/units';
+import { SYSTEM_UNITS } from '@/lib/units';
 import { useServices, useSettings } from '@/runtime/hooks';
 import { Button } from '@/ui/Button';
-import { ChipGroup } from '@/ui/ChipGroup';
+import { ChipGroup, type ChipOption } from '@/ui/ChipGroup';
 import { Field } from '@/ui/Field';
 import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
@@ -22,7 +22,9 @@ import { MultiIngredientPicker } from '../picker/MultiIngredientPicker';
 import { LineOptionsSheet } from './LineOptionsSheet';
 import { LineRow } from './LineRow';
 import { FlourWeightProvider } from './LiveFigures';
+import { FlourPercentNotice, PercentBaseFields } from './PercentBaseFields';
 import { convertLines, type RecipeForm } from './recipeForm';
+import { type EntryUnit, useEntryUnit } from './useEntryUnit';
 
 interface LineEditorProps {
   form: RecipeForm;
@@ -32,7 +34,7 @@ interface LineEditorProps {
 
 export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { control, getValues, setFocus, setValue } = form;
+  const { control, getValues, setFocus } = form;
   const { createId } = useServices();
   const { small, large } = SYSTEM_UNITS[useSettings().unitSystem];
   const formatter = useFormatter();
@@ -42,12 +44,20 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
   const weightUnit = useWatch({ control, name: 'weightUnit' });
   const { errors } = useFormState({ control, name: 'lines', exact: true });
   const [optionsIndex, setOptionsIndex] = useState<number | null>(null);
+  const { entryUnit, setEntryUnit, setBasis } = useEntryUnit(form, lines.replace);
+  const isPercentView = entryUnit === 'percent';
+  const textName = isPercentView ? 'percentText' : 'weightText';
   const { fields } = lines;
 
   function addLines(ingredients: PickedIngredient[]): void {
     lines.append(
-      ingredients.map((ingredient) => ({ ...ingredient, id: createId(), weightText: '' })),
-      { focusName: `lines.${fields.length}.weightText` },
+      ingredients.map((ingredient) => ({
+        ...ingredient,
+        id: createId(),
+        weightText: '',
+        [textName]: '',
+      })),
+      { focusName: `lines.${fields.length}.${textName}` },
     );
   }
 
@@ -60,8 +70,11 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
     function restoreLine(): void {
       const values = getValues();
       if (values.lines.length >= RECIPE_LIMITS.lineCount) return;
+      // The amount is valid only in the view in which it was typed.
+      const isSameView = isPercentView === (values.percentBasis !== undefined);
+      const restoredLine = isSameView ? line : { ...line, weightText: '', percentText: '' };
       const restoredLines = convertLines(
-        { lines: [line], weightUnit: unit },
+        { lines: [restoredLine], weightUnit: unit },
         values.weightUnit,
         formatter,
       );
@@ -80,12 +93,10 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
     setOptionsIndex(toIndex);
   }
 
-  function changeWeightUnit(unit: WeightUnit): void {
-    const convertedLines = convertLines(getValues(), unit, formatter);
-    setValue('weightUnit', unit);
-    lines.replace(convertedLines);
-  }
-
+  const unitOptions: ChipOption<EntryUnit>[] = [
+    ...[small, large].map((value) => ({ value, label: formatter.unitLabels[value] })),
+    { value: 'percent', label: '%' },
+  ];
   const hasLines = fields.length > 0;
   const noLinesError = errors.lines?.message ?? errors.lines?.root?.message;
   const optionsLine = optionsIndex === null ? undefined : fields[optionsIndex];
@@ -100,25 +111,27 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
           <ChipGroup
             layout="wrap"
             accessibilityLabel={t('recipes.editor.weightUnit')}
-            options={[small, large].map((value) => ({ value, label: formatter.unitLabels[value] }))}
-            value={weightUnit}
-            onChange={changeWeightUnit}
+            options={unitOptions}
+            value={entryUnit}
+            onChange={setEntryUnit}
           />
         )}
       </Row>
+      {hasLines && isPercentView && <PercentBaseFields form={form} onChangeBasis={setBasis} />}
       {hasLines && (
         <FlourWeightProvider control={control}>
           <ListGroup>
             {fields.map((line, index) => (
               <LineRow
-                key={line.fieldKey}
+                key={`${line.fieldKey}:${textName}`}
                 control={control}
                 line={line}
                 index={index}
                 weightUnit={weightUnit}
+                textName={textName}
                 onNext={
                   index < fields.length - 1
-                    ? () => setFocus(`lines.${index + 1}.weightText`)
+                    ? () => setFocus(`lines.${index + 1}.${textName}`)
                     : undefined
                 }
                 onPressOptions={() => setOptionsIndex(index)}
@@ -127,6 +140,7 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
           </ListGroup>
         </FlourWeightProvider>
       )}
+      {isPercentView && <FlourPercentNotice control={control} />}
       {hasLines && !fields.some((line) => line.isFlour) && (
         <Notice tone="warning" message={t('recipes.noFlour')} />
       )}

@@ -17,18 +17,20 @@ import { Text } from '@/ui/Text';
 import { useFormInput } from '@/ui/useFormInput';
 
 import { FlourIcon } from '../FlourIcon';
-import { LivePercent } from './LiveFigures';
+import { LivePercent, LiveWeight } from './LiveFigures';
 import { readLineWeight, type RecipeFormControl } from './recipeForm';
 
-/** In a narrower window the percentage sits below the name, in place of the second name. */
+/** In a narrower window the live figure sits below the name, in place of the second name. */
 const PERCENT_COLUMN_MIN_WINDOW_WIDTH = 350;
 
 interface LineRowProps {
   control: RecipeFormControl;
-  /** Its `weightText` is not updated while typing; the row reads that from the form. */
+  /** Its text is not updated while typing; the row reads that from the form. */
   line: LineFormValues;
   index: number;
   weightUnit: WeightUnit;
+  /** The line's field that the open view edits. */
+  textName: 'weightText' | 'percentText';
   onNext?: () => void;
   onPressOptions: () => void;
 }
@@ -38,17 +40,24 @@ export function LineRow({
   line,
   index,
   weightUnit,
+  textName,
   onNext,
   onPressOptions,
 }: LineRowProps): ReactNode {
   const { t } = useTranslation();
   const { unitLabels } = useFormatter();
   const { name, secondaryName } = useIngredientNames()(line);
-  const input = useFormInput({ control, name: `lines.${index}.weightText` });
+  const input = useFormInput({ control, name: `lines.${index}.${textName}` });
+  const typedLine = { ...line, [textName]: input.value };
+  const isPercent = textName === 'percentText';
+  const unitLabel = isPercent ? '%' : unitLabels[weightUnit];
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < PERCENT_COLUMN_MIN_WINDOW_WIDTH;
-  const weightG = readLineWeight({ ...line, weightText: input.value }, weightUnit);
-  const percent = <LivePercent weightG={weightG} />;
+  const liveFigure = isPercent ? (
+    <LiveWeight line={typedLine} unit={weightUnit} />
+  ) : (
+    <LivePercent weightG={readLineWeight(typedLine, weightUnit)} />
+  );
 
   return (
     <Stack testID="editor-line" style={styles.line}>
@@ -59,7 +68,7 @@ export function LineRow({
               <Text style={styles.name}>{name}</Text>
               {line.isFlour && <FlourIcon />}
             </Row>
-            {isNarrow && percent}
+            {isNarrow && liveFigure}
             {!isNarrow && secondaryName && (
               <Text variant="caption" tone="secondary" numberOfLines={1}>
                 {secondaryName}
@@ -69,15 +78,17 @@ export function LineRow({
           <Row gap="none" style={styles.controls}>
             {!isNarrow && (
               <Row justify="flex-end" style={styles.percent}>
-                {percent}
+                {liveFigure}
               </Row>
             )}
             <NumberField
               {...input}
               compact
-              label={t('recipes.editor.weightOf', { name })}
+              label={t(isPercent ? 'recipes.percent.percentOf' : 'recipes.editor.weightOf', {
+                name,
+              })}
               // A longer label would leave no room for the digits; the unit chips show it.
-              unit={unitLabels[weightUnit].length <= 2 ? unitLabels[weightUnit] : undefined}
+              unit={unitLabel.length <= 2 ? unitLabel : undefined}
               onNext={onNext}
             />
             <IconButton

@@ -3,15 +3,20 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIngredients } from '@/hooks/useReferenceData';
 import { calculateBakersPercent, calculateFlourWeight } from '@/lib/bakersPercent';
 import { calculateTotalWeight } from '@/lib/recipe';
+import type { WeightUnit } from '@/lib/units';
+import type { LineFormValues } from '@/state/recipeDraftStore';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
+import { calculateLineWeight, readFormulaLines, readHundredPercentWeight } from './percentView';
 import { readLines, type RecipeFormControl } from './recipeForm';
 
 // Each figure subscribes to the form itself, so that a keystroke renders no other line's field.
 
+/** The weight that 100% stands for; 0 while it is unknown. */
 const FlourWeightContext = createContext(0);
 
 interface FlourWeightProviderProps {
@@ -22,7 +27,10 @@ interface FlourWeightProviderProps {
 export function FlourWeightProvider({ control, children }: FlourWeightProviderProps): ReactNode {
   const flourG = useWatch({
     control,
-    compute: (values) => calculateFlourWeight(readLines(values)),
+    compute: (values) =>
+      values.percentBasis
+        ? (readHundredPercentWeight(values) ?? 0)
+        : calculateFlourWeight(readLines(values)),
   });
   // A flour keystroke changes every percentage; deferring them shows the typed digit first.
   const deferredFlourG = useDeferredValue(flourG);
@@ -42,12 +50,26 @@ export function LivePercent({ weightG }: { weightG: number | null }): ReactNode 
   );
 }
 
+/** The weight that follows from the line's typed percentage. */
+export function LiveWeight({ line, unit }: { line: LineFormValues; unit: WeightUnit }): ReactNode {
+  const { formatWeight } = useFormatter();
+  const { byId } = useIngredients();
+  const weightG = calculateLineWeight(line, use(FlourWeightContext) || null, unit, byId);
+
+  return (
+    <Text variant="numberSmall" tone={weightG === null ? 'secondary' : 'primary'}>
+      {weightG === null ? '—' : formatWeight(weightG, unit)}
+    </Text>
+  );
+}
+
 export function LiveTotalWeight({ control }: { control: RecipeFormControl }): ReactNode {
   const { t } = useTranslation();
   const { formatWeight } = useFormatter();
+  const { byId } = useIngredients();
   const totalG = useWatch({
     control,
-    compute: (values) => calculateTotalWeight(readLines(values)),
+    compute: (values) => calculateTotalWeight(readFormulaLines(values, byId)),
   });
 
   return (

@@ -1,5 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
+import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useUserRuntime } from '@/runtime/hooks';
@@ -39,10 +41,12 @@ function RecipeEditor({ source }: { source: EditorSource }): ReactNode {
   const { form, submitForm } = useRecipeEditor(source);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { control, getValues, setFocus } = form;
+  const { focus } = useLocalSearchParams<{ focus?: 'method' }>();
+  const hasLines = useWatch({ control, compute: ({ lines }) => lines.length > 0 });
 
   function focusLines(): void {
     if (getValues('lines').length === 0) setIsPickerOpen(true);
-    else setFocus('lines.0.weightText');
+    else setFocus(getValues('percentBasis') ? 'baseText' : 'lines.0.weightText');
   }
 
   return (
@@ -83,6 +87,23 @@ function RecipeEditor({ source }: { source: EditorSource }): ReactNode {
         options={productTypeOptions}
       />
       <LineEditor form={form} isPickerOpen={isPickerOpen} onChangePickerOpen={setIsPickerOpen} />
+      {!hasLines && !source.baseRecipe && (
+        <Button
+          variant="secondary"
+          icon={BookOpenText}
+          label={t('templates.title')}
+          onPress={() => router.replace('/templates')}
+        />
+      )}
+      <FormTextField
+        multiline
+        control={control}
+        name="method"
+        label={t('method.label')}
+        placeholder={t('method.placeholder')}
+        hint={t('method.hint')}
+        autoFocus={focus === 'method'}
+      />
     </Screen>
   );
 }

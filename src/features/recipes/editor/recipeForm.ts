@@ -9,7 +9,7 @@ import { convertFromGrams, convertToGrams, type WeightUnit } from '@/lib/units';
 import type { LineFormValues, RecipeFormValues } from '@/state/recipeDraftStore';
 
 /** The recipe fields that the editor owns. A save leaves every other field as it is. */
-export const EDITED_FIELD_NAMES = ['name', 'productType', 'yieldCount', 'lines'] as const;
+export const EDITED_FIELD_NAMES = ['name', 'productType', 'yieldCount', 'lines', 'method'] as const;
 export type EditedFields = Pick<RecipeContent, (typeof EDITED_FIELD_NAMES)[number]>;
 
 export type RecipeForm = UseFormReturn<RecipeFormValues, unknown, EditedFields>;
@@ -32,12 +32,18 @@ export function readLines({
   weightUnit,
 }: Pick<RecipeFormValues, 'lines' | 'weightUnit'>): RecipeLine[] {
   return lines.map((formLine) => {
-    const { weightText: _weightText, exactWeight: _exactWeight, ...line } = formLine;
+    const {
+      weightText: _weightText,
+      exactWeight: _exactWeight,
+      percentText: _percentText,
+      exactPercent: _exactPercent,
+      ...line
+    } = formLine;
     return { ...line, weightG: readLineWeight(formLine, weightUnit) ?? 0 };
   });
 }
 
-function createWeightValues(
+export function createWeightValues(
   weightG: number,
   unit: WeightUnit,
   formatter: Formatter,
@@ -60,6 +66,7 @@ export function createFormValues(
       ...line,
       ...createWeightValues(weightG, weightUnit, formatter),
     })),
+    method: recipe?.method ?? '',
   };
 }
 
@@ -75,9 +82,29 @@ export function convertLines(
   });
 }
 
-/** Validates `RecipeFormValues` and converts them to `EditedFields`. */
+/** The schema that both views share. Each supplies the schemas of a line's fields. */
+export function createFormSchema(
+  { createNumberSchema, createTextSchema }: FieldSchemas,
+  noLinesMessage: string,
+  lineSchemas: Joi.SchemaMap,
+  readViewLines: (values: RecipeFormValues) => RecipeLine[],
+): Joi.ObjectSchema {
+  return Joi.object({
+    name: createTextSchema({ maxLength: RECIPE_LIMITS.nameLength }),
+    yieldCount: createNumberSchema({ min: 1, max: RECIPE_LIMITS.yieldCount, isInteger: true }),
+    lines: Joi.array().items(Joi.object(lineSchemas).unknown()).min(1).message(noLinesMessage),
+    method: createTextSchema({ maxLength: RECIPE_LIMITS.methodLength, isOptional: true }),
+  })
+    .unknown()
+    .custom((values) => {
+      const { name, productType, yieldCount, method } = values;
+      return { name, productType, yieldCount, method, lines: readViewLines(values) };
+    });
+}
+
+/** Validates the weight view's `RecipeFormValues` and converts them to `EditedFields`. */
 export function createRecipeSchema(
-  { createNumberSchema, createTextSchema, getNumberError }: FieldSchemas,
+  fieldSchemas: FieldSchemas,
   noLinesMessage: string,
 ): Joi.ObjectSchema {
   const weightTextSchema = Joi.any().custom((text: string, helpers) => {
@@ -87,21 +114,14 @@ export function createRecipeSchema(
       RecipeFormValues,
     ];
     if (line.exactWeight?.text === text) return text;
-    const message = getNumberError(text, getWeightRules(weightUnit));
+    const message = fieldSchemas.getNumberError(text, getWeightRules(weightUnit));
     return message ? createFieldError(helpers, message) : text;
   });
 
-  return Joi.object({
-    name: createTextSchema({ maxLength: RECIPE_LIMITS.nameLength }),
-    yieldCount: createNumberSchema({ min: 1, max: RECIPE_LIMITS.yieldCount, isInteger: true }),
-    lines: Joi.array()
-      .items(Joi.object({ weightText: weightTextSchema }).unknown())
-      .min(1)
-      .message(noLinesMessage),
-  })
-    .unknown()
-    .custom(({ weightUnit, lines, ...fields }) => ({
-      ...fields,
-      lines: readLines({ lines, weightUnit }),
-    }));
+  return createFormSchema(
+    fieldSchemas,
+    noLinesMessage,
+    { weightText: weightTextSchema },
+    readLines,
+  );
 }

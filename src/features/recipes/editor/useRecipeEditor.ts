@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { type Resolver, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -8,12 +8,15 @@ import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIngredients } from '@/hooks/useReferenceData';
 import { useTrySave } from '@/hooks/useTrySave';
+import { RECIPE_LIMITS } from '@/lib/recipe';
 import { useUserRuntime } from '@/runtime/hooks';
 import { NEW_RECIPE_KEY, type RecipeFormValues } from '@/state/recipeDraftStore';
 import type { SavedRecipe } from '@/state/recipeStore';
 
 import { mergeEdits } from './mergeEdits';
+import { createPercentSchema } from './percentView';
 import {
   createFormValues,
   createRecipeSchema,
@@ -33,19 +36,39 @@ interface RecipeEditor {
   submitForm: () => Promise<void>;
 }
 
+/** Validates the fields of the view that is open: weights or percentages. */
+function useRecipeResolver(): Resolver<RecipeFormValues, unknown, EditedFields> {
+  const { t } = useTranslation();
+  const { formatWeight } = useFormatter();
+  const fieldSchemas = useFieldSchemas();
+  const { byId } = useIngredients();
+  const messages = {
+    noLines: t('recipes.editor.noLines'),
+    lineTooHeavy: t('recipes.percent.lineTooHeavy', {
+      max: formatWeight(RECIPE_LIMITS.lineWeightG),
+    }),
+  };
+  const weightSchema = createRecipeSchema(fieldSchemas, messages.noLines);
+  const percentSchema = createPercentSchema(fieldSchemas, messages, byId);
+
+  return (values, context, options) => {
+    const schema = values.percentBasis ? percentSchema : weightSchema;
+    return createFormResolver<RecipeFormValues, EditedFields>(schema)(values, context, options);
+  };
+}
+
 /** Owns the editor's form, its draft and its save. A draft exists while the form has changes. */
 export function useRecipeEditor({ baseRecipe, draftValues }: EditorSource): RecipeEditor {
-  const { t } = useTranslation();
   const { recipes, recipeDrafts } = useUserRuntime();
   const formatter = useFormatter();
-  const fieldSchemas = useFieldSchemas();
+  const resolver = useRecipeResolver();
   const trySave = useTrySave();
   const draftKey = baseRecipe?.id ?? NEW_RECIPE_KEY;
 
   const [savedValues] = useState(() => createFormValues(baseRecipe, formatter));
   const form = useForm<RecipeFormValues, unknown, EditedFields>({
     defaultValues: draftValues ?? savedValues,
-    resolver: createFormResolver(createRecipeSchema(fieldSchemas, t('recipes.editor.noLines'))),
+    resolver,
   });
   const { subscribe, handleSubmit } = form;
 

@@ -70,6 +70,7 @@ export function RecipeListScreen(): ReactNode {
       title={t('recipes.list.emptyTitle')}
       message={t('recipes.list.emptyMessage')}
       action={{ label: t('recipes.list.create'), icon: Plus, onPress: openNewRecipe }}
+      secondaryAction={{ label: t('templates.title'), onPress: () => router.push('/templates') }}
     />
   );
 

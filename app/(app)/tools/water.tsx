@@ -1,0 +1,1 @@
+export { WaterTemperatureScreen as default } from '@/features/tools/WaterTemperatureScreen';

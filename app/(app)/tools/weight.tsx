@@ -1,0 +1,1 @@
+export { WeightConverterScreen as default } from '@/features/tools/WeightConverterScreen';

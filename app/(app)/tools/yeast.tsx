@@ -1,0 +1,1 @@
+export { YeastScreen as default } from '@/features/tools/YeastScreen';
