@@ -1,4 +1,4 @@
-import { splitWeight, convertFromGrams, convertToGrams } from './units';
+import { convertFromGrams, convertToGrams, splitWeight } from './units';
 
 test.each([
   [0.125, 'kg', 125],

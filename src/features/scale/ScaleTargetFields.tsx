@@ -86,6 +86,7 @@ function BakedWeightFields({ recipe, scaleForm: { form, factorError } }: FieldsP
           control={form.control}
           name="count"
           label={t('recipes.yieldCount')}
+          accessibilityLabel={t('scale.target.count')}
           keyboardType="number-pad"
           onNext={() => form.setFocus('baked')}
         />

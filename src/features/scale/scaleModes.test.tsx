@@ -47,7 +47,7 @@ describe('pieces of a baked weight', () => {
   test('allow for the saved baking loss', async () => {
     const saveBatch = await openScaleMode('Baked weight', { bakingLossPct: 12 });
 
-    await typeText('Pieces', '32');
+    await typeText('Target pieces', '32');
     await typeText('Each, after baking', '88');
 
     expect(await saveBatch()).toMatchObject({

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRecipe } from '@test/fixtures/recipes';
 import { pressButton, pressText } from '@test/interactions';
@@ -24,7 +24,7 @@ test('previewing a template saves nothing', async () => {
 
 test('a template is copied offline', async () => {
   const app = await previewFromEmptyList();
-  app.services.setOnline(false);
+  act(() => app.services.setOnline(false));
 
   await pressButton('Add to my recipes');
 

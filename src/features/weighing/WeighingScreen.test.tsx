@@ -97,6 +97,7 @@ test('an edited weight unchecks only its own line', async () => {
 
   const lines = [buildLine('bread_flour', 1000), buildLine('water', 650)];
   act(() => user.recipes.updateRecipe(recipeId, { lines }));
+  await advanceTime();
 
   expect(listLabels({ checked: true })).toEqual(['Bread flour, 1,000 g']);
 });
