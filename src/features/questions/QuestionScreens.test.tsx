@@ -19,6 +19,13 @@ function storeQuestion(overrides = {}) {
   services.fakeApi.questions.set('question-1', buildQuestion(overrides));
 }
 
+async function renderScreen(url, prepare = undefined) {
+  const view = await renderApp({ url, services, prepare });
+  // The first render of a file mounts the screen one tick later, and with it the query.
+  await advanceTime();
+  return view;
+}
+
 async function emitChange() {
   services.fakeSockets.emit('questions_changed');
   await advanceTime();
@@ -26,7 +33,7 @@ async function emitChange() {
 
 describe('list', () => {
   test('invites a first question', async () => {
-    const { getPathname } = await renderApp({ url: '/questions', services });
+    const { getPathname } = await renderScreen('/questions');
 
     expect(await screen.findByText('No questions yet')).toBeOnTheScreen();
     await pressButton('Ask a question');
@@ -36,7 +43,7 @@ describe('list', () => {
 
   test('opens a question', async () => {
     storeQuestion();
-    const { getPathname } = await renderApp({ url: '/questions', services });
+    const { getPathname } = await renderScreen('/questions');
 
     await pressText(QUESTION_TEXT);
 
@@ -45,7 +52,7 @@ describe('list', () => {
 
   test('shows a new status after a socket event', async () => {
     storeQuestion();
-    await renderApp({ url: '/questions', services });
+    await renderScreen('/questions');
 
     storeQuestion({ status: 'in_review' });
     await emitChange();
@@ -55,7 +62,7 @@ describe('list', () => {
 
   test('says offline, and loads when the network returns', async () => {
     storeQuestion();
-    await renderApp({ url: '/questions', services, prepare: () => services.setOnline(false) });
+    await renderScreen('/questions', () => services.setOnline(false));
     expect(screen.getByText('Offline — try again')).toBeOnTheScreen();
 
     act(() => services.setOnline(true));
@@ -66,7 +73,7 @@ describe('list', () => {
 
   test('keeps loaded questions when a refresh fails', async () => {
     storeQuestion();
-    await renderApp({ url: '/questions', services });
+    await renderScreen('/questions');
 
     act(() => services.setOnline(false));
     await emitChange();
@@ -81,7 +88,7 @@ describe('list', () => {
         ? { items: [buildQuestion({ id: 'old', text: 'An older one' })], nextCursor: null }
         : { items: [buildQuestion()], nextCursor: 'page-2' },
     );
-    await renderApp({ url: '/questions', services });
+    await renderScreen('/questions');
 
     fireEvent(screen.getByText(QUESTION_TEXT), 'endReached');
     await advanceTime();
@@ -93,7 +100,7 @@ describe('list', () => {
 describe('detail', () => {
   test('shows the answer with its label and the disclaimer after a socket event', async () => {
     storeQuestion({ status: 'in_review' });
-    await renderApp({ url: DETAIL_URL, services });
+    await renderScreen(DETAIL_URL);
 
     storeQuestion(ANSWERED);
     await emitChange();
@@ -106,7 +113,7 @@ describe('detail', () => {
 
   test('finds the answer within a minute without a socket', async () => {
     storeQuestion();
-    await renderApp({ url: DETAIL_URL, services });
+    await renderScreen(DETAIL_URL);
 
     storeQuestion(ANSWERED);
     await advanceTime(60_001);
@@ -116,7 +123,7 @@ describe('detail', () => {
 
   test("does not label an editor's own answer as AI-assisted", async () => {
     storeQuestion({ status: 'answered', answer: buildAnswer({ aiAssisted: false }) });
-    await renderApp({ url: DETAIL_URL, services });
+    await renderScreen(DETAIL_URL);
 
     expect(screen.getByText('From an editor, educational')).toBeOnTheScreen();
     expect(screen.queryByText('AI-assisted, educational')).toBeNull();
@@ -124,7 +131,7 @@ describe('detail', () => {
 
   test('shows the reason for a rejection', async () => {
     storeQuestion({ status: 'rejected', rejectionReason: 'Not about baking.' });
-    await renderApp({ url: DETAIL_URL, services });
+    await renderScreen(DETAIL_URL);
 
     expect(screen.getByText('Not about baking.')).toBeOnTheScreen();
   });
@@ -132,7 +139,7 @@ describe('detail', () => {
   test('opens a related section of the book', async () => {
     const relatedSections = [{ chapterId: 'yeast', sectionId: 'yeast-amount', title: 'တဆေး' }];
     storeQuestion({ status: 'answered', answer: buildAnswer({ relatedSections }) });
-    const { getPathname } = await renderApp({ url: DETAIL_URL, services });
+    const { getPathname } = await renderScreen(DETAIL_URL);
 
     await pressText('တဆေး');
 
@@ -141,7 +148,7 @@ describe('detail', () => {
 
   test('shows the downloaded photo', async () => {
     storeQuestion({ photoUrl: `${DETAIL_URL}/photo` });
-    await renderApp({ url: DETAIL_URL, services });
+    await renderScreen(DETAIL_URL);
 
     expect((await screen.findByTestId('question-photo')).props.source).toEqual([
       { uri: 'data:image/jpeg;base64,/9j/' },
@@ -151,7 +158,7 @@ describe('detail', () => {
   test('offers a retry for a photo that did not load', async () => {
     storeQuestion({ photoUrl: `${DETAIL_URL}/photo` });
     services.fakeApi.on('GET /questions/:id/photo', () => createErrorResponse(503, 'unavailable'));
-    await renderApp({ url: DETAIL_URL, services });
+    await renderScreen(DETAIL_URL);
     await screen.findByText('The photo did not load.');
 
     services.fakeApi.on('GET /questions/:id/photo', () => new ArrayBuffer(3));
@@ -161,7 +168,7 @@ describe('detail', () => {
   });
 
   test('says so for a question that does not exist', async () => {
-    await renderApp({ url: DETAIL_URL, services });
+    await renderScreen(DETAIL_URL);
 
     expect(screen.getByText('This is no longer available.')).toBeOnTheScreen();
   });

@@ -30,8 +30,11 @@ function getStoredQuestion() {
   return services.fakeApi.questions.get('question-1');
 }
 
-function renderAsEditor(url = REVIEW_URL) {
-  return renderApp({ url, services, role: 'editor' });
+async function renderAsEditor(url = REVIEW_URL) {
+  const view = await renderApp({ url, services, role: 'editor' });
+  // The first render of a file mounts the screen one tick later, and with it the query.
+  await advanceTime();
+  return view;
 }
 
 async function approve() {
