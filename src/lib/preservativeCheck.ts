@@ -9,6 +9,7 @@ import {
 } from './referenceData';
 import { removeBinaryError, roundHalfUp } from './rounding';
 import { findStandardEntry, GB_2760, getLimitPpm } from './standardLookup';
+import { sumBy } from './sumBy';
 
 export const ASSUMED_BAKING_LOSS_PCT = 15;
 
@@ -42,10 +43,6 @@ export interface PreservativeCheck {
   groups: GroupCheck[];
   /** The sum of dose ÷ limit over the groups, by `ppm` or by `acidPpm`, whichever is larger. */
   limitRatio: number;
-}
-
-function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
 function findPreservative(id: string | undefined, data: ReferenceData): Preservative | undefined {

@@ -16,6 +16,11 @@ export function roundDown(value: number, decimals = 0): number {
   return Math.floor(removeBinaryError(value * scale)) / scale;
 }
 
+export function roundUp(value: number, decimals = 0): number {
+  const scale = 10 ** decimals;
+  return Math.ceil(removeBinaryError(value * scale)) / scale;
+}
+
 /** Returns the decimal count that keeps two significant digits of a positive `value`. */
 export function countDecimalsForTwoDigits(value: number): number {
   return Math.max(0, 1 - Math.floor(Math.log10(value)));

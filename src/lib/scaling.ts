@@ -104,7 +104,17 @@ function findExceededBound(recipe: RecipeContent): RecipeBound | null {
   return recipe.yieldCount > RECIPE_LIMITS.yieldCount ? 'yield_count' : null;
 }
 
-/** Scales the lines and the yield. Every other field, `preservativePpm` included, is copied. */
+/** Keeps the cost per piece, so that a scaled recipe shows the same margin. */
+function scaleOtherCosts(recipe: RecipeContent, yieldCount: number): number | undefined {
+  if (recipe.otherCostsPerBatchMmk === undefined) return undefined;
+  const amountMmk = (recipe.otherCostsPerBatchMmk / recipe.yieldCount) * yieldCount;
+  return Math.min(roundHalfUp(amountMmk, 2), RECIPE_LIMITS.amountMmk);
+}
+
+/**
+ * Scales the lines, the yield and `otherCostsPerBatchMmk`. Every other field, `preservativePpm`
+ * included, is copied.
+ */
 export function scaleRecipe(
   recipe: RecipeContent,
   target: ScaleTarget,
@@ -114,12 +124,14 @@ export function scaleRecipe(
   if (removeBinaryError(factor) < SCALE_FACTOR_LIMITS.min) return { status: 'factor_too_small' };
   if (removeBinaryError(factor) > SCALE_FACTOR_LIMITS.max) return { status: 'factor_too_large' };
 
+  const yieldCount =
+    target.mode === 'baked'
+      ? target.pieceCount
+      : Math.max(1, roundHalfUp(recipe.yieldCount * factor));
   const scaledRecipe = {
     ...recipe,
-    yieldCount:
-      target.mode === 'baked'
-        ? target.pieceCount
-        : Math.max(1, roundHalfUp(recipe.yieldCount * factor)),
+    yieldCount,
+    otherCostsPerBatchMmk: scaleOtherCosts(recipe, yieldCount),
     lines: scaleLines(recipe.lines, factor, ingredientsById),
   };
   return {

@@ -14,6 +14,7 @@ import {
   createChapterDownloadStore,
   type ChapterDownloadStore,
 } from '@/state/chapterDownloadStore';
+import { createPlanStore, type PlanStore } from '@/state/planStore';
 import { createPriceStore, type PriceStore } from '@/state/priceStore';
 import { createReadingStore, type ReadingStore } from '@/state/readingStore';
 import { createQuestionDraftStore, type QuestionDraftStore } from '@/state/questionDraftStore';
@@ -39,6 +40,7 @@ export interface UserRuntime {
   chapterDownloads: ChapterDownloadStore;
   reading: ReadingStore;
   weighing: WeighingStore;
+  plan: PlanStore;
   recipeDrafts: RecipeDraftStore;
   /** Starts the background work, and returns the function that stops it. */
   start(): Unsubscribe;
@@ -92,6 +94,7 @@ export function createUserRuntime(
     chapterDownloads,
     reading: createReadingStore(storage),
     weighing: createWeighingStore(storage, services.now),
+    plan: createPlanStore(storage),
     recipeDrafts: createRecipeDraftStore(storage),
     start() {
       void reference.refresh();

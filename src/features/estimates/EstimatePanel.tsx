@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import type { RecipeEstimates } from '@/lib/estimates';
 import type { Recipe } from '@/lib/recipe';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Row } from '@/ui/Row';
 import { StatTile } from '@/ui/StatTile';
@@ -55,6 +57,13 @@ export function EstimatePanel({ recipe, estimates, onOpenStorage }: EstimatePane
         <WarmerRuleNotice storageType={recipe.storageType} storageTempC={recipe.storageTempC} />
       )}
       <SuggestionList suggestions={suggestions} />
+      <Button
+        variant="secondary"
+        size="small"
+        icon={SlidersHorizontal}
+        label={t('reformulate.title')}
+        onPress={() => router.push(`/recipes/${recipe.id}/reformulate`)}
+      />
       <DisclaimerLine />
     </Card>
   );

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Info from 'lucide-react-native/icons/info';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -32,6 +33,11 @@ export function MoreScreen(): ReactNode {
         </ListGroup>
       )}
       <ListGroup title={t('settings.more.bakery')}>
+        <ListRow
+          icon={CalendarCheck}
+          title={t('plan.title')}
+          onPress={() => router.push('/plan')}
+        />
         <ListRow
           icon={Tag}
           title={t('settings.more.prices')}

@@ -9,6 +9,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePriceActions, usePrices } from '@/hooks/usePrices';
 import { useTrySave } from '@/hooks/useTrySave';
+import type { PricesByKey } from '@/lib/cost';
 import { getIngredientKey, type IngredientIdentity } from '@/lib/ingredientKey';
 import type { PriceContent } from '@/lib/price';
 import { Button } from '@/ui/Button';
@@ -29,10 +30,12 @@ import { useUnitPrice } from './useUnitPrice';
 interface PriceSheetProps {
   /** The sheet asks for their prices one after another. */
   ingredients: readonly IngredientIdentity[];
+  /** Called after each save, with the prices from when the sheet opened. */
+  onSaved?: (previousPrices: PricesByKey) => void;
   onClose: () => void;
 }
 
-export function PriceSheet({ ingredients, onClose }: PriceSheetProps): ReactNode {
+export function PriceSheet({ ingredients, onSaved, onClose }: PriceSheetProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const prices = usePrices();
@@ -42,6 +45,7 @@ export function PriceSheet({ ingredients, onClose }: PriceSheetProps): ReactNode
   const trySave = useTrySave();
   const showToast = useToast();
   const [index, setIndex] = useState(0);
+  const [previousPrices] = useState(prices);
 
   const ingredient = ingredients[index] ?? {};
   const nextIngredient = ingredients[index + 1];
@@ -67,7 +71,9 @@ export function PriceSheet({ ingredients, onClose }: PriceSheetProps): ReactNode
     const pack = parsePriceForm(form.getValues());
     if (!pack) return;
     const { customName } = ingredient;
-    if (trySave(() => savePrice({ ingredientKey, customName, ...pack }))) showNextIngredient();
+    if (!trySave(() => savePrice({ ingredientKey, customName, ...pack }))) return;
+    onSaved?.(previousPrices);
+    showNextIngredient();
   });
 
   function removePrice(price: PriceContent): void {

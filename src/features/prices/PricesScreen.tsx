@@ -11,13 +11,16 @@ import { List } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
 
+import { CostChangeBar } from './CostChangeBar';
 import { PriceCard } from './PriceCard';
 import { PriceSheet } from './PriceSheet';
+import { useCostChanges } from './useCostChanges';
 import { usePriceItems } from './usePriceItems';
 
 export function PricesScreen(): ReactNode {
   const { t } = useTranslation();
   const items = usePriceItems();
+  const { changes, comparePrices, dismissChanges } = useCostChanges();
   const [query, setQuery] = useState('');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [editedIngredient, setEditedIngredient] = useState<IngredientIdentity | null>(null);
@@ -45,6 +48,7 @@ export function PricesScreen(): ReactNode {
           <SearchField placeholder={t('common.search')} value={query} onChangeText={setQuery} />
         )
       }
+      footer={changes.length > 0 && <CostChangeBar changes={changes} onDismiss={dismissChanges} />}
       fab={hasPrices && <Fab label={addAction.label} onPress={addAction.onPress} />}
     >
       <List
@@ -68,7 +72,11 @@ export function PricesScreen(): ReactNode {
         />
       )}
       {editedIngredient && (
-        <PriceSheet ingredients={[editedIngredient]} onClose={() => setEditedIngredient(null)} />
+        <PriceSheet
+          ingredients={[editedIngredient]}
+          onSaved={comparePrices}
+          onClose={() => setEditedIngredient(null)}
+        />
       )}
     </Screen>
   );

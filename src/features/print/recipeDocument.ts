@@ -1,5 +1,6 @@
 import { createEstimateTexts } from '@/features/estimates/estimateTexts';
 import { describeViolations } from '@/features/estimates/violationTexts';
+import { createSellingSections } from '@/features/selling/sellingSection';
 import { calculateExactBakersPercents } from '@/lib/bakersPercent';
 import { calculateRecipeCost, type PricesByKey, type RecipeCost } from '@/lib/cost';
 import { estimateRecipe, type RecipeEstimates } from '@/lib/estimates';
@@ -16,13 +17,13 @@ export interface RecipeDocumentOptions {
   pricesByKey?: PricesByKey;
 }
 
-function formatCost(amountMmk: number | null, { t, formatter }: DocumentContext): string {
+export function formatCost(amountMmk: number | null, { t, formatter }: DocumentContext): string {
   if (amountMmk === null) return t('print.priceMissing');
   return `${formatter.formatKyat(amountMmk)} ${t('common.mmk')}`;
 }
 
 /** A preservative is printed in grams and rounded down: other units round too coarsely. */
-function formatLineWeight(
+export function formatLineWeight(
   { ingredientRefId = '', weightG }: Pick<RecipeLine, 'ingredientRefId' | 'weightG'>,
   { formatter, referenceData }: DocumentContext,
 ): string {
@@ -160,6 +161,7 @@ export function createRecipeDocument(
       ...createDoseSections(recipe, context),
       ...(recipe.method ? [{ heading: t('print.method'), text: recipe.method }] : []),
       ...(cost ? [createCostSection(cost, context)] : []),
+      ...(pricesByKey ? createSellingSections(recipe, pricesByKey, context) : []),
       createEstimateSection(recipe, estimates, context),
     ],
   };

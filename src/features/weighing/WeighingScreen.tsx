@@ -11,9 +11,10 @@ import { useDateTimeFormat } from '@/hooks/useDateTimeFormat';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipe } from '@/hooks/useRecipes';
 import { useIngredients } from '@/hooks/useReferenceData';
+import { useTrySave } from '@/hooks/useTrySave';
 import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';
 import { FACTOR_DECIMALS, scaleLines } from '@/lib/scaling';
-import { useServices } from '@/runtime/hooks';
+import { useServices, useUserRuntime } from '@/runtime/hooks';
 import type { WeighingBatch } from '@/state/weighingStore';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
@@ -52,6 +53,8 @@ function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBat
   const { formatNumber, formatWeight } = useFormatter();
   const formatDateTime = useDateTimeFormat();
   const { keepAwake } = useServices();
+  const { plan } = useUserRuntime();
+  const trySave = useTrySave();
   const confirm = useConfirm();
   const items = useWeighingItems(recipe);
   const { checkedKeys, resumedFrom, toggleItem, clearProgress } = useWeighingProgress(batch, items);
@@ -73,6 +76,8 @@ function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBat
   }
 
   function finishWeighing(): void {
+    const { batchKey } = batch;
+    if (batchKey !== undefined) trySave(() => plan.markWeighed(batchKey));
     navigateBack();
     clearProgress();
   }

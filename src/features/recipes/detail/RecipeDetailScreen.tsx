@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { EstimateSection } from '@/features/estimates/EstimateSection';
 import { DoseCard } from '@/features/estimates/preservative/DoseCard';
 import { PreservativeReview } from '@/features/estimates/preservative/PreservativeReview';
+import { CostChangeBar } from '@/features/prices/CostChangeBar';
 import { findUnpricedLines, getPricedIngredient } from '@/features/prices/pricedIngredients';
 import { PriceSheet } from '@/features/prices/PriceSheet';
+import { useCostChanges } from '@/features/prices/useCostChanges';
 import { PrintRecipeButton } from '@/features/print/PrintRecipeButton';
 import { RecipeSyncLabel } from '@/features/sync/RecipeSyncLabel';
 import { RecipeSyncNotice } from '@/features/sync/RecipeSyncNotice';
@@ -20,6 +22,7 @@ import type { SavedRecipe } from '@/state/recipeStore';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+import { Stack } from '@/ui/Stack';
 
 import { RecipeNotFound } from '../RecipeNotFound';
 import { CostCard } from './CostCard';
@@ -38,6 +41,7 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
   const { t } = useTranslation();
   const prices = usePrices();
   const cost = calculateRecipeCost(recipe, prices);
+  const { changes, comparePrices, dismissChanges } = useCostChanges();
   const [linesToPrice, setLinesToPrice] = useState<RecipeLine[]>([]);
 
   return (
@@ -45,10 +49,13 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
       eyebrow={<RecipeSyncLabel syncState={recipe.syncState} />}
       title={recipe.name}
       footer={
-        <Row>
-          <ScaleButton recipe={recipe} />
-          <PrintRecipeButton recipe={recipe} />
-        </Row>
+        <Stack gap="xs">
+          {changes.length > 0 && <CostChangeBar changes={changes} onDismiss={dismissChanges} />}
+          <Row>
+            <ScaleButton recipe={recipe} />
+            <PrintRecipeButton recipe={recipe} />
+          </Row>
+        </Stack>
       }
       actions={
         <>
@@ -79,6 +86,7 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
       {linesToPrice.length > 0 && (
         <PriceSheet
           ingredients={linesToPrice.map((line) => getPricedIngredient(line, prices))}
+          onSaved={comparePrices}
           onClose={() => setLinesToPrice([])}
         />
       )}

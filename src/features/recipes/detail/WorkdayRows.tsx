@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PlanRow } from '@/features/plan/PlanRow';
+import { SellingRow } from '@/features/selling/SellingRow';
 import { WeighingRows } from '@/features/weighing/WeighingRows';
 import type { SavedRecipe } from '@/state/recipeStore';
 import { ListGroup } from '@/ui/ListGroup';
@@ -14,6 +16,8 @@ export function WorkdayRows({ recipe }: { recipe: SavedRecipe }): ReactNode {
     <ListGroup title={t('recipes.detail.workday')} testID="workday-rows">
       <WeighingRows recipeId={recipe.id} />
       <MethodRow recipe={recipe} />
+      <SellingRow recipe={recipe} />
+      <PlanRow recipeId={recipe.id} />
     </ListGroup>
   );
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useDeferredValue, useState } from 'react';
@@ -81,11 +82,20 @@ export function RecipeListScreen(): ReactNode {
       eyebrow={<SyncStatusLine recipeCount={summaries.length} />}
       title={t('recipes.list.title')}
       actions={
-        <IconButton
-          icon={Tag}
-          label={t('recipes.list.prices')}
-          onPress={() => router.push('/prices')}
-        />
+        <>
+          {hasRecipes && (
+            <IconButton
+              icon={CalendarCheck}
+              label={t('plan.title')}
+              onPress={() => router.push('/plan')}
+            />
+          )}
+          <IconButton
+            icon={Tag}
+            label={t('recipes.list.prices')}
+            onPress={() => router.push('/prices')}
+          />
+        </>
       }
       toolbar={hasRecipes && filters}
       fab={hasMatches && <Fab label={t('recipes.list.create')} onPress={openNewRecipe} />}

@@ -1,0 +1,1 @@
+export { ReformulateScreen as default } from '@/features/reformulate/ReformulateScreen';

@@ -1,0 +1,119 @@
+import { createEstimateTexts } from '@/features/estimates/estimateTexts';
+import { describeViolations } from '@/features/estimates/violationTexts';
+import type {
+  DocumentContext,
+  PrintDocument,
+  PrintFact,
+  PrintRow,
+  PrintSection,
+} from '@/features/print/printDocument';
+import { formatCost, formatLineWeight } from '@/features/print/recipeDocument';
+import type { BatchGroup } from '@/lib/batchSplit';
+import { resolveIngredientNames } from '@/lib/ingredientName';
+import { checkPreservatives } from '@/lib/preservativeCheck';
+import type { PlannedRecipe, PlanTotals, ProductionPlan } from '@/lib/productionPlan';
+import type { RecipeLine } from '@/lib/recipe';
+
+import { describePacks, formatPieces } from './planTexts';
+
+function createLineRow(line: RecipeLine, context: DocumentContext): PrintRow {
+  const { referenceData, language } = context;
+  return {
+    ...resolveIngredientNames(line, referenceData.ingredientsById, language),
+    values: [formatLineWeight(line, context)],
+  };
+}
+
+function createCostFacts(totals: PlanTotals, context: DocumentContext): PrintFact[] {
+  const { t, formatter } = context;
+  const facts: PrintFact[] = [
+    { label: t('plan.usedCost'), value: formatCost(totals.usedCostMmk, context) },
+    { label: t('plan.packCost'), value: formatCost(totals.packCostMmk, context) },
+  ];
+  if (totals.missingPriceCount > 0) {
+    const value = formatter.formatNumber(totals.missingPriceCount);
+    facts.push({ label: t('print.missingPrices'), value });
+  }
+  return facts;
+}
+
+function createShoppingSection(
+  { shoppingList, totals }: ProductionPlan,
+  context: DocumentContext,
+  includeCosts: boolean,
+): PrintSection {
+  const { t, formatter } = context;
+  const rows = shoppingList.map(({ line, purchase }) => {
+    const row = createLineRow(line, context);
+    row.values.push(purchase ? describePacks(purchase, t, formatter) : '');
+    if (includeCosts) row.values.push(formatCost(purchase?.usedCostMmk ?? null, context));
+    return row;
+  });
+  const columns: string[] = [t('print.ingredient'), t('print.weight'), t('plan.packs')];
+  if (includeCosts) columns.push(t('print.cost'));
+
+  return {
+    heading: t('plan.tab.shopping'),
+    table: { columns, rows },
+    facts: includeCosts ? createCostFacts(totals, context) : undefined,
+  };
+}
+
+function createBatchSection(
+  { recipe, batchCount, weightG }: BatchGroup,
+  context: DocumentContext,
+): PrintSection {
+  const { t, formatter, referenceData } = context;
+  const dose = createEstimateTexts(t, formatter).describeDose(recipe, referenceData);
+  const pieces = formatPieces(recipe.yieldCount, t, formatter);
+  const doseLabel = `${t('print.dose')}: ${dose?.name}`;
+
+  return {
+    heading: `${recipe.name} · ${formatter.formatNumber(batchCount)} × ${pieces}`,
+    table: {
+      columns: [t('print.ingredient'), t('plan.weightPerBatch')],
+      rows: recipe.lines.map((line) => createLineRow(line, context)),
+      total: { name: t('plan.weightPerBatch'), values: [formatter.formatWeight(weightG)] },
+    },
+    facts: dose ? [{ label: doseLabel, value: `${dose.weight} · ${dose.ppm}` }] : undefined,
+  };
+}
+
+function listWarnings(
+  { name, violatingBatch, exceedsCapacity }: PlannedRecipe,
+  { t, formatter, language, referenceData }: DocumentContext,
+): string[] {
+  const check = violatingBatch && checkPreservatives(violatingBatch, referenceData);
+  const warnings = check ? describeViolations(check, t, formatter, language) : [];
+  if (exceedsCapacity) warnings.push(t('plan.capacity.exceeded'));
+  return warnings.map((warning) => `${name}: ${warning}`);
+}
+
+export function createPlanDocument(
+  plan: ProductionPlan,
+  context: DocumentContext,
+  includeCosts: boolean,
+): PrintDocument {
+  const { t, formatter } = context;
+  const { recipes, deletedEntries, totals } = plan;
+
+  return {
+    title: t('plan.title'),
+    subtitle: recipes
+      .map(({ name, pieceCount }) => `${name} ${formatPieces(pieceCount, t, formatter)}`)
+      .join(' · '),
+    headlineFacts: [
+      { label: t('print.yield'), value: formatter.formatNumber(totals.pieceCount) },
+      { label: t('plan.tab.batches'), value: formatter.formatNumber(totals.batchCount) },
+      { label: t('print.totalWeight'), value: formatter.formatWeight(totals.weightG) },
+    ],
+    warnings: [
+      ...recipes.flatMap((plannedRecipe) => listWarnings(plannedRecipe, context)),
+      ...deletedEntries.map(({ name }) => t('plan.deletedRecipe', { name })),
+    ],
+    sections: [
+      createShoppingSection(plan, context, includeCosts),
+      ...recipes.flatMap(({ groups }) => groups.map((group) => createBatchSection(group, context))),
+    ],
+  };
+}

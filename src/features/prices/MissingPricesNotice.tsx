@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { usePrices } from '@/hooks/usePrices';
+import type { IngredientIdentity } from '@/lib/ingredientKey';
+import type { RecipeLine } from '@/lib/recipe';
+import { Notice } from '@/ui/Notice';
+
+import { findUnpricedLines, getPricedIngredient } from './pricedIngredients';
+import { PriceSheet } from './PriceSheet';
+
+interface MissingPricesNoticeProps {
+  lines: readonly RecipeLine[];
+  /** What the missing prices mean for the figures beside the notice. */
+  message: string;
+}
+
+/** Shown while a line has no price; its action asks for each missing price. */
+export function MissingPricesNotice({ lines, message }: MissingPricesNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const prices = usePrices();
+  const [ingredients, setIngredients] = useState<IngredientIdentity[]>([]);
+  const unpricedLines = findUnpricedLines(lines, prices);
+
+  function openSheet(): void {
+    setIngredients(unpricedLines.map((line) => getPricedIngredient(line, prices)));
+  }
+
+  return (
+    <>
+      {unpricedLines.length > 0 && (
+        <Notice
+          testID="missing-prices"
+          tone="warning"
+          title={t('recipes.detail.missingPrices', {
+            lineCount: formatNumber(unpricedLines.length),
+          })}
+          message={message}
+          action={{ label: t('prices.addMissing'), onPress: openSheet }}
+        />
+      )}
+      {ingredients.length > 0 && (
+        <PriceSheet ingredients={ingredients} onClose={() => setIngredients([])} />
+      )}
+    </>
+  );
+}

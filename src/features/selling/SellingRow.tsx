@@ -1,0 +1,40 @@
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/hooks/useFormatter';
+import { usePrices } from '@/hooks/usePrices';
+import { calculateFullCost, calculateProfit } from '@/lib/profit';
+import type { Recipe } from '@/lib/recipe';
+import { ListRow } from '@/ui/ListRow';
+
+import { SellingSheet } from './SellingSheet';
+import { describeMargin } from './sellingTexts';
+
+export function SellingRow({ recipe }: { recipe: Recipe }): ReactNode {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const priceMmk = recipe.sellingPricePerPieceMmk;
+  const cost = calculateFullCost(recipe, usePrices());
+  const profit = calculateProfit(cost.totalMmk, priceMmk);
+
+  return (
+    <>
+      <ListRow
+        testID="selling-row"
+        icon={HandCoins}
+        title={t('selling.title')}
+        subtitle={
+          profit
+            ? describeMargin(profit.marginPct, cost.missingPriceCount, t, formatter)
+            : t('selling.summary')
+        }
+        value={priceMmk ? `${formatter.formatKyat(priceMmk)} ${t('common.mmk')}` : undefined}
+        valueTone={profit && profit.perPieceMmk < 0 ? 'danger' : 'info'}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <SellingSheet recipe={recipe} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

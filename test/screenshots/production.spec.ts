@@ -1,0 +1,72 @@
+import { test } from './fixtures';
+import { signInWithSampleRecords } from './sampleRecords';
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function submitNumber(page, t, label, text) {
+  await page.getByLabel(label, { exact: true }).fill(text);
+  await pressButton(page, t('common.done'));
+  await page.getByLabel(label, { exact: true }).waitFor({ state: 'detached' });
+}
+
+test('selling price', async ({ page, t, device, language, capture }) => {
+  const { breadId } = await signInWithSampleRecords(device, language);
+  await page.goto(`/recipes/${breadId}`);
+  await page.getByTestId('selling-row').click();
+  await page.getByLabel(t('selling.packagingCost')).fill('40');
+  await page.getByLabel(t('selling.otherCosts')).fill('3000');
+  await page.getByLabel(t('selling.price')).fill('1000');
+  await capture('selling', { height: 1500 });
+  await page.getByLabel(t('selling.price')).fill('600');
+  await capture('selling-loss');
+  await page.getByRole('radio', { name: t('selling.mode.margin') }).click();
+  await capture('selling-margin');
+  await pressButton(page, t('common.save'));
+  await page.getByTestId('plan-row').scrollIntoViewIfNeeded();
+  await capture('selling-row');
+
+  await page.getByTestId('recipe-line').first().getByRole('button').click();
+  await page.getByLabel(t('prices.packPrice')).fill('5400');
+  await pressButton(page, t('common.save'));
+  await page.getByTestId('cost-changes').waitFor();
+  await capture('cost-changes');
+  await page.getByTestId('cost-changes').getByRole('button').first().click();
+  await capture('cost-changes-list');
+});
+
+test('production plan', async ({ page, t, device, language, capture }) => {
+  await signInWithSampleRecords(device, language);
+  await page.goto('/');
+  await page.getByTestId('recipe-card').first().waitFor();
+  await capture('plan-entry');
+  await pressButton(page, t('plan.title'));
+  await page.getByText(t('plan.emptyTitle')).waitFor();
+  await capture('plan-empty');
+
+  for (const [index, pieceCount] of ['120', '10'].entries()) {
+    await pressButton(page, t('plan.addRecipe'));
+    await capture('plan-picker');
+    await page.getByTestId('plan-recipe-choice').nth(index).click();
+    await submitNumber(page, t, t('plan.pieceCount'), pieceCount);
+  }
+  await page.getByTestId('mixer-capacity').click();
+  await capture('plan-capacity');
+  await submitNumber(page, t, t('plan.capacity.label'), '4');
+  await capture('plan-batches', { height: 1200 });
+  await page.getByRole('radio', { name: t('plan.tab.shopping') }).click();
+  await capture('plan-shopping', { height: 1200 });
+});
+
+test('reformulate', async ({ page, t, device, language, capture }) => {
+  const { breadId } = await signInWithSampleRecords(device, language);
+  await page.goto(`/recipes/${breadId}/reformulate`);
+  await page.getByTestId('weight-stepper').first().waitFor();
+  await capture('reformulate-original', { height: 1300 });
+  await pressButton(page, t('estimates.shelfLife.setStorage'));
+  await pressButton(page, t('common.save'));
+  await page.getByTestId('weight-stepper').nth(1).getByRole('button').nth(1).click();
+  await submitNumber(page, t, t('print.weight'), '300');
+  await capture('reformulate');
+});
