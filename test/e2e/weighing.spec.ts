@@ -1,5 +1,11 @@
 import { expect, test } from './fixtures';
-import { confirmIngredients, getRecipeLine, saveRecipe, selectIngredients } from './recipeSteps';
+import {
+  confirmIngredients,
+  getRecipeLine,
+  getWeightField,
+  saveRecipe,
+  selectIngredients,
+} from './recipeSteps';
 
 test('a template is copied and scaled offline, and its ticks survive a restart', async ({
   page,
@@ -42,6 +48,10 @@ test('a formula typed as percentages syncs with its method', async ({
   await page.getByLabel(t('recipes.percent.baseField.dough')).fill('402');
   await page.getByLabel(t('recipes.percent.percentOf', { name: 'Water' })).fill('100');
   await page.getByLabel(t('recipes.percent.percentOf', { name: 'Salt' })).fill('1');
+  await page.getByRole('radio', { name: 'g', exact: true }).click();
+  await expect(getWeightField(page, t, 'Salt')).toHaveValue('2');
+  await page.getByRole('radio', { name: '%' }).click();
+  await expect(page.getByLabel(t('recipes.percent.baseField.dough'))).toHaveValue('402');
   await page.getByLabel(t('method.label')).fill('1. Stir\n2. Leave overnight');
   await saveRecipe(page, t);
 

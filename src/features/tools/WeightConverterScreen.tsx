@@ -10,12 +10,18 @@ import { ListRow } from '@/ui/ListRow';
 import { ResultCard } from '@/ui/ResultCard';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
+import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { useNumberFields } from './useNumberFields';
 
 const AMOUNT_RULES = { min: 0, max: 1_000_000, isOptional: true };
 const FIELDS = { amount: { ...AMOUNT_RULES, defaultValue: 1 }, remainder: AMOUNT_RULES };
+
+const UNIT_ROWS: WeightUnit[][] = [
+  ['viss', 'kg', 'lb'],
+  ['kyattha', 'g', 'oz'],
+];
 
 /** These weights are spoken in two parts, such as 1 viss 25 kyattha. */
 const REMAINDER_UNITS: Partial<Record<WeightUnit, WeightUnit>> = { viss: 'kyattha', lb: 'oz' };
@@ -74,13 +80,18 @@ export function WeightConverterScreen(): ReactNode {
           />
         )}
       </Row>
-      <ChipGroup
-        layout="wrap"
-        accessibilityLabel={t('recipes.editor.weightUnit')}
-        options={WEIGHT_UNITS.map((value) => ({ value, label: unitLabels[value] }))}
-        value={unit}
-        onChange={setUnit}
-      />
+      <Stack>
+        {UNIT_ROWS.map((rowUnits, index) => (
+          <ChipGroup
+            key={index}
+            layout="segmented"
+            accessibilityLabel={t('recipes.editor.weightUnit')}
+            options={rowUnits.map((value) => ({ value, label: unitLabels[value] }))}
+            value={unit}
+            onChange={setUnit}
+          />
+        ))}
+      </Stack>
       <ListGroup testID="weight-table">
         {WEIGHT_UNITS.map((rowUnit) => (
           <ListRow

@@ -20,7 +20,7 @@ describe('dough water temperature', () => {
   test('shows no result while the optional preferment is invalid', async () => {
     await openTool('Dough water temperature');
 
-    await typeText('Preferment (if you use one)', '2x');
+    await typeText('Preferment, if you use one', '2x');
 
     expect(screen.getByTestId('water-result')).toHaveTextContent(/—/);
   });

@@ -50,7 +50,6 @@ export function WeighingLine({ item, isChecked, onPress }: WeighingLineProps): R
             variant="numberXLarge"
             tone={isChecked ? 'secondary' : 'primary'}
             maxFontSizeMultiplier={1.2}
-            style={isChecked && styles.checkedWeight}
           >
             {weight.value}
           </Text>
@@ -82,5 +81,4 @@ const useStyles = createStyles(({ colors }) => ({
   },
   checkedBox: { backgroundColor: colors.info, borderColor: colors.outline },
   names: { flexGrow: 1, flexBasis: 90 },
-  checkedWeight: { textDecorationLine: 'line-through' },
 }));
