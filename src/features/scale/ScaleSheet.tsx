@@ -15,7 +15,6 @@ import { FACTOR_DECIMALS, type ScaleMode } from '@/lib/scaling';
 import { appendSuffix } from '@/lib/text';
 import { Button } from '@/ui/Button';
 import { ChipGroup } from '@/ui/ChipGroup';
-import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
@@ -81,12 +80,6 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
       footer={
         <Row>
           <Button flex label={t('scale.saveAsNew')} onPress={() => void saveAsNew()} />
-          <IconButton
-            size="large"
-            icon={ListChecks}
-            label={t('scale.weigh')}
-            onPress={() => void weighBatch()}
-          />
           <PrintRecipeButton recipe={batch?.recipe ?? null} scaleFactor={batch?.factor} />
         </Row>
       }
@@ -109,6 +102,12 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
       <ScaledLineTable lines={recipe.lines} scaledLines={batch?.recipe.lines} />
       {batch && <DoseCard recipe={batch.recipe} />}
       {batch && <PreservativeWarning recipe={batch.recipe} />}
+      <Button
+        variant="secondary"
+        icon={ListChecks}
+        label={t('scale.weigh')}
+        onPress={() => void weighBatch()}
+      />
     </Sheet>
   );
 }

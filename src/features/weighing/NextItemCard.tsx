@@ -5,7 +5,6 @@ import { Card } from '@/ui/Card';
 import { Mascot } from '@/ui/Mascot';
 import { ResultCard } from '@/ui/ResultCard';
 import { Row } from '@/ui/Row';
-import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import type { WeighingItem } from './useWeighingItems';
@@ -24,12 +23,12 @@ export function NextItemCard({ item }: { item: WeighingItem | undefined }): Reac
   return (
     <Card fill="info" testID="weighing-done">
       <Row gap="md">
-        <Stack flex gap="xs" aria-live="polite">
-          <Text variant="title">{t('weighing.doneTitle')}</Text>
-          <Text>{t('weighing.doneMessage')}</Text>
-        </Stack>
-        <Mascot size={104} />
+        <Text flex variant="title" aria-live="polite">
+          {t('weighing.doneTitle')}
+        </Text>
+        <Mascot size={72} />
       </Row>
+      <Text variant="note">{t('weighing.doneMessage')}</Text>
     </Card>
   );
 }
