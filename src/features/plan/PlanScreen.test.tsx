@@ -40,7 +40,7 @@ test('a plan is started from the recipe list', async () => {
 
   await submitNumber('Pieces to make', '၁၂၀');
 
-  expect(screen.getByTestId('plan-totals')).toHaveTextContent(/120pcsBatches: 119,200 g/);
+  expect(screen.getByTestId('plan-totals')).toHaveTextContent(/120pcsBatches: 1.*19.2 kg/);
 });
 
 test('adding a recipe from its detail opens the plan', async () => {
@@ -144,7 +144,7 @@ test('the printout has costs when they are chosen', async () => {
   await pressButton('Print or share');
   await pressText('Include costs');
 
-  expect(await shareText(services)).toContain('Bread flour: 12,000 g · 12 × 1 kg · 36,000 MMK');
+  expect(await shareText(services)).toContain('Bread flour: 12 kg · 12 × 1 kg · 36,000 MMK');
 });
 
 test('the printout has the dose of each batch and its warning', async () => {
