@@ -5,7 +5,7 @@ from typing import Any, NoReturn
 
 import flask_smorest
 from flask import Request
-from marshmallow import ValidationError
+from marshmallow import Schema, ValidationError
 from pydantic.alias_generators import to_camel
 from webargs.flaskparser import FlaskParser
 
@@ -47,6 +47,10 @@ class Blueprint(flask_smorest.Blueprint):
     """Uses the name of each view function, in camelCase, as its operationId."""
 
     ARGUMENTS_PARSER = RequestParser()
+
+    def arguments(self, schema: type[Schema], **options: Any) -> Any:
+        # Given a class, webargs would build the schema and all its nested ones on each request.
+        return super().arguments(schema(), **options)
 
     def route(self, rule: str, **options: Any) -> Callable[[Callable[..., Any]], Any]:
         register_view = super().route(rule, **options)

@@ -98,6 +98,10 @@ def create_config(settings: Settings) -> dict[str, Any]:
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
+            # An overflow connection is closed after each use, so a busy process would reconnect
+            # for most of its requests.
+            "pool_size": 15,
+            "max_overflow": 0,
             # Keeps phone numbers and users' text out of logged exceptions.
             "hide_parameters": True,
             "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC"},

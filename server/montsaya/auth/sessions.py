@@ -4,7 +4,7 @@ import uuid
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from montsaya.auth.models import User, UserSession
 from montsaya.auth.signals import session_revoked
@@ -12,6 +12,13 @@ from montsaya.auth.tokens import TokenPair, decode_access_token, decode_refresh_
 from montsaya.clock import get_now
 from montsaya.errors import ApiError
 from montsaya.extensions import db
+
+# Every request runs it, and building a statement takes as long as executing this one.
+SELECT_SESSION_USER = (
+    select(User)
+    .join(UserSession)
+    .where(UserSession.id == bindparam("session_id"), User.deleted_at.is_(None))
+)
 
 
 @dataclass(frozen=True)
@@ -31,11 +38,7 @@ def start_session(user: User) -> TokenPair:
 def authenticate(access_token: str) -> Identity:
     """Check the token against the database, so that a revocation applies at once."""
     claims = decode_access_token(access_token)
-    user = db.session.scalar(
-        select(User)
-        .join(UserSession)
-        .where(UserSession.id == claims.session_id, User.deleted_at.is_(None))
-    )
+    user = db.session.scalar(SELECT_SESSION_USER, {"session_id": claims.session_id})
     if user is None:
         raise create_revoked_error(claims.user_id)
     return Identity(user, claims.session_id, claims.expires_at)

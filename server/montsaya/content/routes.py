@@ -12,6 +12,7 @@ from montsaya.caching import revalidate_by_etag
 from montsaya.content import models, schemas
 from montsaya.content.chapters import describe_chapter
 from montsaya.content.records import list_active_records, list_records
+from montsaya.content.response_cache import cache_until_changed
 from montsaya.errors import ApiError
 from montsaya.extensions import db
 
@@ -24,6 +25,7 @@ BINARY_SCHEMA = {"type": "string", "format": "binary"}
 @blueprint.get("/ingredients")
 @require_user
 @revalidate_by_etag
+@cache_until_changed(models.Ingredient)
 @blueprint.response(200, schemas.IngredientSchema(many=True))
 def list_ingredients() -> Sequence[models.Ingredient]:
     """List the ingredients, everyday ones first. Archived ones stay, for the recipes using them."""
@@ -33,6 +35,7 @@ def list_ingredients() -> Sequence[models.Ingredient]:
 @blueprint.get("/standards")
 @require_user
 @revalidate_by_etag
+@cache_until_changed(models.StandardEntry)
 @blueprint.response(200, schemas.StandardEntrySchema(many=True))
 def list_standards() -> Sequence[models.StandardEntry]:
     """List the additive limits of every standard."""
@@ -42,6 +45,7 @@ def list_standards() -> Sequence[models.StandardEntry]:
 @blueprint.get("/preservatives")
 @require_user
 @revalidate_by_etag
+@cache_until_changed(models.Preservative)
 @blueprint.response(200, schemas.PreservativeSchema(many=True))
 def list_preservatives() -> Sequence[models.Preservative]:
     """List the preservatives that the dose calculator offers."""
@@ -51,6 +55,7 @@ def list_preservatives() -> Sequence[models.Preservative]:
 @blueprint.get("/shelf-life-rules")
 @require_user
 @revalidate_by_etag
+@cache_until_changed(models.ShelfLifeRule)
 @blueprint.response(200, schemas.ShelfLifeRuleSchema(many=True))
 def list_shelf_life_rules() -> Sequence[models.ShelfLifeRule]:
     """List the rules, at most one for each product type and storage type."""
@@ -60,6 +65,7 @@ def list_shelf_life_rules() -> Sequence[models.ShelfLifeRule]:
 @blueprint.get("/guide")
 @require_user
 @revalidate_by_etag
+@cache_until_changed(models.GuidePage)
 @blueprint.response(200, schemas.GuidePageSchema(many=True))
 def list_guide_pages() -> Sequence[models.GuidePage]:
     """List the pages of the user guide, each in both languages."""
@@ -69,6 +75,7 @@ def list_guide_pages() -> Sequence[models.GuidePage]:
 @blueprint.get("/chapters")
 @require_user
 @revalidate_by_etag
+@cache_until_changed(models.Chapter)
 @blueprint.response(200, schemas.ChapterSummarySchema(many=True))
 def list_chapters() -> list[dict[str, Any]]:
     """List the chapters in reading order, without their text."""
@@ -78,6 +85,7 @@ def list_chapters() -> list[dict[str, Any]]:
 @blueprint.get("/chapters/<content_id:chapter_id>")
 @require_user
 @revalidate_by_etag
+@cache_until_changed(models.Chapter)
 @blueprint.response(200, schemas.ChapterSchema)
 def get_chapter(chapter_id: str) -> dict[str, Any]:
     """Return a chapter's Markdown and the images that it refers to."""

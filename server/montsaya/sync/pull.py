@@ -1,7 +1,8 @@
 import uuid
+from functools import cache
 from typing import Any
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, and_, bindparam, func, select
 
 from montsaya.extensions import db
 from montsaya.sync.models import SyncRecord
@@ -31,6 +32,17 @@ def pull_changes(user_id: uuid.UUID, since: str | None) -> dict[str, Any]:
 
 def select_page(user_id: uuid.UUID, since_counter: int) -> tuple[list[SyncRecord], int]:
     """Return the page and the number of all changed records, from one statement's snapshot."""
+    parameters = {"user_id": user_id, "since_counter": since_counter}
+    rows = db.session.execute(build_page_statement(), parameters).all()
+    return [record for record, _ in rows], rows[0].changed_count if rows else 0
+
+
+# Building the statement takes longer than the rest of a pull that finds no change.
+@cache
+def build_page_statement() -> Select[SyncRecord, int]:
+    is_changed = and_(
+        SyncRecord.user_id == bindparam("user_id"), SyncRecord.version > bindparam("since_counter")
+    )
     running_bytes = func.sum(SyncRecord.byte_count).over(order_by=SyncRecord.version)
     changed = (
         select(
@@ -38,18 +50,13 @@ def select_page(user_id: uuid.UUID, since_counter: int) -> tuple[list[SyncRecord
             (running_bytes - SyncRecord.byte_count).label("preceding_bytes"),
             func.count().over().label("changed_count"),
         )
-        .where(SyncRecord.user_id == user_id, SyncRecord.version > since_counter)
+        .where(is_changed)
         .subquery()
     )
-    rows = db.session.execute(
+    return (
         select(SyncRecord, changed.c.changed_count)
         .join(changed, changed.c.version == SyncRecord.version)
-        .where(
-            SyncRecord.user_id == user_id,
-            SyncRecord.version > since_counter,
-            changed.c.preceding_bytes < PAGE_BYTE_COUNT,
-        )
+        .where(is_changed, changed.c.preceding_bytes < PAGE_BYTE_COUNT)
         .order_by(SyncRecord.version)
         .limit(PAGE_RECORD_COUNT)
-    ).all()
-    return [record for record, _ in rows], rows[0].changed_count if rows else 0
+    )
