@@ -15,6 +15,8 @@ from montsaya.extensions import limiter
 
 logger = logging.getLogger(__name__)
 
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
+
 CODES_BY_STATUS = {
     401: "unauthorized",
     403: "forbidden",
@@ -61,8 +63,8 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, handle_http_exception)
     app.register_error_handler(RateLimitExceeded, handle_rate_limit)
-    app.register_error_handler(OperationalError, handle_database_outage)
-    app.register_error_handler(PoolTimeoutError, handle_database_outage)
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_type, handle_database_outage)
 
 
 def handle_api_error(error: ApiError) -> Response:

@@ -14,7 +14,7 @@ from montsaya.auth.sessions import authenticate
 from montsaya.auth.signals import role_changed, session_revoked
 from montsaya.background import REDIS_TIMEOUTS
 from montsaya.clock import get_seconds_until
-from montsaya.errors import ApiError
+from montsaya.errors import DATABASE_OUTAGE_ERRORS, ApiError
 from montsaya.settings import Settings
 
 EDITORS_ROOM = "editors"
@@ -84,6 +84,10 @@ def accept_socket(auth: Any) -> None:
         identity = authenticate(token if isinstance(token, str) else "")
     except ApiError as error:
         raise ConnectionRefusedError(error.message, {"code": error.code}) from error
+    except DATABASE_OUTAGE_ERRORS as error:
+        # Without a refusal the client would wait for an answer, and never reconnect.
+        details = {"code": "service_unavailable"}
+        raise ConnectionRefusedError("The database is unavailable.", details) from error
 
     join_room(f"user:{identity.user.id}")
     join_room(f"session:{identity.session_id}")

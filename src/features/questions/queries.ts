@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { getOutageRefetchInterval } from '@/api/queryClient';
 import {
   fetchQuestion,
   fetchQuestionPage,
@@ -55,8 +56,8 @@ export function useQuestion(id: string): UseQueryResult<Question> {
   return useQuery({
     queryKey: getQuestionKey('questions', id),
     queryFn: () => fetchQuestion(api, id),
-    refetchInterval: ({ state: { data } }) =>
-      data && !isDecided(data) ? OPEN_QUESTION_POLL_INTERVAL_MS : false,
+    refetchInterval: ({ state: { data, error } }) =>
+      data && !isDecided(data) ? OPEN_QUESTION_POLL_INTERVAL_MS : getOutageRefetchInterval(error),
   });
 }
 
@@ -76,7 +77,8 @@ export function useQuestionQuota(): QuestionQuota | undefined {
   const { data, isError } = useQuery({
     queryKey: ['questions', 'quota'],
     queryFn: () => fetchQuestionQuota(api),
-    refetchInterval: ({ state: { data } }) => (data ? data.resetAfterSeconds * 1000 : false),
+    refetchInterval: ({ state: { data, error } }) =>
+      data && !error ? data.resetAfterSeconds * 1000 : getOutageRefetchInterval(error),
   });
   return isError ? undefined : data;
 }

@@ -1,8 +1,6 @@
 /** Starts the preview, the API and the worker on free ports, with a database of their own. */
-import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { existsSync, mkdirSync, mkdtempSync, openSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -10,10 +8,10 @@ import path from 'node:path';
 import sirv from 'sirv';
 
 import { runExpo } from '../../../dev/expo';
-import { PYTHON, ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../../dev/paths';
-import { getApiArguments, getWorkerArguments } from '../../../dev/serverCommands';
+import { ROOT_DIRECTORY } from '../../../dev/paths';
 import { listenOnFreePort } from './network';
-import { runFlask, waitForServerLog } from './server';
+import { startApi, startWorker, waitForApi } from './processes';
+import { runFlask } from './server';
 
 const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview/dist');
 
@@ -28,16 +26,6 @@ async function servePreview(): Promise<Cleanup> {
   const server = createServer(sirv(PREVIEW_DIRECTORY, { single: true }));
   process.env.E2E_PREVIEW_URL = `http://127.0.0.1:${await listenOnFreePort(server)}`;
   return () => server.close().closeAllConnections();
-}
-
-function startPython(args: string[], logFile: string): Cleanup {
-  const log = openSync(logFile, 'a');
-  const child = spawn(PYTHON, args, { cwd: SERVER_DIRECTORY, stdio: ['ignore', log, log] });
-  const exit = once(child, 'exit');
-  return () => {
-    child.kill();
-    return exit;
-  };
 }
 
 /** Playwright passes `process.env` on to the test workers. */
@@ -67,11 +55,8 @@ export default async function startServers() {
     cleanups.push(() => runFlask('dev', 'destroy', '--yes'));
     await runFlask('dev', 'prepare');
     cleanups.push(await servePreview());
-    cleanups.push(startPython(getApiArguments('127.0.0.1:0'), logFile));
-    cleanups.push(startPython(getWorkerArguments(path.join(temporaryDirectory, 'beat')), logFile));
-    process.env.E2E_API_URL = await waitForServerLog(/Listening at: (\S+)/g);
-    // The socket accepts connections before the app has loaded, so this waits for the app.
-    await fetch(`${process.env.E2E_API_URL}/health`);
+    cleanups.push(startApi(), startWorker(temporaryDirectory));
+    process.env.E2E_API_URL = await waitForApi();
   } catch (error) {
     await stopServers().catch(console.error);
     throw error;
