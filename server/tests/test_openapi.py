@@ -1,6 +1,8 @@
 """Checks that cover every route, including those added later."""
 
+import base64
 import json
+import re
 from pathlib import Path
 
 import hypothesis
@@ -8,6 +10,10 @@ import pytest
 import schemathesis
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
+
+from tests.content.samples import BODIES, post_record
+from tests.images import create_image
+from tests.questions.helpers import post_photo
 
 DOCUMENT = json.loads((Path(__file__).parents[1] / "openapi.json").read_bytes())
 OPERATIONS = [
@@ -38,13 +44,35 @@ def test_operation_ids_are_unique():
     assert len(set(operation_ids)) == len(operation_ids)
 
 
-@pytest.mark.parametrize(("method", "path"), [(method, path) for method, path, _ in OPERATIONS])
-def test_generated_requests_get_documented_responses(app, editor, method, path):
-    operation = schemathesis.openapi.from_dict(DOCUMENT)[path][method]
-    valid_cases = operation.as_strategy(schemathesis.GenerationMode.POSITIVE)
-    headers = {"Authorization": f"Bearer {editor.access_token}", "Accept-Encoding": "identity"}
+def test_document_has_every_route(app):
+    routes = {
+        (method.lower(), re.sub(r"<\w+:(\w+)>", r"{\1}", rule.rule))
+        for rule in app.url_map.iter_rules()
+        for method in rule.methods - {"HEAD", "OPTIONS"}
+    }
 
-    @hypothesis.given(valid_cases)
+    assert routes == {(method, path) for method, path, _ in OPERATIONS}
+
+
+def create_path_record(editor, path):
+    """Store the record that the parameter of `path` names, and return its id."""
+    collection = path.removeprefix("/editor").split("/")[1]
+    if collection in BODIES:
+        return post_record(editor, collection).json["id"]
+    image = create_image((2, 2))
+    if collection == "images":
+        body = {"data": base64.b64encode(image).decode()}
+        return editor.client.post("/editor/images", json=body).json["id"]
+    return post_photo(editor, image).json["id"]
+
+
+def check_generated_requests(app, editor, method, path, mode, path_parameters=None):
+    """Send the same 10 requests on every run."""
+    operation = schemathesis.openapi.from_dict(DOCUMENT)[path][method]
+    headers = {"Authorization": f"Bearer {editor.access_token}", "Accept-Encoding": "identity"}
+    fixed_values = {"path_parameters": path_parameters} if path_parameters else {}
+
+    @hypothesis.given(operation.as_strategy(mode, **fixed_values))
     @hypothesis.settings(
         max_examples=10,
         derandomize=True,
@@ -58,3 +86,23 @@ def test_generated_requests_get_documented_responses(app, editor, method, path):
         case.validate_response(response, checks=[not_a_server_error, response_schema_conformance])
 
     check_response()
+
+
+@pytest.mark.parametrize(("method", "path"), [(method, path) for method, path, _ in OPERATIONS])
+def test_valid_requests_get_documented_responses(app, editor, method, path):
+    # A generated id would end every request at its 404.
+    ids = {name: create_path_record(editor, path) for name in re.findall(r"{(\w+)}", path)}
+
+    check_generated_requests(app, editor, method, path, schemathesis.GenerationMode.POSITIVE, ids)
+
+
+@pytest.mark.parametrize(
+    ("method", "path"),
+    [
+        (method, path)
+        for method, path, operation in OPERATIONS
+        if "requestBody" in operation or "parameters" in operation
+    ],
+)
+def test_invalid_requests_get_documented_responses(app, editor, method, path):
+    check_generated_requests(app, editor, method, path, schemathesis.GenerationMode.NEGATIVE)

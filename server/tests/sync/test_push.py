@@ -179,6 +179,14 @@ def test_recipe_past_the_limit_is_rejected(user, monkeypatch):
     ]
 
 
+def test_price_past_the_limit_is_rejected(user, monkeypatch):
+    monkeypatch.setitem(push.RECORD_LIMITS, RecordKind.PRICE, 0)
+
+    [result] = push_changes(user, [build_change(build_price(500), key="ref:salt")], "prices")
+
+    assert result["error"]["code"] == "price_limit"
+
+
 def test_deleted_recipe_does_not_count_towards_the_limit(user, original, monkeypatch):
     monkeypatch.setitem(push.RECORD_LIMITS, RecordKind.RECIPE, 1)
     push_edit(user, original, None)
