@@ -30,6 +30,9 @@ function checkBundle(platform: string): void {
   console.log(`dist/${bundle}: ${sources.length} modules, none from dev/ or test/`);
 }
 
+// The app config refuses a release bundle without an HTTPS address.
+process.env.EXPO_PUBLIC_API_URL ??= 'https://api.example.invalid';
+
 const platformOptions = PLATFORMS.flatMap((platform) => ['--platform', platform]);
 runExpo('export', ...platformOptions, '--source-maps', '--output-dir', OUTPUT_DIRECTORY);
 PLATFORMS.forEach(checkBundle);
