@@ -1,7 +1,7 @@
 /** Runs the real API on loopback, with a database and a Redis prefix of its own. */
 import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 
@@ -18,6 +18,7 @@ export async function createBackend() {
   databaseUrl.pathname = runName;
   const env = { ...process.env, DATABASE_URL: databaseUrl.href, REDIS_PREFIX: runName, SECRET_KEY };
   const stopFunctions: (() => Promise<unknown>)[] = [];
+  const signInCodes = new EventEmitter();
 
   async function runFlask(...command: string[]) {
     const options = { cwd: SERVER_DIRECTORY, env, maxBuffer: Infinity };
@@ -29,10 +30,13 @@ export async function createBackend() {
     const child = spawn(PYTHON, getApiArguments('127.0.0.1:0'), {
       cwd: SERVER_DIRECTORY,
       env: { ...env, ...overrides },
-      stdio: ['ignore', 'ignore', 'pipe'],
+      stdio: ['ignore', 'pipe', 'pipe'],
     });
     const exit = once(child, 'exit');
     stopFunctions.push(() => (child.kill(), exit));
+    createInterface(child.stdout).on('line', (line) => {
+      if (line.startsWith('Sign-in code')) signInCodes.emit('code', line.slice(-6));
+    });
     const url = await new Promise<string>((resolve, reject) => {
       void exit.then(() => reject(new Error('The API exited before it listened.')));
       createInterface(child.stderr).on('line', (line) => {
@@ -55,11 +59,25 @@ export async function createBackend() {
     );
   }
 
+  /** Returns the next code that an API process logs. Call it before requesting the code. */
+  async function waitForSignInCode(): Promise<string> {
+    return (await once(signInCodes, 'code'))[0];
+  }
+
   async function destroy() {
     await Promise.all(stopFunctions.map((stop) => stop()));
     await runFlask('dev', 'destroy', '--yes');
   }
 
   await runFlask('dev', 'prepare');
-  return { databaseUrl: databaseUrl.href, runFlask, startApi, createAccounts, destroy };
+  return {
+    databaseUrl: databaseUrl.href,
+    runFlask,
+    startApi,
+    createAccounts,
+    waitForSignInCode,
+    destroy,
+  };
 }
+
+export type Backend = Awaited<ReturnType<typeof createBackend>>;
