@@ -1,8 +1,6 @@
 """The production entry point: the real adapters, configured from the environment.
 
-gunicorn --worker-class gevent montsaya.production:app
-celery --app montsaya.production:celery worker --beat
-flask --app montsaya.production db upgrade
+docs/deployment.md has the commands that run it.
 """
 
 import sys

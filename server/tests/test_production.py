@@ -1,7 +1,11 @@
+import re
 import subprocess
 import sys
 from pathlib import Path
 
+from montsaya.auth.kannel import KannelSettings
+from montsaya.questions.chat_completions import ChatCompletionsSettings
+from montsaya.settings import Settings
 from tests.network import run_http_stub
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
@@ -42,6 +46,17 @@ def test_start_refuses_a_short_key_without_printing_it():
 
     assert "SECRET_KEY: Value should have at least 32" in result.stderr
     assert "too-short" not in result.stderr
+
+
+def test_deployment_guide_lists_every_setting_once():
+    guide = (SERVER_DIRECTORY.parent / "docs" / "deployment.md").read_text()
+    section = guide.partition("## Settings")[2].partition("## The first editor")[0]
+    groups = [Settings, KannelSettings, ChatCompletionsSettings]
+
+    documented_names = re.findall(r"^\| `([A-Z_]+)`", section, re.MULTILINE)
+
+    expected_names = [name.upper() for group in groups for name in group.model_fields]
+    assert sorted(documented_names) == sorted(expected_names)
 
 
 def test_codes_go_through_kannel_without_development_code(app, settings):
