@@ -5,9 +5,11 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 
 const FORMAT_VERSION = 1;
 
+type PersistedStorage = Pick<KeyValueStorage, 'getString' | 'set' | 'remove'>;
+
 /** A store whose whole state is one storage value, written on each `setState`. For small state. */
 export function createPersistedStore<State extends object>(
-  storage: KeyValueStorage,
+  storage: PersistedStorage,
   key: string,
   initialState: State,
 ): StoreApi<State> {
@@ -22,4 +24,24 @@ export function createPersistedStore<State extends object>(
       })),
     }),
   );
+}
+
+/** A persisted store whose `setState` never throws: on a full disk the state stays in memory. */
+export function createBestEffortStore<State extends object>(
+  storage: KeyValueStorage,
+  key: string,
+  initialState: State,
+): StoreApi<State> {
+  const lenientStorage: PersistedStorage = {
+    getString: (name) => storage.getString(name),
+    remove: (name) => storage.remove(name),
+    set(name, value) {
+      try {
+        storage.set(name, value);
+      } catch {
+        // The next change writes the whole state again.
+      }
+    },
+  };
+  return createPersistedStore(lenientStorage, key, initialState);
 }

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { QuestionTopic } from '@/api/questions';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-import { createPersistedStore } from './persistedStore';
+import { createBestEffortStore } from './persistedStore';
 
 export interface QuestionValues {
   topic: QuestionTopic;
@@ -41,36 +41,28 @@ export function createQuestionDraftStore(
   storage: KeyValueStorage,
   createId: () => string,
 ): QuestionDraftStore {
-  const fields = createPersistedStore(storage, 'question-draft', EMPTY_QUESTION_DRAFT);
-  const photo = createPersistedStore<DraftPhoto>(storage, 'question-photo', { base64: null });
+  const fields = createBestEffortStore(storage, 'question-draft', EMPTY_QUESTION_DRAFT);
+  const photo = createBestEffortStore<DraftPhoto>(storage, 'question-photo', { base64: null });
 
   return {
     fields,
     photo,
     setValues(values) {
       if (shallow(values, fields.getState().values)) return;
-      trySetState(fields, { values: { ...values }, requestId: null });
+      fields.setState({ values: { ...values }, requestId: null });
     },
     setPhoto(base64) {
-      trySetState(fields, { requestId: null });
-      trySetState(photo, { base64 });
+      fields.setState({ requestId: null });
+      photo.setState({ base64 });
     },
     getOrCreateRequestId() {
       const requestId = fields.getState().requestId ?? createId();
-      trySetState(fields, { requestId });
+      fields.setState({ requestId });
       return requestId;
     },
     clear() {
-      trySetState(photo, { base64: null });
-      trySetState(fields, EMPTY_QUESTION_DRAFT);
+      photo.setState({ base64: null });
+      fields.setState(EMPTY_QUESTION_DRAFT);
     },
   };
-}
-
-function trySetState<State>(store: StoreApi<State>, values: Partial<State>): void {
-  try {
-    store.setState(values);
-  } catch {
-    // On a full disk the draft stays in memory, and can still be sent.
-  }
 }

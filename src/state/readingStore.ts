@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ReadingAnchor } from '@/lib/readingAnchor';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-import { createPersistedStore } from './persistedStore';
+import { createBestEffortStore } from './persistedStore';
 
 export interface ReadingPosition {
   anchor: ReadingAnchor;
@@ -26,27 +26,19 @@ export interface ReadingStore {
 }
 
 export function createReadingStore(storage: KeyValueStorage): ReadingStore {
-  const state = createPersistedStore<ReadingState>(storage, 'book/reading', {
+  const state = createBestEffortStore<ReadingState>(storage, 'book/reading', {
     textScale: 1,
     lastChapterId: null,
     positionsById: {},
   });
 
-  function updateState(changes: Partial<ReadingState>): void {
-    try {
-      state.setState(changes);
-    } catch {
-      // On a full disk the change stays in memory, and reading continues.
-    }
-  }
-
   return {
     state,
-    setTextScale: (textScale) => updateState({ textScale }),
+    setTextScale: (textScale) => state.setState({ textScale }),
     savePosition(chapterId, anchor, progress) {
       const { positionsById } = state.getState();
       const hasReachedEnd = progress === 1 || Boolean(positionsById[chapterId]?.hasReachedEnd);
-      updateState({
+      state.setState({
         lastChapterId: chapterId,
         positionsById: { ...positionsById, [chapterId]: { anchor, progress, hasReachedEnd } },
       });

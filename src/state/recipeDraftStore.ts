@@ -5,7 +5,7 @@ import type { ProductType, RecipeLine } from '@/lib/recipe';
 import type { WeightUnit } from '@/lib/units';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-import { createPersistedStore } from './persistedStore';
+import { createBestEffortStore } from './persistedStore';
 import type { SavedRecipe } from './recipeStore';
 
 /** The draft key of a recipe that has no id yet. */
@@ -53,14 +53,10 @@ export interface RecipeDraftStore {
 }
 
 export function createRecipeDraftStore(storage: KeyValueStorage): RecipeDraftStore {
-  const state = createPersistedStore<RecipeDraftState>(storage, 'recipe-drafts', { drafts: {} });
+  const state = createBestEffortStore<RecipeDraftState>(storage, 'recipe-drafts', { drafts: {} });
 
   function setDraft(draftKey: string, draft: RecipeDraft | undefined): void {
-    try {
-      state.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: draft } }));
-    } catch {
-      // A full disk must not interrupt typing. The draft stays in memory, and Save reports it.
-    }
+    state.setState(({ drafts }) => ({ drafts: { ...drafts, [draftKey]: draft } }));
   }
 
   return { state, setDraft };

@@ -4,7 +4,7 @@ import type { SessionEndReason } from '@/api/tokenManager';
 import type { Profile } from '@/api/types';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-import { createPersistedStore } from './persistedStore';
+import { createBestEffortStore } from './persistedStore';
 
 export interface Session {
   /** Null while signed out. */
@@ -14,7 +14,7 @@ export interface Session {
 }
 
 export function createSessionStore(deviceStorage: KeyValueStorage): StoreApi<Session> {
-  return createPersistedStore<Session>(deviceStorage, 'session', {
+  return createBestEffortStore<Session>(deviceStorage, 'session', {
     profile: null,
     endReason: null,
   });

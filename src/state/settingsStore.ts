@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { DigitScript, Language, UnitSystem } from '@/lib/preferences';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
-import { createPersistedStore } from './persistedStore';
+import { createBestEffortStore } from './persistedStore';
 
 export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
 
@@ -15,7 +15,7 @@ export interface Settings {
 }
 
 export function createSettingsStore(deviceStorage: KeyValueStorage): StoreApi<Settings> {
-  return createPersistedStore<Settings>(deviceStorage, 'settings', {
+  return createBestEffortStore<Settings>(deviceStorage, 'settings', {
     language: 'my',
     unitSystem: 'metric',
     digits: 'latin',
