@@ -1,7 +1,8 @@
 import { useStore } from 'zustand';
 
 import { useUserRuntime } from '@/runtime/hooks';
-import type { RecipeActions, RecipeSummary, SavedRecipe } from '@/state/recipeStore';
+import type { RecipeActions, SavedRecipe } from '@/state/recipeStore';
+import type { RecipeSummary } from '@/state/recipeSummaries';
 
 /** Every recipe, latest change first. */
 export function useRecipeSummaries(): readonly RecipeSummary[] {

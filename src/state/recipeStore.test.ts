@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { buildRecipeContent, createStoreDependencies } from '@test/fixtures/records';
 import { limitWrites } from '@test/services/faultyStorage';
 import { createMemoryStorage } from '@test/services/memoryStorage';
@@ -98,6 +100,40 @@ describe('saving', () => {
     store.updateRecipe(id, { name: 'Renamed' });
 
     expect(store.getRecipe(id).name).toBe('Renamed');
+  });
+});
+
+describe('the summaries', () => {
+  it('match those of a reopened store after any sequence of changes', () => {
+    const change = fc.record({ index: fc.nat(9), nowMs: fc.nat(5), isDeletion: fc.boolean() });
+    const property = fc.property(fc.array(change), (changes) => {
+      const storage = createStorageWithRecipes(10);
+      let currentMs = 0;
+      const store = createRecipeStore({
+        ...createStoreDependencies(storage),
+        now: () => currentMs,
+      });
+      for (const { index, nowMs, isDeletion } of changes) {
+        const id = store.getSummaries()[index]?.id;
+        currentMs = nowMs;
+        if (!id) store.createRecipe(buildRecipeContent());
+        else if (isDeletion) store.deleteRecipe(id);
+        else store.updateRecipe(id, { name: `Changed at ${nowMs}` });
+      }
+
+      expect(store.getSummaries()).toEqual(openStore(storage).getSummaries());
+    });
+
+    fc.assert(property, { seed: 1 });
+  });
+
+  it('keep the identity of a recipe that did not change', () => {
+    const store = openStore(createStorageWithRecipes(2));
+    const [changed, unchanged] = store.getSummaries();
+
+    store.updateRecipe(changed.id, { name: 'Renamed' });
+
+    expect(store.getSummaries()).toContain(unchanged);
   });
 });
 

@@ -1,12 +1,11 @@
 import type { Recipe, RecipeContent } from '@/lib/recipe';
 
+import { trackSummaries, type IndexedFields, type RecipeSummary } from './recipeSummaries';
 import { createObjectGuard } from './records/guards';
 import { memoizeByIdentity } from './records/memoize';
 import { pickRecipeContent, RECIPE_FIELDS } from './records/recipeContent';
-import type { IndexEntry } from './records/recordIndex';
 import {
   createRecordStore,
-  type RecordState,
   type RecordStore,
   type RecordStoreDependencies,
 } from './records/recordStore';
@@ -19,14 +18,6 @@ import {
 } from './records/storedRecord';
 
 export const MAX_RECIPE_COUNT = 10_000;
-
-type IndexedFields = Pick<RecipeContent, 'name' | 'productType'>;
-
-export interface RecipeSummary extends IndexedFields {
-  id: string;
-  updatedAt: string;
-  syncState: SyncState;
-}
 
 export interface SavedRecipe extends Recipe {
   revisionId: string;
@@ -71,28 +62,6 @@ const buildSavedRecipe = memoizeByIdentity(
   },
 );
 
-const buildSummary = memoizeByIdentity(
-  ({ key, updatedAt, syncState, summary }: IndexEntry<IndexedFields>): RecipeSummary | null =>
-    summary && {
-      id: key,
-      name: summary.name,
-      productType: summary.productType,
-      updatedAt,
-      syncState,
-    },
-);
-
-function compareByLatestChange(first: RecipeSummary, second: RecipeSummary): number {
-  if (first.updatedAt === second.updatedAt) return first.id < second.id ? -1 : 1;
-  return first.updatedAt > second.updatedAt ? -1 : 1;
-}
-
-const buildSummaries = memoizeByIdentity((entries: RecordState<IndexedFields>['entries']) =>
-  Array.from(entries.values(), (entry) => buildSummary(entry))
-    .filter((summary) => summary !== null)
-    .sort(compareByLatestChange),
-);
-
 export function createRecipeStore(dependencies: RecordStoreDependencies): RecipeStore {
   const records = createRecordStore<RecipeContent, IndexedFields>(
     {
@@ -116,7 +85,7 @@ export function createRecipeStore(dependencies: RecordStoreDependencies): Recipe
   return {
     records,
     getRecipe,
-    getSummaries: () => buildSummaries(records.state.getState().entries),
+    getSummaries: trackSummaries(records.state),
     createRecipe(content) {
       const id = dependencies.createId();
       records.save(id, pickRecipeContent(content), []);

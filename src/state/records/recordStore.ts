@@ -34,6 +34,8 @@ interface RecordType<Content, Summary> {
 export interface RecordState<Summary> {
   /** An entry keeps its identity until its record changes. */
   entries: ReadonlyMap<string, IndexEntry<Summary>>;
+  /** The keys of the write that produced `entries`. */
+  changedKeys: readonly string[];
   /** Damaged values that were moved aside, in this run or an earlier one. */
   quarantineCount: number;
   /** Saves made on this device since the store was opened. */
@@ -118,7 +120,7 @@ export function createRecordStore<Content, Summary>(
     } finally {
       const entries = new Map(state.getState().entries);
       index.refresh(entries);
-      state.setState({ entries, quarantineCount: countQuarantined() });
+      state.setState({ entries, changedKeys: keys, quarantineCount: countQuarantined() });
     }
   }
 
@@ -167,6 +169,7 @@ export function createRecordStore<Content, Summary>(
   });
   const state = createStore<RecordState<Summary>>(() => ({
     entries: index.load(),
+    changedKeys: [],
     quarantineCount: countQuarantined(),
     saveCount: 0,
   }));

@@ -1,8 +1,9 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DownloadProgress } from '@/features/sync/DownloadProgress';
@@ -11,6 +12,7 @@ import { useIsAwaitingFirstPull } from '@/features/sync/useIsAwaitingFirstPull';
 import { useManualSync } from '@/features/sync/useManualSync';
 import { useRecipeSummaries } from '@/hooks/useRecipes';
 import type { ProductType } from '@/lib/recipe';
+import type { RecipeSummary } from '@/state/recipeSummaries';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { EmptyState } from '@/ui/EmptyState';
 import { Fab } from '@/ui/Fab';
@@ -35,12 +37,17 @@ export function RecipeListScreen(): ReactNode {
   const productTypeOptions = useProductTypeOptions();
   const [query, setQuery] = useState('');
   const [productType, setProductType] = useState<ProductType | null>(null);
-  const deferredQuery = useDeferredValue(query);
-  const matchingSummaries = filterRecipes(summaries, deferredQuery, productType);
+  // The query is not deferred: FlashList throws if a row is laid out during an interrupted render
+  // that shortens its data.
+  const matchingSummaries = filterRecipes(summaries, query, productType);
   const hasRecipes = summaries.length > 0;
   const hasMatches = matchingSummaries.length > 0;
   const isLoading = useIsAwaitingFirstPull() && !hasRecipes;
   const refreshProps = useManualSync();
+  const listRef = useRef<FlashListRef<RecipeSummary>>(null);
+
+  // The results of a new filter start at the top.
+  useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [productType, query]);
 
   function clearFilters(): void {
     setQuery('');
@@ -101,8 +108,7 @@ export function RecipeListScreen(): ReactNode {
       fab={hasMatches && <Fab label={t('recipes.list.create')} onPress={openNewRecipe} />}
     >
       <List
-        // A new filter remounts the list, so that its results start at the top.
-        key={`${productType}:${deferredQuery}`}
+        ref={listRef}
         hasFab={hasMatches}
         data={matchingSummaries}
         keyExtractor={(summary) => summary.id}

@@ -1,6 +1,6 @@
 import type { ProductType } from '@/lib/recipe';
 import { createSearchKey, createSearchMatcher } from '@/lib/search';
-import type { RecipeSummary } from '@/state/recipeStore';
+import type { RecipeSummary } from '@/state/recipeSummaries';
 import { memoizeByIdentity } from '@/state/records/memoize';
 
 const getSearchKey = memoizeByIdentity((summary: RecipeSummary) => createSearchKey(summary.name));
