@@ -1,8 +1,7 @@
 import type { i18n as I18n } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import { createFormatter, type Formatter } from '@/lib/format';
-import { useSettings } from '@/runtime/hooks';
+import { useAppRuntime, useSettings } from '@/runtime/hooks';
 import type { Settings } from '@/state/settingsStore';
 
 // A 200-line recipe mounts hundreds of callers, and translating the unit labels for each is slow.
@@ -22,6 +21,5 @@ function getFormatter(i18n: I18n, { language, digits, unitSystem }: Settings): F
 }
 
 export function useFormatter(): Formatter {
-  const { i18n } = useTranslation();
-  return getFormatter(i18n, useSettings());
+  return getFormatter(useAppRuntime().i18n, useSettings());
 }

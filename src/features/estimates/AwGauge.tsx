@@ -1,4 +1,4 @@
-import chroma from 'chroma-js';
+import chroma from 'chroma-js/light';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 
+import { useProgressiveList } from '@/hooks/useProgressiveList';
 import {
   calculateOffset,
   findAnchor,
@@ -13,6 +14,8 @@ import { roundHalfUp } from '@/lib/rounding';
 const SCROLL_EVENT_INTERVAL_MS = 200;
 /** Covers the rounding of each block's height to whole pixels. */
 const HEIGHT_TOLERANCE = 24;
+/** Fills a tall phone's screen. */
+const INITIAL_BLOCK_COUNT = 6;
 
 export interface AnchoredScrollHandle {
   scrollToBlock(blockKey: string): void;
@@ -37,6 +40,9 @@ export function AnchoredScrollView({
   const heightsByKeyRef = useRef(new Map<string, number>());
   const contentHeightRef = useRef(0);
   const viewportHeightRef = useRef(0);
+  // An anchor further down can be scrolled to only when every block has been measured.
+  const startsAtTop = initialAnchor.blockKey === blocks[0]?.key;
+  const mountedBlocks = useProgressiveList(blocks, startsAtTop ? INITIAL_BLOCK_COUNT : Infinity);
 
   /** Returns null during a layout pass, while the measured blocks do not add up to the content. */
   function getSettledLayouts(contentHeight: number): BlockLayout[] | null {
@@ -94,7 +100,7 @@ export function AnchoredScrollView({
         scrollToAnchor();
       }}
     >
-      {blocks.map(({ key, content }) => (
+      {mountedBlocks.map(({ key, content }) => (
         <View
           key={key}
           testID={`block-${key}`}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useProgressiveList } from '@/hooks/useProgressiveList';
 import { calculateExactBakersPercents } from '@/lib/bakersPercent';
 import type { RecipeCost } from '@/lib/cost';
 import type { RecipeLine } from '@/lib/recipe';
@@ -23,6 +24,8 @@ import { FlourIcon } from '../FlourIcon';
 const PERCENT_COLUMN_WIDTH = 50;
 const COST_COLUMN_WIDTH = 56;
 const COST_PADDING = 6;
+/** Fills a tall phone's screen below the cost card. */
+const INITIAL_ROW_COUNT = 12;
 
 interface LineTableProps {
   lines: readonly RecipeLine[];
@@ -34,6 +37,7 @@ export function LineTable({ lines, cost, onPressCost }: LineTableProps): ReactNo
   const { t } = useTranslation();
   const { inputUnit, unitLabels } = useFormatter();
   const percents = calculateExactBakersPercents(lines);
+  const mountedLines = useProgressiveList(lines, INITIAL_ROW_COUNT);
 
   return (
     <>
@@ -49,7 +53,7 @@ export function LineTable({ lines, cost, onPressCost }: LineTableProps): ReactNo
             {t('common.mmk')}
           </TableCell>
         </TableRow>
-        {lines.map((line, index) => (
+        {mountedLines.map((line, index) => (
           <LineTableRow
             key={line.id}
             line={line}

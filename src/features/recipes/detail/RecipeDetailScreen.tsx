@@ -19,6 +19,7 @@ import { useRecipe } from '@/hooks/useRecipes';
 import { calculateRecipeCost } from '@/lib/cost';
 import type { RecipeLine } from '@/lib/recipe';
 import type { SavedRecipe } from '@/state/recipeStore';
+import { DeferredContent } from '@/ui/DeferredContent';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -80,9 +81,11 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
         cost={cost}
         onPressCost={(index) => setLinesToPrice(recipe.lines.slice(index, index + 1))}
       />
-      <DoseCard recipe={recipe} />
-      <EstimateSection recipe={recipe} />
-      <WorkdayRows recipe={recipe} />
+      <DeferredContent>
+        <DoseCard recipe={recipe} />
+        <EstimateSection recipe={recipe} />
+        <WorkdayRows recipe={recipe} />
+      </DeferredContent>
       {linesToPrice.length > 0 && (
         <PriceSheet
           ingredients={linesToPrice.map((line) => getPricedIngredient(line, prices))}

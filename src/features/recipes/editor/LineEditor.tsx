@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useProgressiveList } from '@/hooks/useProgressiveList';
 import { RECIPE_LIMITS } from '@/lib/recipe';
 import { SYSTEM_UNITS } from '@/lib/units';
 import { useServices, useSettings } from '@/runtime/hooks';
@@ -25,6 +26,9 @@ import { FlourWeightProvider } from './LiveFigures';
 import { FlourPercentNotice, PercentBaseFields } from './PercentBaseFields';
 import { convertLines, type RecipeForm } from './recipeForm';
 import { type EntryUnit, useEntryUnit } from './useEntryUnit';
+
+/** Fills a tall phone's screen. */
+const INITIAL_ROW_COUNT = 10;
 
 interface LineEditorProps {
   form: RecipeForm;
@@ -48,6 +52,7 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
   const isPercentView = entryUnit === 'percent';
   const textName = isPercentView ? 'percentText' : 'weightText';
   const { fields } = lines;
+  const mountedFields = useProgressiveList(fields, INITIAL_ROW_COUNT);
 
   function addLines(ingredients: PickedIngredient[]): void {
     lines.append(
@@ -121,7 +126,7 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
       {hasLines && (
         <FlourWeightProvider control={control}>
           <ListGroup>
-            {fields.map((line, index) => (
+            {mountedFields.map((line, index) => (
               <LineRow
                 key={`${line.fieldKey}:${textName}`}
                 control={control}
