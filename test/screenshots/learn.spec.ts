@@ -1,16 +1,6 @@
 import { SUPPLIERS } from '../fixtures/suppliers';
 import { expect, test } from './fixtures';
 
-const GUIDE_PAGES = ['recipes', 'prices'].map((id) => ({
-  id,
-  titleMy: 'ဖော်မြူလာ ရေးခြင်း',
-  bodyMy:
-    'ပါဝင်ပစ္စည်းနှင့် အလေးချိန်ကို ထည့်ပါ။\n\n## အဆင့်များ\n\n1. **ဖန်တီးပါ** ကို နှိပ်ပါ။\n2. [ဈေးနှုန်း](/prices) ထည့်ပါ။',
-  titleEn: 'Writing a recipe',
-  bodyEn:
-    'Enter each ingredient and its weight.\n\n## Steps\n\n1. Tap **Create**.\n2. Add [prices](/prices).',
-}));
-
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
 
 function serveJson(device, path, json) {
@@ -127,7 +117,6 @@ test('suppliers', async ({ page, device, t, capture }) => {
 });
 
 test('user guide and about', async ({ page, device, t, capture }) => {
-  await serveJson(device, '/guide', GUIDE_PAGES);
   await device.signIn({ path: '/guide' });
   await page.getByRole('searchbox').waitFor();
   await capture('guide-list');

@@ -49,6 +49,15 @@ def test_every_link_into_the_book_resolves(chapters, user):
     assert {target for target in targets if target.startswith("/learn/")} - valid_targets == set()
 
 
+def test_every_link_between_guide_pages_resolves(seeded_content, user):
+    pages = user.client.get("/guide").json
+    bodies = [page[key] for page in pages for key in ("bodyMy", "bodyEn")]
+    targets = {target for body in bodies for target in LINK_TARGET.findall(body)}
+
+    valid_targets = {f"/guide/{page['id']}" for page in pages}
+    assert {target for target in targets if target.startswith("/guide/")} - valid_targets == set()
+
+
 def test_whole_book_downloads_in_under_3_mb(chapters, user):
     paths = [f"/chapters/{chapter['id']}" for chapter in chapters]
     paths += [image["path"] for chapter in chapters for image in chapter["images"]]
