@@ -51,7 +51,8 @@ class RecipeContentSchema(ContentSchema):
     storage_type = fields.Enum(StorageType, by_value=fields.String)
     storage_temp_c = fields.Float(validate=Range(-50, 100))
     packaging = fields.String(validate=OneOf(PACKAGING_TYPES))
-    baking_loss_pct = fields.Float(validate=PERCENTAGE)
+    # The app's preservative check divides by the weight that remains after baking.
+    baking_loss_pct = fields.Float(validate=Range(0, 100, max_inclusive=False))
     preservative_id = Text(validate=ID_LENGTH)
     preservative_ppm = fields.Float(validate=Range(0, 1_000_000))
     method = Text(validate=Length(max=5_000))

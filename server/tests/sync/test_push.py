@@ -148,6 +148,7 @@ def test_price_under_another_key_is_rejected(user):
         build_change(build_recipe("x" * 81)),
         build_change(build_recipe("nul\x00")),
         build_change(build_recipe(yieldCount=1.5)),
+        build_change(build_recipe(bakingLossPct=100)),
         build_change(build_recipe(unknownField=1)),
         build_change(build_recipe(lines=build_recipe()["lines"] * 201)),
         build_change(build_recipe(lines=[{"id": "a", "weightG": 1, "isFlour": True}])),
