@@ -36,6 +36,8 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
   const { publicClient, secureStore, now } = options;
   const storageKey = `refreshToken.${options.userId}`;
   let access: { token: string; expiresAt: number } | null = null;
+  /** The refresh token whose write failed. It is used only while the secure store has none. */
+  let unsavedRefreshToken: string | null = null;
   let refreshInFlight: Promise<string> | null = null;
   let isCleared = false;
 
@@ -45,15 +47,25 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
 
   async function setTokens({ accessToken, refreshToken }: TokenPair): Promise<void> {
     assertNotCleared();
-    await secureStore.setItem(storageKey, refreshToken);
+    // Decoding comes first, so that a body that is not the API's never replaces the stored token.
     const { exp, role } = jwtDecode<{ exp: number; role: Profile['role'] }>(accessToken);
+    try {
+      await secureStore.setItem(storageKey, refreshToken);
+    } catch {
+      // The disk is full. A stored token stays valid for as long as its successor is unused.
+      unsavedRefreshToken = refreshToken;
+    }
     // A new token looks expired only when the phone's clock is ahead; a 401 then marks its expiry.
     access = { token: accessToken, expiresAt: exp * 1000 > now() ? exp * 1000 : Infinity };
     options.onRole(role);
   }
 
+  async function getRefreshToken(): Promise<string | null> {
+    return (await secureStore.getItem(storageKey)) ?? unsavedRefreshToken;
+  }
+
   async function refreshTokens(): Promise<string> {
-    const refreshToken = await secureStore.getItem(storageKey);
+    const refreshToken = await getRefreshToken();
     assertNotCleared();
     if (refreshToken === null) {
       options.onSessionEnd('expired');
@@ -85,8 +97,9 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
     },
     async clearTokens() {
       isCleared = true;
-      const refreshToken = await secureStore.getItem(storageKey);
-      await secureStore.deleteItem(storageKey);
+      const refreshToken = await getRefreshToken();
+      // If the disk refuses the deletion, the caller must still be able to revoke the token.
+      await secureStore.deleteItem(storageKey).catch(() => undefined);
       return refreshToken;
     },
   };

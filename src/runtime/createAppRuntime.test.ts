@@ -1,5 +1,6 @@
 import { createTestServices } from '@test/services/createTestServices';
 import { createErrorResponse } from '@test/services/fakeApi';
+import { refuseDeviceWrites } from '@test/services/faultyStorage';
 
 import { createAppRuntime } from './createAppRuntime';
 
@@ -114,4 +115,58 @@ test("another user does not see the previous user's data", async () => {
   });
 
   expect(runtime.currentUser.getState().storage.getString('note')).toBeUndefined();
+});
+
+test("a refresh response that is not the API's keeps the stored token", async () => {
+  const { services, user } = await failRefresh('<html>Wi-Fi login</html>');
+
+  expect(await services.secureStore.getItem(`refreshToken.${user.userId}`)).toBe('refresh-1');
+});
+
+describe('on a full disk', () => {
+  function signInOnFullDisk() {
+    const services = createTestServices();
+    refuseDeviceWrites(services);
+    return createSignedInRuntime(services);
+  }
+
+  test('a new session outlasts its first access token', async () => {
+    const { user, fakeApi } = await signInOnFullDisk();
+    refuseAccessTokens(fakeApi, 1);
+
+    const response = await user.api.get('/profile');
+
+    expect(response.data).toBe('accepted');
+  });
+
+  test('the disclaimer can be accepted', async () => {
+    const { runtime } = await signInOnFullDisk();
+
+    runtime.acceptDisclaimer();
+
+    expect(runtime.session.getState().profile.disclaimerAcceptedAt).not.toBeNull();
+  });
+
+  test('each refresh sends the stored token, so that it stays valid for a restart', async () => {
+    const { user, services, fakeApi } = await createSignedInRuntime();
+    refuseDeviceWrites(services);
+
+    for (const _ of [1, 2]) {
+      refuseAccessTokens(fakeApi, 1);
+      await user.api.get('/profile');
+    }
+
+    const requests = fakeApi.getRequests('POST /auth/refresh');
+    expect(requests.map(({ body }) => body.refreshToken)).toEqual(['refresh-1', 'refresh-1']);
+  });
+
+  test('a sign-out revokes the token', async () => {
+    const { runtime, services } = await createSignedInRuntime();
+    const post = jest.spyOn(runtime.publicApi, 'post');
+    refuseDeviceWrites(services);
+
+    await runtime.endSession('signed_out');
+
+    expect(post).toHaveBeenCalledWith('/auth/sign-out', { refreshToken: 'refresh-1' });
+  });
 });

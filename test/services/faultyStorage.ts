@@ -12,3 +12,13 @@ export function limitWrites(storage: KeyValueStorage, writeLimit: number): KeyVa
     remove: (key) => (countWrite(), storage.remove(key)),
   };
 }
+
+/** Makes the settings, the session and the secure store refuse every further write. */
+export function refuseDeviceWrites(services) {
+  function refuseWrite() {
+    throw new Error('No space left on device');
+  }
+  services.openStorage('device').set = refuseWrite;
+  services.secureStore.setItem = async () => refuseWrite();
+  services.secureStore.deleteItem = async () => refuseWrite();
+}
