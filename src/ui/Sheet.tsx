@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { SheetContext } from './SheetHost';
 import type { SheetPanelProps } from './SheetPanel';
 import { useRequiredContext } from './useRequiredContext';
+import { ToastContext } from './useToast';
 
 export interface SheetProps extends SheetPanelProps {
   visible: boolean;
@@ -20,11 +21,14 @@ export function Sheet({ visible, ...panelProps }: SheetProps): ReactNode {
 function SheetPortal(panelProps: SheetPanelProps): null {
   const id = useId();
   const { renderSheet, closeSheet } = useRequiredContext(SheetContext);
+  const { dismissActionToast } = useRequiredContext(ToastContext);
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
+    // The action would cover one of this sheet's controls, and a press there would run it.
+    dismissActionToast();
     return () => closeSheet(id);
-  }, [id, closeSheet]);
+  }, [id, closeSheet, dismissActionToast]);
 
   useLayoutEffect(() => renderSheet(id, panelProps), [id, panelProps, renderSheet]);
 

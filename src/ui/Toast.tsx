@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, GUTTER, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
 import { Icon } from './Icon';
+import { Row } from './Row';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import { STATUS_ICONS } from './tones';
@@ -42,15 +43,15 @@ export function Toast({
         {
           bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE,
           backgroundColor: isDanger ? colors.danger : colors.inverse,
-          // A toast without an action lets presses through to the controls that it covers.
-          pointerEvents: action ? 'auto' : 'none',
         },
       ]}
     >
-      <Icon icon={STATUS_ICONS[tone]} tone={textTone} />
-      <Text flex variant="chip" tone={textTone}>
-        {message}
-      </Text>
+      <Row flex gap="md" style={styles.message}>
+        <Icon icon={STATUS_ICONS[tone]} tone={textTone} />
+        <Text flex variant="chip" tone={textTone}>
+          {message}
+        </Text>
+      </Row>
       {action && (
         <Touchable
           style={styles.action}
@@ -80,7 +81,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
+    // Only the action takes presses; the others reach the controls that the toast covers.
+    pointerEvents: 'box-none',
   },
+  message: { pointerEvents: 'none' },
   action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,14 +1,22 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { Toast } from './Toast';
-import { ToastContext, type ToastOptions } from './useToast';
+import { ToastContext, type ToastActions, type ToastOptions } from './useToast';
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+
+  const actions = useMemo<ToastActions>(
+    () => ({
+      showToast: setToast,
+      dismissActionToast: () => setToast((current) => (current?.action ? null : current)),
+    }),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -19,7 +27,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   }, [toast]);
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={actions}>
       {children}
       {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
     </ToastContext>

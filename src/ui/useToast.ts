@@ -10,9 +10,15 @@ export interface ToastOptions {
 
 export type ShowToast = (options: ToastOptions) => void;
 
-export const ToastContext = createContext<ShowToast | null>(null);
+export interface ToastActions {
+  showToast: ShowToast;
+  /** Hides the current toast if it has an action. */
+  dismissActionToast: () => void;
+}
+
+export const ToastContext = createContext<ToastActions | null>(null);
 
 /** Returns a function that shows a short message, replacing the current one. */
 export function useToast(): ShowToast {
-  return useRequiredContext(ToastContext);
+  return useRequiredContext(ToastContext).showToast;
 }
