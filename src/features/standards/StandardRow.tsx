@@ -16,10 +16,12 @@ const STATUS_TONES = { gmp: 'success', not_permitted: 'danger' } as const;
 
 interface StandardRowProps {
   entry: StandardEntry;
+  /** True while the table mixes standards. */
+  showsStandard: boolean;
   onPress: (entry: StandardEntry) => void;
 }
 
-export function StandardRow({ entry, onPress }: StandardRowProps): ReactNode {
+export function StandardRow({ entry, showsStandard, onPress }: StandardRowProps): ReactNode {
   const { category, insNumbers, maxUse, maxUsePpm, basis, note } = useEntryTexts(entry);
   const details = [insNumbers, basis].filter(Boolean).join(' · ');
 
@@ -29,6 +31,11 @@ export function StandardRow({ entry, onPress }: StandardRowProps): ReactNode {
         <Stack flex gap="none">
           <Text variant="bodyStrong">{entry.additive}</Text>
           <Text variant="note">{category}</Text>
+          {showsStandard && (
+            <Text variant="captionStrong" tone="primary">
+              {entry.standard}
+            </Text>
+          )}
         </Stack>
         <Stack gap="none" align="flex-end" style={styles.maxUse}>
           {entry.status === 'limit' ? (

@@ -41,6 +41,23 @@ test('another standard lists its own rows', async () => {
   expect(screen.getByTestId('standard-row')).toHaveTextContent(/SorbatesBakery wares/);
 });
 
+test('with all standards chosen, a row names its standard', async () => {
+  await searchStandards('INS 202');
+
+  await pressText('All standards');
+
+  expect(getRow('Bakery wares')).toHaveTextContent(/Codex GSFA/);
+});
+
+test('a search that only the filters leave empty can be widened', async () => {
+  await searchStandards('natamycin');
+  await pressText('EU Regulation 1333/2008 Annex II');
+
+  await pressText('Search all standards');
+
+  expect(getRow('Pastries and cakes')).toHaveTextContent(/Natamycin/);
+});
+
 test('the table names its version date', async () => {
   await renderApp({ url: '/standards' });
 

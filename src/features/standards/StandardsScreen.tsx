@@ -31,20 +31,23 @@ export function StandardsScreen(): ReactNode {
   const { list: entries, status, retry } = useStandards();
   const { list: preservatives } = usePreservatives();
   const [query, setQuery] = useState('');
-  const [chosenStandard, setChosenStandard] = useState<string | null>(null);
+  // Undefined until the user chooses; null selects every standard.
+  const [chosenStandard, setChosenStandard] = useState<string | null>();
   const [categoryCode, setCategoryCode] = useState<string | null>(null);
   const [openEntry, setOpenEntry] = useState<StandardEntry | null>(null);
 
   const index = indexStandards(entries, preservatives);
   const standardNames = listStandardNames(entries);
-  const standard = chosenStandard ?? standardNames[0];
+  const standard = chosenStandard === undefined ? (standardNames[0] ?? null) : chosenStandard;
   const matches = filterStandards(index, { standard, categoryCode, query });
+  const hasMatchesAnywhere =
+    filterStandards(index, { standard: null, categoryCode: null, query }).length > 0;
   const categoryOptions = listCategoryEntries(entries, standard).map((entry) => ({
     value: entry.foodCategoryCode,
     label: getCategoryName(entry, language),
   }));
 
-  function chooseStandard(name: string): void {
+  function chooseStandard(name: string | null): void {
     setChosenStandard(name);
     // Each standard numbers its categories in its own way.
     setCategoryCode(null);
@@ -52,7 +55,7 @@ export function StandardsScreen(): ReactNode {
 
   function clearFilters(): void {
     setQuery('');
-    setCategoryCode(null);
+    chooseStandard(null);
   }
 
   if (status !== 'ready') {
@@ -75,21 +78,28 @@ export function StandardsScreen(): ReactNode {
         data={matches}
         separator="divider"
         keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => <StandardRow entry={item} onPress={setOpenEntry} />}
+        renderItem={({ item }) => (
+          <StandardRow entry={item} showsStandard={standard === null} onPress={setOpenEntry} />
+        )}
         ListHeaderComponent={
           <Stack gap="sm">
             <ChipGroup
               accessibilityLabel={t('standards.standard')}
-              options={standardNames.map((name) => ({ value: name, label: name }))}
+              options={[
+                { value: null, label: t('standards.allStandards') },
+                ...standardNames.map((name) => ({ value: name, label: name })),
+              ]}
               value={standard}
               onChange={chooseStandard}
             />
-            <ChipGroup
-              accessibilityLabel={t('standards.category')}
-              options={[{ value: null, label: t('standards.allCategories') }, ...categoryOptions]}
-              value={categoryCode}
-              onChange={setCategoryCode}
-            />
+            {standard !== null && (
+              <ChipGroup
+                accessibilityLabel={t('standards.category')}
+                options={[{ value: null, label: t('standards.allCategories') }, ...categoryOptions]}
+                value={categoryCode}
+                onChange={setCategoryCode}
+              />
+            )}
             {matches.length > 0 && <TableHeader entries={matches} />}
           </Stack>
         }
@@ -97,11 +107,19 @@ export function StandardsScreen(): ReactNode {
           matches.length > 0 ? <Notice message={t('standards.disclaimer')} /> : null
         }
         ListEmptyComponent={
-          <EmptyState
-            title={t('common.noResults')}
-            message={t('standards.noResultsMessage')}
-            action={{ label: t('standards.clearFilters'), onPress: clearFilters }}
-          />
+          hasMatchesAnywhere ? (
+            <EmptyState
+              title={t('common.noResults')}
+              message={t('standards.matchesElsewhere')}
+              action={{ label: t('standards.searchAll'), onPress: () => chooseStandard(null) }}
+            />
+          ) : (
+            <EmptyState
+              title={t('common.noResults')}
+              message={t('standards.noResultsMessage')}
+              action={{ label: t('standards.clearFilters'), onPress: clearFilters }}
+            />
+          )
         }
       />
       {openEntry && <StandardSheet entry={openEntry} onClose={() => setOpenEntry(null)} />}

@@ -10,7 +10,8 @@ export interface SearchableEntry {
 }
 
 export interface StandardsFilter {
-  standard: string | undefined;
+  /** Null selects every standard. */
+  standard: string | null;
   /** In the numbering of `standard`; null selects every category. */
   categoryCode: string | null;
   query: string;
@@ -64,7 +65,7 @@ export function listStandardNames(entries: readonly StandardEntry[]): string[] {
 /** One entry for each food category of `standard`, with bakery categories first, by code. */
 export function listCategoryEntries(
   entries: readonly StandardEntry[],
-  standard: string | undefined,
+  standard: string | null,
 ): StandardEntry[] {
   const entriesByCode = new Map(
     entries
@@ -99,7 +100,8 @@ export function filterStandards(
 ): StandardEntry[] {
   const matchesQuery = createSearchMatcher(query);
   return index
-    .filter(({ entry, searchKey }) => entry.standard === standard && matchesQuery(searchKey))
+    .filter(({ searchKey }) => matchesQuery(searchKey))
     .map(({ entry }) => entry)
+    .filter((entry) => standard === null || entry.standard === standard)
     .filter((entry) => !categoryCode || concernsCategory(entry.foodCategoryCode, categoryCode));
 }
