@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DoseCard } from '@/features/estimates/preservative/DoseCard';
@@ -42,6 +42,7 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
   const { createRecipe } = useRecipeActions();
   const trySave = useTrySave();
   const showToast = useToast();
+  const isSavedRef = useRef(false);
   const scaleForm = useScaleForm(recipe);
   const { form, mode, setMode, batch } = scaleForm;
 
@@ -52,18 +53,19 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
       pieceCount: formatNumber(RECIPE_LIMITS.yieldCount),
     });
 
-  const saveAsNew = form.handleSubmit(() => {
-    if (!batch) return;
+  function saveAsNew(): void {
+    // A slow phone can deliver a second press before the sheet closes.
+    if (!batch || isSavedRef.current) return;
     if (boundMessage) return showToast({ tone: 'danger', message: boundMessage });
     const suffix = ` ×${formatNumber(batch.factor, FACTOR_DECIMALS)}`;
     const name = appendSuffix(recipe.name, suffix, RECIPE_LIMITS.nameLength);
-    trySave(() => {
+    isSavedRef.current = trySave(() => {
       const recipeId = createRecipe({ ...batch.recipe, name });
       onClose();
       router.replace(`/recipes/${recipeId}`);
       showToast({ message: t('scale.saved') });
     });
-  });
+  }
 
   const weighBatch = form.handleSubmit(() => {
     if (!batch) return;
@@ -79,7 +81,11 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
       onClose={onClose}
       footer={
         <Row>
-          <Button flex label={t('scale.saveAsNew')} onPress={() => void saveAsNew()} />
+          <Button
+            flex
+            label={t('scale.saveAsNew')}
+            onPress={() => void form.handleSubmit(saveAsNew)()}
+          />
           <PrintRecipeButton recipe={batch?.recipe ?? null} scaleFactor={batch?.factor} />
         </Row>
       }
