@@ -126,6 +126,33 @@ describe('calculateMaxDoseG', () => {
   });
 });
 
+describe('with a preservative typed as a custom line', () => {
+  const line = { id: 'custom', customName: 'Sorbate', weightG: 5, isFlour: false };
+
+  function createRecipe(doseG) {
+    const recipe = createDosedRecipe('potassium_sorbate', doseG);
+    return { ...recipe, lines: [...recipe.lines, line] };
+  }
+
+  test('a dose below the limit is not reported as within it', () => {
+    expect(check(createRecipe(1))).toMatchObject({ status: 'incomplete', uncheckedLines: [line] });
+  });
+
+  test('a dose above the limit is still over it', () => {
+    expect(check(createRecipe(3)).status).toBe('over_limit');
+  });
+
+  test('no maximum dose is offered', () => {
+    expect(calculateMaxDoseG(createRecipe(0), PRESERVATIVES[0], REFERENCE_DATA)).toBeNull();
+  });
+});
+
+test('a sorbic acid line is checked against the limit', () => {
+  expect(check(createReferenceRecipe({ ...TWO_KG_DOUGH_G, sorbic_acid: 3 })).status).toBe(
+    'over_limit',
+  );
+});
+
 test('roundAgainstLimit never shows an over-limit dose as equal to the limit', () => {
   expect(roundAgainstLimit(1000.2, 1000)).toBe(1001);
 });

@@ -1,5 +1,6 @@
 import { calculateDoseG, calculatePpm } from './preservativeDose';
-import { calculateTotalWeight, type RecipeContent } from './recipe';
+import { isPreservativeLine } from './preservativeLine';
+import { calculateTotalWeight, type RecipeContent, type RecipeLine } from './recipe';
 import {
   PRESERVATIVE_GROUPS,
   type Preservative,
@@ -36,13 +37,15 @@ export interface GroupCheck {
 }
 
 export type PreservativeStatus =
-  'none' | 'within_limit' | 'no_reference' | 'over_limit' | 'not_permitted';
+  'none' | 'within_limit' | 'incomplete' | 'no_reference' | 'over_limit' | 'not_permitted';
 
 export interface PreservativeCheck {
   status: PreservativeStatus;
   groups: GroupCheck[];
   /** The sum of dose ÷ limit over the groups, by `ppm` or by `acidPpm`, whichever is larger. */
   limitRatio: number;
+  /** Preservative lines with no acid factor or limit, such as custom ones. No group counts them. */
+  uncheckedLines: RecipeLine[];
 }
 
 function findPreservative(id: string | undefined, data: ReferenceData): Preservative | undefined {
@@ -62,16 +65,15 @@ function collectDoses(recipe: PreservativeInput, data: ReferenceData): Dose[] {
   });
 }
 
-/** A dose or a line with the preservative role for which no acid factor or limit can be found. */
-function hasUnknownPreservative(recipe: PreservativeInput, data: ReferenceData): boolean {
-  if ((recipe.preservativePpm ?? 0) > 0 && !findPreservative(recipe.preservativeId, data)) {
-    return true;
-  }
-  return recipe.lines.some(
-    ({ ingredientRefId: id }) =>
-      id !== undefined &&
-      data.ingredientsById.get(id)?.role === 'preservative' &&
-      !findPreservative(id, data),
+function hasUnknownDose(recipe: PreservativeInput, data: ReferenceData): boolean {
+  return (recipe.preservativePpm ?? 0) > 0 && !findPreservative(recipe.preservativeId, data);
+}
+
+function findUncheckedLines(lines: readonly RecipeLine[], data: ReferenceData): RecipeLine[] {
+  return lines.filter(
+    (line) =>
+      isPreservativeLine(line, data.ingredientsById) &&
+      !findPreservative(line.ingredientRefId, data),
   );
 }
 
@@ -116,15 +118,17 @@ export function checkPreservatives(
 ): PreservativeCheck {
   const groups = checkGroups(recipe, data);
   const limitRatio = Math.max(sumLimitRatios(groups, 'ppm'), sumLimitRatios(groups, 'acidPpm'));
+  const uncheckedLines = findUncheckedLines(recipe.lines, data);
 
   function getStatus(): PreservativeStatus {
     if (groups.some(({ entry }) => entry?.status === 'not_permitted')) return 'not_permitted';
     if (limitRatio > 1) return 'over_limit';
     if (groups.some(({ entry }) => entry === null)) return 'no_reference';
-    if (hasUnknownPreservative(recipe, data)) return 'no_reference';
+    if (hasUnknownDose(recipe, data)) return 'no_reference';
+    if (uncheckedLines.length > 0) return 'incomplete';
     return groups.length > 0 ? 'within_limit' : 'none';
   }
-  return { status: getStatus(), groups, limitRatio };
+  return { status: getStatus(), groups, limitRatio, uncheckedLines };
 }
 
 export function isViolation(status: PreservativeStatus): status is 'over_limit' | 'not_permitted' {
@@ -133,7 +137,8 @@ export function isViolation(status: PreservativeStatus): status is 'over_limit' 
 
 /**
  * The largest dose of `preservative` that passes the check beside the recipe's preservative lines.
- * Returns null if the standard holds no numeric limit for it in this product.
+ * Returns null if the standard holds no numeric limit for it in this product, or if a preservative
+ * line cannot be checked.
  */
 export function calculateMaxDoseG(
   recipe: PreservativeInput,
@@ -143,7 +148,7 @@ export function calculateMaxDoseG(
   const { productType, lines, bakingLossPct = ASSUMED_BAKING_LOSS_PCT } = recipe;
   const entry = findStandardEntry(data.standards, GB_2760, preservative, productType);
   const limitPpm = getLimitPpm(entry);
-  if (limitPpm === null) return null;
+  if (limitPpm === null || findUncheckedLines(lines, data).length > 0) return null;
 
   const lineGroups = checkGroups({ productType, lines, bakingLossPct }, data);
   const maxPpmByWeight = limitPpm * (1 - sumLimitRatios(lineGroups, 'ppm'));

@@ -1,5 +1,6 @@
 import type { IngredientsById } from './ingredient';
 import { getIngredientKey, type IngredientIdentity } from './ingredientKey';
+import { isPreservativeLine } from './preservativeLine';
 import { calculateTotalWeight, RECIPE_LIMITS, type RecipeContent, type RecipeLine } from './recipe';
 import { countDecimalsForTwoDigits, removeBinaryError, roundDown, roundHalfUp } from './rounding';
 
@@ -70,13 +71,6 @@ export function calculateScaleFactor(
       return (target.pieceCount * doughPieceG) / calculateTotalWeight(recipe.lines);
     }
   }
-}
-
-export function isPreservativeLine(
-  { ingredientRefId }: IngredientIdentity,
-  ingredientsById: IngredientsById,
-): boolean {
-  return ingredientsById.get(ingredientRefId ?? '')?.role === 'preservative';
 }
 
 export function roundLineWeight(

@@ -55,6 +55,7 @@ test('a recipe with warnings', async ({ page, device, capture }) => {
     },
   );
   recipe.lines.push({ id: 'custom', customName: 'Pandan', weightG: 200, isFlour: false });
+  recipe.lines.push({ id: 'custom-preservative', customName: 'E282', weightG: 3, isFlour: false });
   await signInWithRecipe(device, recipe);
 
   await expect(page.getByTestId('preservative-warning')).toBeVisible();
@@ -69,13 +70,16 @@ test('unavailable estimates', async ({ page, device, capture }) => {
   await capture('estimates-unavailable');
 });
 
-test('the standards reference', async ({ page, device, capture }) => {
+test('the standards reference', async ({ page, device, t, capture }) => {
   await device.signIn({ path: '/standards' });
   await expect(page.getByTestId('standard-row').first()).toBeVisible();
   await capture('standards');
 
   await page.getByRole('searchbox').fill('sorbate');
   await capture('standards-search');
+
+  await page.getByRole('radio', { name: t('standards.allStandards') }).click();
+  await capture('standards-all');
 
   await page.getByTestId('standard-row').first().click();
   await capture('standards-entry');

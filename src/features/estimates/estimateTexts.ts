@@ -27,6 +27,7 @@ export interface EstimateTexts {
   describeStorage: (recipe: RecipeContent) => { type: string; summary: string } | null;
   describeDose: (recipe: RecipeContent, data: ReferenceData | null) => DoseTexts | null;
   describeSuggestion: (suggestion: Suggestion, getLineName: GetLineName) => string;
+  describeUncheckedLines: (lines: readonly RecipeLine[], getLineName: GetLineName) => string;
   joinLineNames: (lines: readonly RecipeLine[], getLineName: GetLineName) => string;
 }
 
@@ -85,6 +86,10 @@ export function createEstimateTexts(t: TFunction, formatter: Formatter): Estimat
     return [...new Set(lines.map(getLineName))].join(t('estimates.listSeparator'));
   }
 
+  function describeUncheckedLines(lines: readonly RecipeLine[], getLineName: GetLineName): string {
+    return t('estimates.preservative.unchecked', { names: joinLineNames(lines, getLineName) });
+  }
+
   function describeDeviation(deviation: RangeDeviation): string {
     const { measure, direction, valuePct, minPct, maxPct } = deviation;
     const value = formatPercent(valuePct);
@@ -130,6 +135,7 @@ export function createEstimateTexts(t: TFunction, formatter: Formatter): Estimat
     describeStorage,
     describeDose,
     describeSuggestion,
+    describeUncheckedLines,
     joinLineNames,
   };
 }

@@ -109,3 +109,12 @@ test('a perishable ingredient is named beside the shelf life', () => {
     'Whipping cream (200 g) spoils easily',
   );
 });
+
+test('a preservative typed as a custom line is flagged as unchecked', () => {
+  const recipe = createReferenceRecipe(TWO_KG_DOUGH_G);
+  recipe.lines.push({ id: 'custom', customName: 'E282', weightG: 9, isFlour: false });
+
+  expect(createDocument(recipe).warnings).toEqual([
+    expect.stringContaining('Not checked against the limit: E282.'),
+  ]);
+});

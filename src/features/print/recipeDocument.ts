@@ -5,6 +5,8 @@ import { calculateExactBakersPercents } from '@/lib/bakersPercent';
 import { calculateRecipeCost, type PricesByKey, type RecipeCost } from '@/lib/cost';
 import { estimateRecipe, type RecipeEstimates } from '@/lib/estimates';
 import { resolveIngredientNames } from '@/lib/ingredientName';
+import type { PreservativeCheck } from '@/lib/preservativeCheck';
+import { isPreservativeLine } from '@/lib/preservativeLine';
 import { calculateTotalWeight, type RecipeContent, type RecipeLine } from '@/lib/recipe';
 import { calculateUnitWeight, roundPreservativeWeight } from '@/lib/scaling';
 
@@ -24,12 +26,12 @@ export function formatCost(amountMmk: number | null, { t, formatter }: DocumentC
 
 /** A preservative is printed in grams and rounded down: other units round too coarsely. */
 export function formatLineWeight(
-  { ingredientRefId = '', weightG }: Pick<RecipeLine, 'ingredientRefId' | 'weightG'>,
+  line: Pick<RecipeLine, 'ingredientRefId' | 'customName' | 'weightG'>,
   { formatter, referenceData }: DocumentContext,
 ): string {
-  return referenceData.ingredientsById.get(ingredientRefId)?.role === 'preservative'
-    ? formatter.formatWeight(roundPreservativeWeight(weightG), 'g')
-    : formatter.formatWeight(weightG);
+  return isPreservativeLine(line, referenceData.ingredientsById)
+    ? formatter.formatWeight(roundPreservativeWeight(line.weightG), 'g')
+    : formatter.formatWeight(line.weightG);
 }
 
 function createIngredientSection(
@@ -130,12 +132,25 @@ function createEstimateSection(
   return { heading: t('estimates.title'), facts, text };
 }
 
+function createWarnings(
+  check: PreservativeCheck,
+  { t, formatter, language, referenceData }: DocumentContext,
+): string[] {
+  const violations = describeViolations(check, t, formatter, language);
+  if (check.uncheckedLines.length === 0) return violations;
+  const uncheckedText = createEstimateTexts(t, formatter).describeUncheckedLines(
+    check.uncheckedLines,
+    (line) => resolveIngredientNames(line, referenceData.ingredientsById, language).name,
+  );
+  return [...violations, uncheckedText];
+}
+
 export function createRecipeDocument(
   recipe: RecipeContent,
   context: DocumentContext,
   { scaleFactor, pricesByKey }: RecipeDocumentOptions = {},
 ): PrintDocument {
-  const { t, formatter, language, referenceData } = context;
+  const { t, formatter, referenceData } = context;
   const estimates = estimateRecipe(recipe, referenceData);
   const cost = pricesByKey && calculateRecipeCost(recipe, pricesByKey);
 
@@ -155,7 +170,7 @@ export function createRecipeDocument(
       },
       { label: t('print.unitWeight'), value: formatter.formatWeight(calculateUnitWeight(recipe)) },
     ],
-    warnings: describeViolations(estimates.preservatives, t, formatter, language),
+    warnings: createWarnings(estimates.preservatives, context),
     sections: [
       createIngredientSection(recipe, cost, context),
       ...createDoseSections(recipe, context),

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildLine, buildRecipe } from '@test/fixtures/recipes';
 import { pressButton, pressText, typeText } from '@test/interactions';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 
 async function renderDetail(overrides = {}, settings = {}) {
   const { user } = await renderApp({
@@ -103,4 +103,24 @@ test('a batch past the line weight bound is shown and not saved', async () => {
 
   expect(screen.getByText('120,000 g')).toBeOnTheScreen();
   expect(getRecipes()).toHaveLength(1);
+});
+
+test('a double tap on "Save as new" saves one recipe', async () => {
+  const getRecipes = await renderSheet();
+  const button = screen.getByRole('button', { name: 'Save as new' });
+
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTime();
+
+  expect(getRecipes()).toHaveLength(2);
+});
+
+test('a preservative line stays in grams when weights are in kyattha', async () => {
+  const lines = [buildLine('bread_flour', 1000), buildLine('potassium_sorbate', 3.8)];
+  await renderSheet({ lines }, { unitSystem: 'myanmar' });
+
+  await scaleByFactor('0.5');
+
+  expect(screen.getAllByTestId('scaled-line')[1]).toHaveTextContent(/1\.9 g/);
 });

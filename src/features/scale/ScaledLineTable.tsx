@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useLineUnit } from '@/hooks/useLineUnit';
 import type { RecipeLine } from '@/lib/recipe';
 import { Icon } from '@/ui/Icon';
 import { ListGroup } from '@/ui/ListGroup';
@@ -18,21 +19,23 @@ interface ScaledLineTableProps {
 }
 
 export function ScaledLineTable({ lines, scaledLines }: ScaledLineTableProps): ReactNode {
-  const { formatWeight, formatWeightParts, inputUnit } = useFormatter();
+  const { formatWeight, formatWeightParts } = useFormatter();
   const getNames = useIngredientNames();
+  const getLineUnit = useLineUnit();
 
   return (
     <ListGroup>
       {lines.map((line, index) => {
         const scaledLine = scaledLines?.[index];
+        const unit = getLineUnit(line);
         return (
           <TableRow key={line.id} testID="scaled-line" label={getNames(line).name}>
             <TableCell variant="numberSmall" tone="secondary">
-              {formatWeightParts(line.weightG, inputUnit).value}
+              {formatWeightParts(line.weightG, unit).value}
             </TableCell>
             <Icon icon={ArrowRight} size="small" tone="secondary" />
             <TableCell tone="primary" width={SCALED_COLUMN_WIDTH}>
-              {scaledLine ? formatWeight(scaledLine.weightG, inputUnit) : '—'}
+              {scaledLine ? formatWeight(scaledLine.weightG, unit) : '—'}
             </TableCell>
           </TableRow>
         );

@@ -7,8 +7,8 @@ import { useIngredients, useReferenceData } from '@/hooks/useReferenceData';
 import type { WeightParts } from '@/lib/format';
 import { getIngredientKey } from '@/lib/ingredientKey';
 import { calculateDoseG } from '@/lib/preservativeDose';
+import { isPreservativeLine } from '@/lib/preservativeLine';
 import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';
-import { isPreservativeLine } from '@/lib/scaling';
 
 export interface WeighingItem {
   /** Includes the ingredient and the weight, so that an edit to either unchecks the item. */

@@ -21,6 +21,7 @@ import { describeViolations } from '../violationTexts';
 const ICONS = {
   none: undefined,
   within_limit: STATUS_ICONS.success,
+  incomplete: STATUS_ICONS.warning,
   no_reference: STATUS_ICONS.warning,
   over_limit: STATUS_ICONS.danger,
   not_permitted: STATUS_ICONS.danger,

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useReferenceData } from '@/hooks/useReferenceData';
@@ -12,7 +13,11 @@ export function PreservativeReview({ recipe }: { recipe: Recipe }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <PreservativeWarning recipe={recipe} onReview={() => setIsSheetOpen(true)} />
+      <PreservativeWarning
+        recipe={recipe}
+        onReview={() => setIsSheetOpen(true)}
+        onEditRecipe={() => router.push(`/recipes/${recipe.id}/edit`)}
+      />
       {isSheetOpen && data && (
         <PreservativeSheet recipe={recipe} data={data} onClose={() => setIsSheetOpen(false)} />
       )}

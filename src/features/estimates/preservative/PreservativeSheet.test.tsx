@@ -167,3 +167,30 @@ describe('the recipe detail', () => {
     expect(screen.getByTestId('preservative-warning')).toHaveTextContent(/Together they use 140%/);
   });
 });
+
+describe('custom lines', () => {
+  function createLines(customName) {
+    const customLine = { id: 'custom', customName, weightG: 9, isFlour: false };
+    return [...createReferenceLines(TWO_KG_DOUGH_G), customLine];
+  }
+
+  test('the detail names a custom preservative as unchecked', async () => {
+    await openBatch({ lines: createLines('Sorbate') });
+
+    expect(screen.getByTestId('unchecked-preservatives')).toHaveTextContent(
+      /Not checked against the limit: Sorbate/,
+    );
+  });
+
+  test('the sheet does not pass a dose beside a custom preservative', async () => {
+    await openSheet({ lines: createLines('Sorbate'), ...createDose('sorbic_acid', 500) });
+
+    expect(screen.getByTestId('dose-result')).toHaveTextContent(/Not fully checked/);
+  });
+
+  test('the sheet says that other custom ingredients are not counted', async () => {
+    await openSheet({ lines: createLines('Bun mix') });
+
+    expect(screen.getByText(/one of your own ingredients/)).toBeOnTheScreen();
+  });
+});

@@ -20,6 +20,7 @@ import { DisclaimerLine } from '../DisclaimerLine';
 import { useSaveFields } from '../useSaveFields';
 import { DoseDetails } from './DoseDetails';
 import { DoseResultCard } from './DoseResultCard';
+import { UncheckedLinesNotice } from './UncheckedLinesNotice';
 import { useDoseForm } from './useDoseForm';
 
 const NO_DOSE = { preservativeId: undefined, preservativePpm: undefined };
@@ -44,6 +45,8 @@ export function PreservativeSheet({ recipe, data, onClose }: PreservativeSheetPr
   const check = checkPreservatives({ ...recipe, ...dose }, data);
   const hasPreservativeLines =
     checkPreservatives({ ...recipe, ...NO_DOSE }, data).groups.length > 0;
+
+  const hasCustomLines = recipe.lines.some(({ customName }) => customName !== undefined);
 
   const isOverLimit = isViolation(check.status);
   useEffect(() => {
@@ -100,6 +103,10 @@ export function PreservativeSheet({ recipe, data, onClose }: PreservativeSheetPr
         />
       </Row>
       {hasPreservativeLines && <Notice message={t('estimates.preservative.includesLines')} />}
+      <UncheckedLinesNotice lines={check.uncheckedLines} />
+      {hasCustomLines && check.uncheckedLines.length === 0 && (
+        <Notice message={t('estimates.preservative.excludesCustomLines')} />
+      )}
       {preservative && (
         <DoseDetails
           recipe={recipe}

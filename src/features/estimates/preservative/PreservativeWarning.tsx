@@ -9,14 +9,20 @@ import { useSettings } from '@/runtime/hooks';
 import { Notice } from '@/ui/Notice';
 
 import { describeViolations } from '../violationTexts';
+import { UncheckedLinesNotice } from './UncheckedLinesNotice';
 
 interface PreservativeWarningProps {
   recipe: RecipeContent;
   onReview?: () => void;
+  onEditRecipe?: () => void;
 }
 
-/** Shown only while the recipe's preservatives are over the limit or not permitted. */
-export function PreservativeWarning({ recipe, onReview }: PreservativeWarningProps): ReactNode {
+/** Shown only while the recipe's preservatives are over the limit, not permitted or unchecked. */
+export function PreservativeWarning({
+  recipe,
+  onReview,
+  onEditRecipe,
+}: PreservativeWarningProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { language } = useSettings();
@@ -24,15 +30,18 @@ export function PreservativeWarning({ recipe, onReview }: PreservativeWarningPro
   if (!data) return null;
 
   const check = checkPreservatives(recipe, data);
-  if (!isViolation(check.status)) return null;
-
   return (
-    <Notice
-      testID="preservative-warning"
-      tone="danger"
-      title={t(`estimates.preservative.status.${check.status}`)}
-      message={describeViolations(check, t, formatter, language).join(' ')}
-      action={onReview && { label: t('estimates.preservative.review'), onPress: onReview }}
-    />
+    <>
+      {isViolation(check.status) && (
+        <Notice
+          testID="preservative-warning"
+          tone="danger"
+          title={t(`estimates.preservative.status.${check.status}`)}
+          message={describeViolations(check, t, formatter, language).join(' ')}
+          action={onReview && { label: t('estimates.preservative.review'), onPress: onReview }}
+        />
+      )}
+      <UncheckedLinesNotice lines={check.uncheckedLines} onEditRecipe={onEditRecipe} />
+    </>
   );
 }

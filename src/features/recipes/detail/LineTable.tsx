@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useLineUnit } from '@/hooks/useLineUnit';
 import { useProgressiveList } from '@/hooks/useProgressiveList';
 import { calculateExactBakersPercents } from '@/lib/bakersPercent';
 import type { RecipeCost } from '@/lib/cost';
@@ -79,7 +80,9 @@ function LineTableRow({ line, percent, costMmk, onPressCost }: LineTableRowProps
   const { t } = useTranslation();
   const { formatKyat, formatPercent, formatWeight, formatWeightParts, inputUnit } = useFormatter();
   const { name } = useIngredientNames()(line);
+  const unit = useLineUnit()(line);
   const styles = useStyles();
+  const weightText = formatWeight(line.weightG, unit);
   const costText = formatKyat(costMmk ?? 0);
 
   const label = (
@@ -94,8 +97,8 @@ function LineTableRow({ line, percent, costMmk, onPressCost }: LineTableRowProps
 
   return (
     <TableRow testID="recipe-line" label={label}>
-      <TableCell tone="primary" accessibilityLabel={formatWeight(line.weightG, inputUnit)}>
-        {formatWeightParts(line.weightG, inputUnit).value}
+      <TableCell tone="primary" accessibilityLabel={weightText}>
+        {unit === inputUnit ? formatWeightParts(line.weightG, unit).value : weightText}
       </TableCell>
       <TableCell tone="info" variant="numberSmall" width={PERCENT_COLUMN_WIDTH}>
         {percent === undefined ? '—' : formatPercent(percent)}

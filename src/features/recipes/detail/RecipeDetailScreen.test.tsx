@@ -122,3 +122,11 @@ test.each(['/recipes/missing', '/recipes/missing/edit'])(
     expect(screen.getByText('Recipe not found')).toBeOnTheScreen();
   },
 );
+
+test('a preservative line stays in grams when weights are in kyattha', async () => {
+  const lines = [buildLine('bread_flour', 1000), buildLine('potassium_sorbate', 1.9)];
+
+  await openRecipe(buildRecipe({ lines }), { unitSystem: 'myanmar' });
+
+  expect(getLine(1)).toHaveTextContent(/1\.9 g/);
+});

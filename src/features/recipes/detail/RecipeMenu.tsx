@@ -10,18 +10,12 @@ import { useTrySave } from '@/hooks/useTrySave';
 import { RECIPE_LIMITS, type Recipe } from '@/lib/recipe';
 import { appendSuffix } from '@/lib/text';
 import { useUserRuntime } from '@/runtime/hooks';
-import { ActionSheet, type SheetAction } from '@/ui/ActionSheet';
+import { ActionSheet } from '@/ui/ActionSheet';
 import { IconButton } from '@/ui/IconButton';
 import { useConfirm } from '@/ui/useConfirm';
 import { useToast } from '@/ui/useToast';
 
-interface RecipeMenuProps {
-  recipe: Recipe;
-  /** Listed above Duplicate and Delete. */
-  extraActions?: readonly SheetAction[];
-}
-
-export function RecipeMenu({ recipe, extraActions = [] }: RecipeMenuProps): ReactNode {
+export function RecipeMenu({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();
   const { createRecipe, deleteRecipe } = useRecipeActions();
   const { recipeDrafts } = useUserRuntime();
@@ -69,7 +63,6 @@ export function RecipeMenu({ recipe, extraActions = [] }: RecipeMenuProps): Reac
         subtitle={t(`common.productType.${recipe.productType}`)}
         onClose={() => setIsOpen(false)}
         actions={[
-          ...extraActions,
           { label: t('recipes.detail.duplicate'), icon: Copy, onPress: duplicateRecipe },
           { label: t('common.delete'), icon: Trash, isDestructive: true, onPress: confirmDeletion },
         ]}
