@@ -82,7 +82,6 @@ function RecipeEditor({ source }: { source: EditorSource }): ReactNode {
       <FormChipGroup
         control={control}
         name="productType"
-        layout="wrap"
         accessibilityLabel={t('recipes.productType')}
         options={productTypeOptions}
       />
