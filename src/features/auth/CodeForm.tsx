@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { describeApiError } from '@/api/apiError';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -23,6 +24,9 @@ import { useToast } from '@/ui/useToast';
 import { ResendButton } from './ResendButton';
 import { useSendCode } from './useSendCode';
 
+/** In a narrower window the mascot would make the phone number wrap. */
+const MASCOT_MIN_WINDOW_WIDTH = 350;
+
 interface CodeFormProps {
   phone: string;
   firstResendAt: number;
@@ -35,6 +39,7 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
   const sendCode = useSendCode();
+  const { width, fontScale } = useWindowDimensions();
   const [text, setText] = useState('');
   const [isMalformed, setIsMalformed] = useState(false);
   const [resendAt, setResendAt] = useState(firstResendAt);
@@ -122,7 +127,7 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
             <Text variant="note">{t('auth.code.sentTo')}</Text>
             <Text variant="numberLarge">{formatPhoneNumber(phone)}</Text>
           </Stack>
-          <Mascot size={60} />
+          {width / fontScale >= MASCOT_MIN_WINDOW_WIDTH && <Mascot size={60} />}
         </Row>
       </Card>
       <TextField
