@@ -37,6 +37,8 @@ export function Toast({
   return (
     <Animated.View
       testID="toast"
+      // Only the action takes presses; the others reach the controls that the toast covers.
+      pointerEvents="box-none"
       style={[
         styles.toast,
         FADE_IN,
@@ -81,8 +83,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
-    // Only the action takes presses; the others reach the controls that the toast covers.
-    pointerEvents: 'box-none',
   },
   message: { pointerEvents: 'none' },
   action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },

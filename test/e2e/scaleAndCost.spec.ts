@@ -1,4 +1,5 @@
 import { expect, test } from './fixtures';
+import { typeIntoFocusedField } from './keyboardSteps';
 import { createRecipe, getRecipeCard, getRecipeLine, navigateBack } from './recipeSteps';
 
 test.beforeEach(async ({ page, t, device }) => {
@@ -40,8 +41,7 @@ test('missing prices are entered from the keyboard alone', async ({ page }) => {
   await page.getByText('Prices missing: 2').click();
 
   for (const price of ['3000', '100']) {
-    await expect(page.getByLabel('Pack price')).toBeFocused();
-    await page.keyboard.type(price);
+    await typeIntoFocusedField(page.getByLabel('Pack price'), price);
     await page.keyboard.press('Enter');
     await expect(page.getByLabel('Pack size')).toBeFocused();
     await page.keyboard.press('Enter');

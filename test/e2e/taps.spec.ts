@@ -1,8 +1,7 @@
 /** Taps whose effect depends on focus, selection or hit testing, which screen tests lack. */
-import type { Page } from '@playwright/test';
-
 import { createReferenceRecipe } from '../fixtures/referenceRecipe';
 import { expect, test } from './fixtures';
+import { typeIntoFocusedField } from './keyboardSteps';
 import { getRecipeLine } from './recipeSteps';
 import { seedRecords } from './support/records';
 
@@ -21,16 +20,9 @@ test.beforeEach(async ({ page, device }) => {
   await page.goto(`/recipes/${id}`);
 });
 
-async function typeIntoFocusedField(page: Page, label: string, text: string) {
-  const field = page.getByLabel(label);
-  await expect(field).toBeFocused();
-  await expect(field).toHaveJSProperty('selectionStart', 0);
-  await page.keyboard.type(text);
-}
-
 test('a new flour price replaces the old one in 2 taps', async ({ page }) => {
   await page.getByRole('button', { name: /^Price of Bread flour/ }).tap();
-  await typeIntoFocusedField(page, 'Pack price', '3200');
+  await typeIntoFocusedField(page.getByLabel('Pack price'), '3200');
   await page.getByRole('button', { name: 'Save', exact: true }).tap();
 
   await expect(page.getByTestId('batch-cost').getByText('3,200', { exact: true })).toBeVisible();
@@ -38,7 +30,7 @@ test('a new flour price replaces the old one in 2 taps', async ({ page }) => {
 
 test('12 pieces are scaled to 120 and saved in 2 taps', async ({ page }) => {
   await page.getByRole('button', { name: 'Scale' }).tap();
-  await typeIntoFocusedField(page, 'Target pieces', '120');
+  await typeIntoFocusedField(page.getByLabel('Target pieces'), '120');
   await page.getByRole('button', { name: 'Save as new' }).tap();
 
   await expect(getRecipeLine(page, 'Bread flour')).toContainText('10,000');
