@@ -151,7 +151,7 @@ describe('on a full disk', () => {
     const { user, services, fakeApi } = await createSignedInRuntime();
     refuseDeviceWrites(services);
 
-    for (const _ of [1, 2]) {
+    for (let refreshCount = 0; refreshCount < 2; refreshCount++) {
       refuseAccessTokens(fakeApi, 1);
       await user.api.get('/profile');
     }
