@@ -123,7 +123,7 @@ test("a refresh response that is not the API's keeps the stored token", async ()
   expect(await services.secureStore.getItem(`refreshToken.${user.userId}`)).toBe('refresh-1');
 });
 
-describe('on a full disk', () => {
+describe('when storage and the secure store refuse writes', () => {
   function signInOnFullDisk() {
     const services = createTestServices();
     refuseDeviceWrites(services);
