@@ -8,6 +8,7 @@ import { keepAwake } from '@/services/device/keepAwake';
 import { createNetworkMonitor } from '@/services/device/network';
 import { photoPicker } from '@/services/device/photoPicker';
 import { openSocket } from '@/services/device/openSocket';
+import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/services';
 
 import { version } from '../../package.json';
@@ -18,6 +19,8 @@ import { localSecureStore } from './secureStore';
 declare global {
   /** Set by the end-to-end tests, so that one export serves any API port. */
   var MONTSAYA_API_URL: string | undefined;
+  /** In-memory stores by id, set by the benchmarks: 5,000 recipes exceed localStorage's quota. */
+  var MONTSAYA_STORAGES: Record<string, KeyValueStorage> | undefined;
 }
 
 export function createPreviewServices(): Services {
@@ -28,7 +31,7 @@ export function createPreviewServices(): Services {
     openSocket,
     now: () => Date.now(),
     createId: randomUUID,
-    openStorage: (id) => createMMKV({ id }),
+    openStorage: (id) => globalThis.MONTSAYA_STORAGES?.[id] ?? createMMKV({ id }),
     files: cacheFileStore,
     secureStore: localSecureStore,
     photoPicker,
