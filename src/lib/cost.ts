@@ -1,6 +1,7 @@
 import { getPriceKey } from './ingredientKey';
 import type { PriceContent } from './price';
 import type { RecipeContent } from './recipe';
+import { sumBy } from './sumBy';
 
 export type PackPrice = Pick<PriceContent, 'packG' | 'packPriceMmk'>;
 export type PricesByKey = ReadonlyMap<string, PackPrice>;
@@ -26,7 +27,7 @@ export function calculateRecipeCost(
     const price = pricesByKey.get(getPriceKey(line));
     return price ? calculateLineCost(line.weightG, price) : null;
   });
-  const batchCostMmk = lineCostsMmk.reduce<number>((total, cost) => total + (cost ?? 0), 0);
+  const batchCostMmk = sumBy(lineCostsMmk, (cost) => cost ?? 0);
   return {
     lineCostsMmk,
     batchCostMmk,

@@ -1,8 +1,10 @@
+import { sumBy } from './sumBy';
+
 export const PERCENT_BASES = ['flour', 'dough'] as const;
 export type PercentBasis = (typeof PERCENT_BASES)[number];
 
 export function sumPercents(percents: readonly number[]): number {
-  return percents.reduce((total, percent) => total + percent, 0);
+  return sumBy(percents, (percent) => percent);
 }
 
 /**

@@ -1,3 +1,5 @@
+import { sumBy } from './sumBy';
+
 /** A position in a chapter that does not depend on the text size or the screen width. */
 export interface ReadingAnchor {
   blockKey: string;
@@ -11,7 +13,7 @@ export interface BlockLayout {
 }
 
 export function sumHeights(blocks: readonly BlockLayout[]): number {
-  return blocks.reduce((sum, block) => sum + block.height, 0);
+  return sumBy(blocks, (block) => block.height);
 }
 
 export function findAnchor(blocks: readonly BlockLayout[], offset: number): ReadingAnchor {

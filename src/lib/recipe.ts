@@ -1,3 +1,5 @@
+import { sumBy } from './sumBy';
+
 export const PRODUCT_TYPES = [
   'bread_dough',
   'sweet_dough',
@@ -64,5 +66,5 @@ export interface Recipe extends RecipeContent {
 }
 
 export function calculateTotalWeight(lines: readonly { weightG: number }[]): number {
-  return lines.reduce((totalG, line) => totalG + line.weightG, 0);
+  return sumBy(lines, (line) => line.weightG);
 }

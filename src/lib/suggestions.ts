@@ -3,6 +3,7 @@ import type { GroupCheck } from './preservativeCheck';
 import { calculateTotalWeight, type RecipeContent, type RecipeLine } from './recipe';
 import { roundHalfUp } from './rounding';
 import { HEAT_THRESHOLD_C } from './shelfLife';
+import { sumBy } from './sumBy';
 import type { RangeDeviation, RangeMeasure } from './usualRanges';
 import type { WaterActivityResult } from './waterActivity';
 
@@ -68,7 +69,7 @@ function suggestForPreservatives({
       suggestions.push({ kind: 'propionate_with_baking_powder', ppm });
     }
   }
-  const totalPpm = preservativeGroups.reduce((sum, { ppm }) => sum + ppm, 0);
+  const totalPpm = sumBy(preservativeGroups, ({ ppm }) => ppm);
   if (totalPpm > 0 && roundHalfUp(totalPpm) < MIN_EFFECTIVE_PPM) {
     suggestions.push({ kind: 'small_dose', ppm: totalPpm });
   }

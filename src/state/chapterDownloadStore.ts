@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { fetchChapter, fetchChapterImage } from '@/api/chapters';
 import type { Chapter, ChapterImage, ChapterSummary } from '@/api/types';
+import { sumBy } from '@/lib/sumBy';
 import type { FileStore } from '@/services/fileStore';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
@@ -117,7 +118,7 @@ export function createChapterDownloadStore(dependencies: Dependencies): ChapterD
       files.writeFile(`${rootDirectory}/${directoryName}/${name}`, content).catch(throwStorageFull);
 
     await writeFile(CHAPTER_FILE_NAME, JSON.stringify(chapter));
-    let remainingBytes = images.reduce((sum, image) => sum + image.byteCount, 0);
+    let remainingBytes = sumBy(images, (image) => image.byteCount);
     for (const image of images) {
       if (signal.aborted) return;
       setProgress(chapterId, 1 - remainingBytes / summary.downloadBytes);

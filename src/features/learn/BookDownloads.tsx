@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { sumBy } from '@/lib/sumBy';
 import { useUserRuntime } from '@/runtime/hooks';
 import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -15,7 +16,7 @@ import { useDownloadActions } from './useDownloadActions';
 import { useFormatBytes } from './useFormatBytes';
 
 function sumBytes(chapters: BookChapter[]): number {
-  return chapters.reduce((sum, chapter) => sum + chapter.downloadBytes, 0);
+  return sumBy(chapters, (chapter) => chapter.downloadBytes);
 }
 
 function getIds(chapters: BookChapter[]): string[] {
@@ -35,9 +36,9 @@ export function BookDownloads({ chapters }: { chapters: BookChapter[] }): ReactN
   const activeIds = Object.keys(progressById);
   const stored = chapters.filter(({ downloadStatus }) => downloadStatus !== 'missing');
   const pending = chapters.filter(({ downloadStatus }) => downloadStatus !== 'current');
-  const pendingBytes = pending.reduce(
-    (sum, { id, downloadBytes }) => sum + downloadBytes * (1 - (progressById[id] ?? 0)),
-    0,
+  const pendingBytes = sumBy(
+    pending,
+    ({ id, downloadBytes }) => downloadBytes * (1 - (progressById[id] ?? 0)),
   );
   const downloadLabel = stored.length === chapters.length ? 'updateAll' : 'downloadAll';
 

@@ -1,6 +1,7 @@
 import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { sumBy } from '@/lib/sumBy';
 import { OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
 import { createStyles } from '../createStyles';
@@ -27,7 +28,7 @@ export function MarkdownTable({ cellTexts, children }: MarkdownTableProps): Reac
     ...column,
     minWidth: Math.ceil(column.minWidthEm * fontSize) + 2 * CELL_PADDING,
   }));
-  const minWidth = columns.reduce((sum, column) => sum + column.minWidth, 2 * spacing.xs);
+  const minWidth = sumBy(columns, (column) => column.minWidth) + 2 * spacing.xs;
 
   return (
     <View style={styles.table}>
