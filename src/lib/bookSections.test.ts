@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { RANGE_SECTIONS, SUGGESTION_SECTIONS } from './bookSections';
 import { TOPIC_SECTIONS } from './exercises';
 import { splitSections } from './markdown';
-import { RANGE_SECTIONS, SUGGESTION_SECTIONS } from './suggestions';
 
 const CHAPTER_DIRECTORY = join(__dirname, '../../server/seed/chapters');
 

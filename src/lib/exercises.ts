@@ -1,9 +1,9 @@
 import { calculateExactBakersPercents } from './bakersPercent';
 import { calculateBakingLoss } from './bakingLoss';
+import type { BookSection } from './bookSections';
 import { calculateDoseG, calculatePpm } from './preservativeDose';
 import { removeBinaryError, roundHalfUp } from './rounding';
 import { calculateScaleFactor, scaleWeight } from './scaling';
-import type { BookSection } from './suggestions';
 
 export const EXERCISE_TOPICS = ['bakersPercent', 'scaling', 'bakingLoss', 'ppm'] as const;
 export type ExerciseTopic = (typeof EXERCISE_TOPICS)[number];

@@ -6,8 +6,8 @@ import {
   SHORTBREAD_G,
 } from '@test/fixtures/referenceRecipe';
 
+import { getBookSection } from './bookSections';
 import { estimateRecipe } from './estimates';
-import { getBookSection } from './suggestions';
 
 const CAKE = { productType: 'butter_cake' };
 

@@ -1,4 +1,5 @@
 import type { ApiSchemas } from '@/api/types';
+import { sumBy } from '@/lib/sumBy';
 import { listRevisionIds, type StoredRecord } from '@/state/records/storedRecord';
 
 import { readCheckpoint, writeCheckpoint, type Checkpoint } from './checkpoint';
@@ -45,9 +46,9 @@ export async function pullChanges(
 /** After a record was quarantined, only a pull from the start brings its server copy back. */
 function getStartCheckpoint({ storage, stores }: SyncContext): Checkpoint {
   const checkpoint = readCheckpoint(storage);
-  const quarantineCount = COLLECTION_NAMES.reduce(
-    (count, name) => count + stores[name].state.getState().quarantineCount,
-    0,
+  const quarantineCount = sumBy(
+    COLLECTION_NAMES,
+    (name) => stores[name].state.getState().quarantineCount,
   );
   if (quarantineCount === checkpoint.quarantineCount) return checkpoint;
   return { ...checkpoint, cursor: undefined, quarantineCount };

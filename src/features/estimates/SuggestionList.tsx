@@ -1,12 +1,13 @@
-import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openBookSection } from '@/features/learn/openBookSection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
-import { getBookSection, type Suggestion } from '@/lib/suggestions';
+import { getBookSection } from '@/lib/bookSections';
+import type { Suggestion } from '@/lib/suggestions';
 import { Button } from '@/ui/Button';
 import { Mascot } from '@/ui/Mascot';
 import { Notice } from '@/ui/Notice';
@@ -15,11 +16,6 @@ import { Stack } from '@/ui/Stack';
 import { useEstimateTexts } from './useEstimateTexts';
 
 const COLLAPSED_COUNT = 2;
-
-function openBookSection(suggestion: Suggestion): void {
-  const { chapterId, section } = getBookSection(suggestion);
-  router.push(`/learn/${chapterId}?section=${section}`);
-}
 
 export function SuggestionList({ suggestions }: { suggestions: readonly Suggestion[] }): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +32,7 @@ export function SuggestionList({ suggestions }: { suggestions: readonly Suggesti
     <Stack gap="sm">
       {shownSuggestions.map((suggestion, index) => {
         const message = describeSuggestion(suggestion, (line) => getNames(line).name);
+        const { chapterId, section } = getBookSection(suggestion);
         return (
           <Notice
             key={message}
@@ -45,7 +42,7 @@ export function SuggestionList({ suggestions }: { suggestions: readonly Suggesti
             message={message}
             action={{
               label: t('estimates.suggestion.read'),
-              onPress: () => openBookSection(suggestion),
+              onPress: () => openBookSection(chapterId, section),
             }}
           />
         );

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openBookSection } from '@/features/learn/openBookSection';
 import { TOPIC_SECTIONS, type Exercise } from '@/lib/exercises';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
@@ -61,7 +61,7 @@ export function ExerciseSolution({
         <ListRow
           icon={BookOpen}
           title={t('practice.readSection')}
-          onPress={() => router.push(`/learn/${chapterId}?section=${section}`)}
+          onPress={() => openBookSection(chapterId, section)}
         />
       </Card>
     </>

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
 
 import type { Answer } from '@/api/questions';
+import { openBookSection } from '@/features/learn/openBookSection';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 
@@ -15,9 +15,7 @@ export function RelatedSections({ title, answer }: { title: string; answer: Answ
           key={index}
           icon={BookOpen}
           title={sectionTitle}
-          onPress={() =>
-            router.push(`/learn/${chapterId}${sectionId ? `?section=${sectionId}` : ''}`)
-          }
+          onPress={() => openBookSection(chapterId, sectionId)}
         />
       ))}
     </ListGroup>
