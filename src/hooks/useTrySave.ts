@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
-
 import { SaveError } from '@/state/records/errors';
-import { useToast } from '@/ui/useToast';
+
+import { useErrorToast } from './useErrorToast';
 
 /**
  * Returns a function that runs a write to a record store and returns whether it succeeded. A
  * SaveError, such as a full disk, is shown to the user.
  */
 export function useTrySave(): (save: () => void) => boolean {
-  const { t } = useTranslation();
-  const showToast = useToast();
+  const showErrorToast = useErrorToast();
 
   return (save) => {
     try {
@@ -17,7 +15,7 @@ export function useTrySave(): (save: () => void) => boolean {
       return true;
     } catch (error) {
       if (!(error instanceof SaveError)) throw error;
-      showToast({ tone: 'danger', message: t(`errors.${error.code}`) });
+      showErrorToast(error);
       return false;
     }
   };

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useUserRuntime } from '@/runtime/hooks';
 import { useConfirm } from '@/ui/useConfirm';
-import { useToast } from '@/ui/useToast';
 
 interface DownloadActions {
   downloadChapters(chapterIds: string[]): void;
@@ -17,12 +16,7 @@ export function useDownloadActions(): DownloadActions {
   const { t } = useTranslation();
   const { chapterDownloads } = useUserRuntime();
   const confirm = useConfirm();
-  const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
-
-  function showError(error: unknown): void {
-    showToast({ message: getErrorMessage(error), tone: 'danger' });
-  }
+  const showErrorToast = useErrorToast();
 
   async function confirmRemoval(chapterIds: string[], title: string): Promise<void> {
     const isConfirmed = await confirm({
@@ -36,8 +30,9 @@ export function useDownloadActions(): DownloadActions {
 
   return {
     downloadChapters: (chapterIds) =>
-      void chapterDownloads.downloadChapters(chapterIds).catch(showError),
+      void chapterDownloads.downloadChapters(chapterIds).catch(showErrorToast),
     cancelDownloads: chapterDownloads.cancelDownloads,
-    removeChapters: (chapterIds, title) => void confirmRemoval(chapterIds, title).catch(showError),
+    removeChapters: (chapterIds, title) =>
+      void confirmRemoval(chapterIds, title).catch(showErrorToast),
   };
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { uploadChapterImage } from '@/api/editor';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
 import { Button } from '@/ui/Button';
 import { useToast } from '@/ui/useToast';
@@ -15,7 +15,7 @@ export function AddImageButton({ onUpload }: { onUpload: (path: string) => void 
   const { t } = useTranslation();
   const { photoPicker } = useServices();
   const { api } = useUserRuntime();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const showToast = useToast();
   const showError = (message: string): void => showToast({ message, tone: 'danger' });
 
@@ -26,7 +26,7 @@ export function AddImageButton({ onUpload }: { onUpload: (path: string) => void 
       onUpload(image.path);
       showToast({ message: t('editor.markdown.imageAdded') });
     },
-    onError: (error) => showError(getErrorMessage(error)),
+    onError: showErrorToast,
   });
 
   async function pickImage(): Promise<void> {

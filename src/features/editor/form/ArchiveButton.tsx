@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection, EditorRecord } from '@/api/editor';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { IconButton } from '@/ui/IconButton';
 import { useConfirm } from '@/ui/useConfirm';
 import { useToast } from '@/ui/useToast';
@@ -21,7 +21,7 @@ export function ArchiveButton({ collection, record }: ArchiveButtonProps): React
   const { t } = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const mutation = useSetArchived(collection, record.id);
   const isArchived = record.archivedAt !== null;
 
@@ -29,7 +29,7 @@ export function ArchiveButton({ collection, record }: ArchiveButtonProps): React
     mutation.mutate(shouldArchive, {
       onSuccess: () =>
         showToast({ message: t(`editor.archive.${shouldArchive ? 'archived' : 'restored'}`) }),
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+      onError: showErrorToast,
     });
   }
 

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection } from '@/api/editor';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useFormatter } from '@/hooks/useFormatter';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
@@ -26,7 +26,7 @@ interface ReorderSheetProps {
 export function ReorderSheet({ collection, rows, onClose }: ReorderSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const getErrorMessage = useErrorMessage();
+  const showErrorToast = useErrorToast();
   const showToast = useToast();
   const saveOrder = useSaveOrder(collection);
   const [orderedIds, setOrderedIds] = useState(() => rows.map((row) => row.id));
@@ -48,7 +48,7 @@ export function ReorderSheet({ collection, rows, onClose }: ReorderSheetProps): 
         showToast({ message: t('common.saved') });
         onClose();
       },
-      onError: (error) => showToast({ message: getErrorMessage(error), tone: 'danger' }),
+      onError: showErrorToast,
     });
   }
 
