@@ -4,23 +4,23 @@ import { createUnexpectedBodyError } from './apiError';
 import type { Chapter, ChapterImage } from './types';
 
 export async function fetchChapter(
-  client: AxiosInstance,
+  api: AxiosInstance,
   chapterId: string,
   signal?: AbortSignal,
 ): Promise<Chapter> {
   const path = `/chapters/${encodeURIComponent(chapterId)}`;
-  const { data } = await client.get<Chapter | undefined>(path, { signal });
+  const { data } = await api.get<Chapter | undefined>(path, { signal });
   if (data?.id !== chapterId) throw createUnexpectedBodyError(path);
   return data;
 }
 
 /** Rejects unless the whole image arrived. */
 export async function fetchChapterImage(
-  client: AxiosInstance,
+  api: AxiosInstance,
   { path, byteCount }: ChapterImage,
   signal: AbortSignal,
 ): Promise<Uint8Array<ArrayBuffer>> {
-  const { data } = await client.get<ArrayBuffer>(path, { responseType: 'arraybuffer', signal });
+  const { data } = await api.get<ArrayBuffer>(path, { responseType: 'arraybuffer', signal });
   if (data.byteLength !== byteCount) throw createUnexpectedBodyError(path);
   return new Uint8Array(data);
 }

@@ -17,11 +17,11 @@ type ServedRecords = Compatible<{
 }>;
 
 export async function fetchReferenceCollection(
-  client: AxiosInstance,
+  api: AxiosInstance,
   name: CollectionName,
   etag: string | undefined,
 ): Promise<CollectionResponse> {
-  const response = await client.get<ServedRecords[CollectionName][]>(`/${name}`, {
+  const response = await api.get<ServedRecords[CollectionName][]>(`/${name}`, {
     headers: { 'If-None-Match': etag },
     validateStatus: (status) => status === 200 || status === 304,
   });

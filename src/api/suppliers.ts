@@ -3,8 +3,8 @@ import type { AxiosInstance } from 'axios';
 import { createUnexpectedBodyError } from './apiError';
 import type { Supplier } from './types';
 
-export async function fetchSuppliers(client: AxiosInstance): Promise<Supplier[]> {
-  const { data } = await client.get<Supplier[]>('/suppliers');
+export async function fetchSuppliers(api: AxiosInstance): Promise<Supplier[]> {
+  const { data } = await api.get<Supplier[]>('/suppliers');
   if (!Array.isArray(data)) throw createUnexpectedBodyError('/suppliers');
   return data;
 }

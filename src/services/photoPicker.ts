@@ -1,3 +1,6 @@
+/** The size at which the server stores an image. */
+export const MAX_PHOTO_EDGE_PX = 1280;
+
 export type PhotoSource = 'camera' | 'library';
 
 /** A resized JPEG. `uri` is for display, and `base64` for the JSON body of an upload. */

@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { uploadChapterImage } from '@/api/editor';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
+import { MAX_PHOTO_EDGE_PX } from '@/services/photoPicker';
 import { Button } from '@/ui/Button';
 import { useToast } from '@/ui/useToast';
-
-const MAX_IMAGE_EDGE_PX = 1280;
 
 export function AddImageButton({ onUpload }: { onUpload: (path: string) => void }): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +29,7 @@ export function AddImageButton({ onUpload }: { onUpload: (path: string) => void 
   });
 
   async function pickImage(): Promise<void> {
-    const result = await photoPicker.pickPhoto('library', MAX_IMAGE_EDGE_PX);
+    const result = await photoPicker.pickPhoto('library', MAX_PHOTO_EDGE_PX);
     if (result.status === 'picked') upload.mutate(result.photo.base64);
     if (result.status === 'denied') showError(t('editor.markdown.photosDenied'));
     if (result.status === 'failed') showError(t('errors.invalid_image'));

@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useServices, useUserRuntime } from '@/runtime/hooks';
-import type { PhotoResult, PhotoSource } from '@/services/photoPicker';
+import { MAX_PHOTO_EDGE_PX, type PhotoResult, type PhotoSource } from '@/services/photoPicker';
 import { spacing } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
@@ -18,7 +18,6 @@ import { Row } from '@/ui/Row';
 
 import { PhotoFrame } from '../PhotoFrame';
 
-const MAX_PHOTO_EDGE_PX = 1280;
 const SOURCE_ICONS = { camera: Camera, library: ImageIcon };
 
 export function PhotoField({ disabled }: { disabled: boolean }): ReactNode {
