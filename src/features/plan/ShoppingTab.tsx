@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissingPricesNotice } from '@/features/prices/MissingPricesNotice';
+import { formatMoney } from '@/features/prices/priceTexts';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { useIngredients } from '@/hooks/useReferenceData';
@@ -19,7 +20,7 @@ import { describePacks } from './planTexts';
 
 export function ShoppingTab({ plan }: { plan: ProductionPlan }): ReactNode {
   const { t } = useTranslation();
-  const { formatKyat } = useFormatter();
+  const formatter = useFormatter();
   const { shoppingList, totals } = plan;
 
   return (
@@ -27,11 +28,11 @@ export function ShoppingTab({ plan }: { plan: ProductionPlan }): ReactNode {
       <ResultCard
         testID="plan-cost"
         label={t('plan.usedCost')}
-        value={formatKyat(totals.usedCostMmk)}
+        value={formatter.formatKyat(totals.usedCostMmk)}
         unit={t('common.mmk')}
       >
         <Text variant="note">
-          {`${t('plan.packCost')}: ${formatKyat(totals.packCostMmk)} ${t('common.mmk')}`}
+          {`${t('plan.packCost')}: ${formatMoney(totals.packCostMmk, t, formatter)}`}
         </Text>
       </ResultCard>
       <MissingPricesNotice
@@ -75,7 +76,7 @@ function ShoppingRow({ item: { line, purchase } }: { item: ShoppingItem }): Reac
           </Text>
           {purchase && (
             <Text variant="caption" tone="secondary">
-              {`${formatter.formatKyat(purchase.usedCostMmk)} ${t('common.mmk')}`}
+              {formatMoney(purchase.usedCostMmk, t, formatter)}
             </Text>
           )}
         </Stack>

@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
 
+import { PACK_AMOUNT_DECIMALS } from '@/features/prices/priceTexts';
 import type { Formatter } from '@/lib/format';
 import type { Purchase } from '@/lib/shoppingList';
-
-const PACK_AMOUNT_DECIMALS = 3;
 
 /** "3 × 1 kg", with the pack in the unit that the user entered. */
 export function describePacks(

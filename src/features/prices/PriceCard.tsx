@@ -8,9 +8,8 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
+import { PACK_AMOUNT_DECIMALS } from './priceTexts';
 import { useUnitPrice } from './useUnitPrice';
-
-const PACK_AMOUNT_DECIMALS = 3;
 
 interface PriceCardProps {
   name: string;

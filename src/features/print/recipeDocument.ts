@@ -1,5 +1,6 @@
 import { createEstimateTexts } from '@/features/estimates/estimateTexts';
 import { describeViolations } from '@/features/estimates/violationTexts';
+import { formatMoney } from '@/features/prices/priceTexts';
 import { createSellingSections } from '@/features/selling/sellingSection';
 import { calculateExactBakersPercents } from '@/lib/bakersPercent';
 import { calculateRecipeCost, type PricesByKey, type RecipeCost } from '@/lib/cost';
@@ -21,7 +22,7 @@ export interface RecipeDocumentOptions {
 
 export function formatCost(amountMmk: number | null, { t, formatter }: DocumentContext): string {
   if (amountMmk === null) return t('print.priceMissing');
-  return `${formatter.formatKyat(amountMmk)} ${t('common.mmk')}`;
+  return formatMoney(amountMmk, t, formatter);
 }
 
 /** A preservative is printed in grams and rounded down: other units round too coarsely. */

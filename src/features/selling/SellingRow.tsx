@@ -2,6 +2,7 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatMoney } from '@/features/prices/priceTexts';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrices } from '@/hooks/usePrices';
 import { calculateFullCost, calculateProfit } from '@/lib/profit';
@@ -30,7 +31,7 @@ export function SellingRow({ recipe }: { recipe: Recipe }): ReactNode {
             ? describeMargin(profit.marginPct, cost.missingPriceCount, t, formatter)
             : t('selling.summary')
         }
-        value={priceMmk ? `${formatter.formatKyat(priceMmk)} ${t('common.mmk')}` : undefined}
+        value={priceMmk ? formatMoney(priceMmk, t, formatter) : undefined}
         valueTone={profit && profit.perPieceMmk < 0 ? 'danger' : 'info'}
         onPress={() => setIsSheetOpen(true)}
       />

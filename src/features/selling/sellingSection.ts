@@ -1,3 +1,4 @@
+import { formatMoney } from '@/features/prices/priceTexts';
 import type { DocumentContext, PrintFact, PrintSection } from '@/features/print/printDocument';
 import type { PricesByKey } from '@/lib/cost';
 import { calculateFullCost, calculateProfit } from '@/lib/profit';
@@ -13,7 +14,7 @@ export function createSellingSections(
 ): PrintSection[] {
   function createFacts(label: string, amountMmk: number | undefined): PrintFact[] {
     if (amountMmk === undefined) return [];
-    return [{ label, value: `${formatter.formatKyat(amountMmk)} ${t('common.mmk')}` }];
+    return [{ label, value: formatMoney(amountMmk, t, formatter) }];
   }
 
   const cost = calculateFullCost(recipe, pricesByKey);

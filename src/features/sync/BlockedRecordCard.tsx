@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { useIngredientNames } from '@/hooks/useIngredientNames';
-import { usePrices } from '@/hooks/usePrices';
+import { usePriceName } from '@/features/prices/usePriceName';
 import { useRecipe } from '@/hooks/useRecipes';
-import { parseIngredientKey } from '@/lib/ingredientKey';
 import { useUserRuntime } from '@/runtime/hooks';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -21,9 +19,8 @@ export function BlockedRecordCard({ record }: { record: BlockedRecord }): ReactN
   const { t } = useTranslation();
   const user = useUserRuntime();
   const getRejectionReason = useRejectionReason();
-  const getIngredientNames = useIngredientNames();
+  const getPriceName = usePriceName();
   const recipe = useRecipe(kind === 'recipe' ? key : undefined);
-  const price = usePrices().get(key);
   const priceRejectionCode = useStore(
     user.prices.records.state,
     () => user.prices.records.read(key)?.rejectionCode,
@@ -33,9 +30,7 @@ export function BlockedRecordCard({ record }: { record: BlockedRecord }): ReactN
   const title =
     kind === 'recipe'
       ? (recipe?.name ?? t('sync.conflict.deleted'))
-      : t('sync.priceOf', {
-          name: getIngredientNames(parseIngredientKey(key, price?.customName)).name,
-        });
+      : t('sync.priceOf', { name: getPriceName(key) });
 
   function openRecord(): void {
     if (kind === 'price') router.push('/prices');

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { formatMoney } from '@/features/prices/priceTexts';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePrices } from '@/hooks/usePrices';
@@ -25,7 +26,7 @@ interface CostSourceSheetProps {
 
 export function CostSourceSheet({ line, onChange, onClose }: CostSourceSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { formatKyat, formatWeight } = useFormatter();
+  const formatter = useFormatter();
   const getNames = useIngredientNames();
   const prices = usePrices();
   const [query, setQuery] = useState('');
@@ -48,7 +49,7 @@ export function CostSourceSheet({ line, onChange, onClose }: CostSourceSheetProp
 
   function describePrice(price: PackPrice | undefined): string {
     if (!price) return t('recipes.detail.priceMissing');
-    return `${formatKyat(price.packPriceMmk)} ${t('common.mmk')} / ${formatWeight(price.packG)}`;
+    return `${formatMoney(price.packPriceMmk, t, formatter)} / ${formatter.formatWeight(price.packG)}`;
   }
 
   return (

@@ -8,10 +8,9 @@ import Wheat from 'lucide-react-native/icons/wheat';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePriceName } from '@/features/prices/usePriceName';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
-import { usePrices } from '@/hooks/usePrices';
-import { parseIngredientKey } from '@/lib/ingredientKey';
 import type { LineFormValues } from '@/state/recipeDraftStore';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';
@@ -56,14 +55,12 @@ export function LineOptionsSheet({
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const getNames = useIngredientNames();
-  const prices = usePrices();
+  const getPriceName = usePriceName();
   const [childSheet, setChildSheet] = useState<'costSource' | 'custom' | 'replace' | null>(null);
   const closeChildSheet = (): void => setChildSheet(null);
 
   const costSourceName =
-    line.priceKey === undefined
-      ? t('recipes.line.ownPrice')
-      : getNames(parseIngredientKey(line.priceKey, prices.get(line.priceKey)?.customName)).name;
+    line.priceKey === undefined ? t('recipes.line.ownPrice') : getPriceName(line.priceKey);
 
   return (
     <>

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { usePriceName } from '@/features/prices/usePriceName';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
-import { usePrices } from '@/hooks/usePrices';
 import { usePreservatives } from '@/hooks/useReferenceData';
-import { parseIngredientKey } from '@/lib/ingredientKey';
 import type { RecipeContent, RecipeLine } from '@/lib/recipe';
 import type { LineComparison, RecipeComparison } from '@/lib/recipeDiff';
 
@@ -59,16 +58,12 @@ function useFieldValues(recipe: RecipeContent): Record<RowField, string | undefi
 function useLineDetails(): (line: RecipeLine, comparison: LineComparison) => string[] {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const getNames = useIngredientNames();
-  const prices = usePrices();
+  const getPriceName = usePriceName();
   const formatValue = (value: number | undefined): string =>
     value === undefined ? t('sync.conflict.notSet') : formatNumber(value, DETAIL_DECIMALS);
 
   return (line, { differentFields }) => {
-    const priceName = formatIfSet(
-      line.priceKey,
-      (key) => getNames(parseIngredientKey(key, prices.get(key)?.customName)).name,
-    );
+    const priceName = formatIfSet(line.priceKey, getPriceName);
     const details: Record<LineDetail, string> = {
       isFlour: t(line.isFlour ? 'recipes.line.isFlour' : 'sync.conflict.notFlour'),
       priceKey: `${t('recipes.line.costSource')}: ${priceName ?? t('recipes.line.ownPrice')}`,
