@@ -57,7 +57,7 @@ export function usePreservatives(): ReferenceList<Preservative> {
   return useCollection('preservatives');
 }
 
-export function useShelfLifeRules(): ReferenceList<ShelfLifeRule> {
+function useShelfLifeRules(): ReferenceList<ShelfLifeRule> {
   return useCollection('shelf-life-rules');
 }
 

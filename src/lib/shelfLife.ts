@@ -4,8 +4,8 @@ import { roundDown } from './rounding';
 
 export const MIN_STORAGE_TEMP_C = 0;
 export const MAX_STORAGE_TEMP_C = 50;
-export const MAX_CHILLED_TEMP_C = 8;
-export const MAX_AIR_CONDITIONED_TEMP_C = 26;
+const MAX_CHILLED_TEMP_C = 8;
+const MAX_AIR_CONDITIONED_TEMP_C = 26;
 /** Above this temperature the days are halved. */
 export const HEAT_THRESHOLD_C = 35;
 

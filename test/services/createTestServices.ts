@@ -8,7 +8,7 @@ import { createMemoryPrinting } from './memoryPrinting';
 import { createMemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage } from './memoryStorage';
 
-export const TEST_START_TIME = Date.parse('2027-01-10T03:00:00Z');
+const TEST_START_TIME = Date.parse('2027-01-10T03:00:00Z');
 
 /** In-memory services, with the controls that a test needs. They survive an app restart. */
 export function createTestServices() {

@@ -79,7 +79,7 @@ function saveOpenedRecipe(step) {
 }
 
 /** Moves the oldest exchange one leg further: to the server, or back to the phone. */
-export async function advanceExchange({ device }, options = undefined) {
+async function advanceExchange({ device }, options = undefined) {
   const [exchange] = device.exchanges;
   if (exchange?.isDelivered()) await device.exchanges.shift().deliverResponse();
   else await exchange?.deliverRequest(options);
