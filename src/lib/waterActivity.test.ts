@@ -20,7 +20,7 @@ function createCustomLine(weightG, values = {}) {
   return { id: 'custom', customName: 'Custom', weightG, isFlour: false, ...values };
 }
 
-function resolve(lines) {
+function resolveLines(lines) {
   return resolveComposition(lines, REFERENCE_DATA.ingredientsById);
 }
 
@@ -63,11 +63,11 @@ describe('assessWaterActivity', () => {
   test('a custom flour with 0% water has no water', () => {
     const lines = [createCustomLine(1000, { waterPct: 0 })];
 
-    expect(assessWaterActivity(resolve(lines)).status).toBe('no_water');
+    expect(assessWaterActivity(resolveLines(lines)).status).toBe('no_water');
   });
 
   test('a recipe of custom lines without values has no values', () => {
-    expect(assessWaterActivity(resolve([createCustomLine(1000)])).status).toBe('no_values');
+    expect(assessWaterActivity(resolveLines([createCustomLine(1000)])).status).toBe('no_values');
   });
 
   test('a custom line with values is included', () => {
@@ -76,25 +76,27 @@ describe('assessWaterActivity', () => {
       createCustomLine(200, { waterPct: 0, groverE: 1 }),
     ];
 
-    expect(assessWaterActivity(resolve(lines))).toMatchObject({ aw: 0.86, excludedLines: [] });
+    expect(assessWaterActivity(resolveLines(lines))).toMatchObject({ aw: 0.86, excludedLines: [] });
   });
 
   test('a line whose ingredient is missing from the reference data is excluded', () => {
     const lines = createReferenceLines({ water: 100, missing: 1 });
 
-    expect(assessWaterActivity(resolve(lines)).excludedLines).toMatchObject([{ id: 'missing' }]);
+    expect(assessWaterActivity(resolveLines(lines)).excludedLines).toMatchObject([
+      { id: 'missing' },
+    ]);
   });
 
   test('exactly 5% excluded is not partial', () => {
     const lines = [...createReferenceLines({ water: 95 }), createCustomLine(5)];
 
-    expect(assessWaterActivity(resolve(lines))).toMatchObject({ isPartial: false });
+    expect(assessWaterActivity(resolveLines(lines))).toMatchObject({ isPartial: false });
   });
 
   test('a partial figure is never green', () => {
     const lines = [...createReferenceLines(SHORTBREAD_G), createCustomLine(200)];
 
-    expect(assessWaterActivity(resolve(lines))).toMatchObject({
+    expect(assessWaterActivity(resolveLines(lines))).toMatchObject({
       aw: 0.8,
       band: 'amber',
       isPartial: true,
@@ -103,7 +105,7 @@ describe('assessWaterActivity', () => {
 });
 
 test('rankAwContributions lists the largest effect first and omits water', () => {
-  const contributions = rankAwContributions(resolve(createReferenceLines(LEAN_BREAD_G)));
+  const contributions = rankAwContributions(resolveLines(createReferenceLines(LEAN_BREAD_G)));
 
   expect(contributions.map(({ line, sharePct }) => [line.id, Math.round(sharePct)])).toEqual([
     ['salt', 52],

@@ -83,7 +83,7 @@ export function createChapterDownloadStore(dependencies: Dependencies): ChapterD
   let queue = Promise.resolve();
 
   /** Runs `task` alone, and then deletes every directory that the index does not name. */
-  function enqueue(task?: () => Promise<void>): Promise<void> {
+  function enqueueTask(task?: () => Promise<void>): Promise<void> {
     const result = queue.then(task).finally(() => deleteUnusedDirectories().catch(() => undefined));
     queue = result.catch(() => undefined);
     return result;
@@ -144,7 +144,7 @@ export function createChapterDownloadStore(dependencies: Dependencies): ChapterD
       controllersById.set(chapterId, controller);
       setProgress(chapterId, 0);
 
-      return enqueue(async () => {
+      return enqueueTask(async () => {
         try {
           await downloadChapter(chapterId, controller.signal);
         } catch (error) {
@@ -161,7 +161,7 @@ export function createChapterDownloadStore(dependencies: Dependencies): ChapterD
   function removeChapters(chapterIds: readonly string[]): void {
     cancelDownloads(chapterIds);
     writeIndex(omitKeys(state.getState().copies, chapterIds));
-    void enqueue();
+    void enqueueTask();
   }
 
   async function readChapter({ directoryName, summary }: ChapterCopy): Promise<ChapterContent> {
@@ -188,12 +188,12 @@ export function createChapterDownloadStore(dependencies: Dependencies): ChapterD
     cancelDownloads,
     removeChapters,
     readChapter,
-    deleteUnusedFiles: () => enqueue(),
+    deleteUnusedFiles: () => enqueueTask(),
     wipe() {
       cancelDownloads([...controllersById.keys()]);
       storage.remove(INDEX_KEY);
       state.setState({ copies: {} });
-      void enqueue();
+      void enqueueTask();
     },
   };
 }

@@ -34,17 +34,17 @@ export function createPlanStore(storage: KeyValueStorage): PlanStore {
     weighedBatchKeys: [],
   });
 
-  function update(getChanges: (previous: PlanState) => Partial<PlanState>): void {
+  function updatePlan(getChanges: (previous: PlanState) => Partial<PlanState>): void {
     const previous = state.getState();
     try {
       state.setState(getChanges(previous));
     } catch (cause) {
-      restore(previous);
+      restorePlan(previous);
       throw new SaveError('storage_full', 'Storage refused the plan write.', { cause });
     }
   }
 
-  function restore(previous: PlanState): void {
+  function restorePlan(previous: PlanState): void {
     try {
       state.setState(previous);
     } catch {
@@ -59,7 +59,7 @@ export function createPlanStore(storage: KeyValueStorage): PlanStore {
   return {
     state,
     saveEntry: (entry) =>
-      update(({ entries }) => {
+      updatePlan(({ entries }) => {
         const isSameRecipe = (other: PlanEntry): boolean => other.recipeId === entry.recipeId;
         return {
           entries: entries.some(isSameRecipe)
@@ -68,15 +68,15 @@ export function createPlanStore(storage: KeyValueStorage): PlanStore {
         };
       }),
     removeEntry: (recipeId) =>
-      update(({ entries }) => ({
+      updatePlan(({ entries }) => ({
         entries: entries.filter((entry) => entry.recipeId !== recipeId),
       })),
-    setCapacity: (capacityG) => update(() => ({ capacityG })),
+    setCapacity: (capacityG) => updatePlan(() => ({ capacityG })),
     markWeighed: (batchKey) =>
-      update(({ weighedBatchKeys }) => ({
+      updatePlan(({ weighedBatchKeys }) => ({
         weighedBatchKeys: [...new Set([...weighedBatchKeys, batchKey])],
       })),
-    restart: () => update(startRun),
-    clear: () => update((previous) => ({ ...startRun(previous), entries: [] })),
+    restart: () => updatePlan(startRun),
+    clear: () => updatePlan((previous) => ({ ...startRun(previous), entries: [] })),
   };
 }

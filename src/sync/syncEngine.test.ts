@@ -6,7 +6,7 @@ import { startUser } from '@test/startUser';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-const settle = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+const advanceTimers = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 const listSyncStates = (user) => user.recipes.getSummaries().map(({ syncState }) => syncState);
 const failWith = (status, code, options) => () => createErrorResponse(status, code, options);
 const buildWeighedRecipe = (weightG) =>
@@ -34,7 +34,7 @@ describe('triggers', () => {
 
     createRecipes(user, 1);
     user.prices.savePrice(buildPriceContent());
-    await settle();
+    await advanceTimers();
 
     expect([fakeApi.sync.recipes.size, fakeApi.sync.prices.size]).toEqual([1, 1]);
     expect(listSyncStates(user)).toEqual(['synced']);
@@ -53,7 +53,7 @@ describe('triggers', () => {
     storeServerRecipe(services, 'remote', buildRecipeContent());
 
     trigger(services);
-    await settle();
+    await advanceTimers();
 
     expect(user.recipes.getRecipe('remote').name).toBe('Milk bread');
   });
@@ -62,10 +62,10 @@ describe('triggers', () => {
     const { user, fakeApi } = await startUser();
     fakeApi.on('POST /sync/push', failWith(503, 'service_unavailable'));
     createRecipes(user, 1);
-    await settle();
+    await advanceTimers();
 
     fakeApi.on('POST /sync/push', fakeApi.sync.acceptPush);
-    await settle(2_000);
+    await advanceTimers(2_000);
 
     expect(listSyncStates(user)).toEqual(['synced']);
   });
@@ -78,7 +78,7 @@ describe('triggers', () => {
     );
 
     createRecipes(user, 1);
-    await settle(30_000);
+    await advanceTimers(30_000);
 
     expect(fakeApi.getRequests('POST /sync/push')).toHaveLength(1);
   });
@@ -95,11 +95,11 @@ describe('an edit during a request', () => {
       neverRespond,
     );
     const id = user.recipes.createRecipe(buildWeighedRecipe(600));
-    await settle();
+    await advanceTimers();
 
     user.recipes.updateRecipe(id, buildWeighedRecipe(650));
     release();
-    await settle();
+    await advanceTimers();
 
     expect(user.recipes.getRecipe(id)).toMatchObject({
       lines: [{ weightG: 650 }],
@@ -110,7 +110,7 @@ describe('an edit during a request', () => {
   it('is not overwritten by a pull', async () => {
     const { user, services, fakeApi } = await startUser();
     const id = user.recipes.createRecipe(buildWeighedRecipe(600));
-    await settle();
+    await advanceTimers();
     storeServerRecipe(services, id, buildWeighedRecipe(700));
     const page = {
       recipes: [fakeApi.sync.recipes.get(id)],
@@ -121,11 +121,11 @@ describe('an edit during a request', () => {
     const release = delayNextResponse(fakeApi, 'GET /sync/pull', () => page);
     fakeApi.on('POST /sync/push', failWith(500, 'internal_error'));
     void user.sync.syncNow();
-    await settle();
+    await advanceTimers();
 
     user.recipes.updateRecipe(id, buildWeighedRecipe(650));
     release();
-    await settle();
+    await advanceTimers();
 
     expect(user.recipes.getRecipe(id).lines[0].weightG).toBe(650);
   });
@@ -136,7 +136,7 @@ describe('3 unsynced recipes', () => {
     const { user, fakeApi } = await startUser();
     fakeApi.on('POST /sync/push', failWith(500, 'internal_error'));
     createRecipes(user, 3);
-    await settle();
+    await advanceTimers();
     expect(listSyncStates(user)).toEqual(['local', 'local', 'local']);
 
     fakeApi.on('POST /sync/push', fakeApi.sync.acceptPush);
@@ -150,11 +150,11 @@ describe('3 unsynced recipes', () => {
     const emptyPage = { recipes: [], prices: [], cursor: '0.0', remainingCount: 0 };
     const release = delayNextResponse(fakeApi, 'GET /sync/pull', () => emptyPage);
     void user.sync.syncNow();
-    await settle();
+    await advanceTimers();
 
     createRecipes(user, 3);
     release();
-    await settle();
+    await advanceTimers();
 
     expect(listSyncStates(user)).toEqual(['synced', 'synced', 'synced']);
   });
@@ -164,7 +164,7 @@ describe('3 unsynced recipes', () => {
     fakeApi.on('POST /sync/push', failWith(401, 'unauthorized'));
     fakeApi.on('POST /auth/refresh', failWith(401, 'unauthorized'));
     createRecipes(user, 3);
-    await settle();
+    await advanceTimers();
     expect(runtime.currentUser.getState()).toBeNull();
     fakeApi.on('POST /sync/push', fakeApi.sync.acceptPush);
     return services;
@@ -194,7 +194,7 @@ describe('batches', () => {
     const { user, fakeApi } = await startUser();
 
     createRecipes(user, 250, { lines: [] });
-    await settle();
+    await advanceTimers();
 
     expect(listBatchSizes(fakeApi)).toEqual([200, 50]);
   });
@@ -203,7 +203,7 @@ describe('batches', () => {
     const { user, fakeApi } = await startUser();
 
     createRecipes(user, 8, { method: 'မ'.repeat(5_000) });
-    await settle();
+    await advanceTimers();
 
     expect(listBatchSizes(fakeApi)).toEqual([6, 2]);
   });
@@ -215,7 +215,7 @@ describe('a rejected recipe', () => {
     const result = { error: { code: 'recipe_limit', message: '' } };
     started.fakeApi.on('POST /sync/push', () => ({ recipes: [result], prices: [] }));
     const [id] = createRecipes(started.user, 1);
-    await settle();
+    await advanceTimers();
     started.fakeApi.on('POST /sync/push', started.fakeApi.sync.acceptPush);
     return { ...started, id };
   }
@@ -224,7 +224,7 @@ describe('a rejected recipe', () => {
     const { user, id, fakeApi } = await startWithRejectedRecipe();
 
     createRecipes(user, 1);
-    await settle();
+    await advanceTimers();
 
     expect(user.recipes.getRecipe(id)).toMatchObject({
       syncState: 'rejected',
@@ -246,7 +246,7 @@ describe('a rejected recipe', () => {
     fakeApi.on('POST /sync/push', failWith(413, 'payload_too_large'));
 
     const [id] = createRecipes(user, 1);
-    await settle();
+    await advanceTimers();
 
     expect(user.recipes.getRecipe(id).rejectionCode).toBe('payload_too_large');
   });
@@ -255,13 +255,13 @@ describe('a rejected recipe', () => {
 it('downloads a damaged recipe again', async () => {
   const { user, services, stop } = await startUser();
   const [id] = createRecipes(user, 1);
-  await settle();
+  await advanceTimers();
   stop();
   user.storage.set(`recipe/${id}`, '{"trunc');
   const { user: restartedUser } = await startUser(services);
 
   restartedUser.recipes.getRecipe(id);
-  await settle();
+  await advanceTimers();
 
   expect(restartedUser.recipes.getRecipe(id).name).toBe('Milk bread');
 });
@@ -270,11 +270,11 @@ it('writes nothing when a response arrives after sign-out', async () => {
   const { user, runtime, fakeApi } = await startUser();
   const release = delayNextResponse(fakeApi, 'POST /sync/push', fakeApi.sync.acceptPush);
   createRecipes(user, 1);
-  await settle();
+  await advanceTimers();
 
   await runtime.endSession('signed_out');
   release();
-  await settle();
+  await advanceTimers();
 
   expect(user.storage.getAllKeys()).toEqual([]);
 });
@@ -282,7 +282,7 @@ it('writes nothing when a response arrives after sign-out', async () => {
 it('wipes the phone when the account was deleted on another device', async () => {
   const { user, fakeApi } = await startUser();
   createRecipes(user, 3);
-  await settle();
+  await advanceTimers();
   fakeApi.on('GET /sync/pull', failWith(401, 'account_deleted'));
   fakeApi.on('POST /auth/refresh', failWith(401, 'account_deleted'));
 
@@ -295,10 +295,10 @@ it('downloads the reference data once the server answers again', async () => {
   const { user, fakeApi } = await startUser();
   fakeApi.on('POST /sync/push', failWith(503, 'service_unavailable'));
   createRecipes(user, 1);
-  await settle();
+  await advanceTimers();
 
   fakeApi.on('POST /sync/push', fakeApi.sync.acceptPush);
-  await settle(2_000);
+  await advanceTimers(2_000);
 
   expect(fakeApi.getRequests('GET /ingredients')).toHaveLength(2);
 });

@@ -25,7 +25,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const cancel = (): void => onAnswer(false);
+  const cancelDialog = (): void => onAnswer(false);
 
   return (
     <Modal
@@ -33,10 +33,15 @@ export function ConfirmDialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={cancel}
+      onRequestClose={cancelDialog}
     >
       <ScrollView aria-modal style={styles.backdrop} contentContainerStyle={styles.content}>
-        <Pressable aria-hidden tabIndex={-1} onPress={cancel} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={cancelDialog}
+          style={StyleSheet.absoluteFill}
+        />
         <Card gap="lg" padding="lg" testID="confirm-dialog" style={styles.dialog}>
           <Stack gap="xs">
             <Text role="heading" variant="heading">
@@ -53,7 +58,7 @@ export function ConfirmDialog({
             <Button
               variant="secondary"
               label={cancelLabel ?? t('common.cancel')}
-              onPress={cancel}
+              onPress={cancelDialog}
             />
           </Stack>
         </Card>

@@ -25,7 +25,7 @@ afterEach(() => cleanups.splice(0).forEach((cleanup) => cleanup()));
 afterAll(() => backend.destroy());
 
 /** Resolves once the server has accepted or refused the socket. */
-function connect(apiBaseUrl, accessToken) {
+function connectSocket(apiBaseUrl, accessToken) {
   const socket = { events: [] };
   return new Promise((resolve) => {
     socket.closed = new Promise((resolveClosed) => {
@@ -80,7 +80,7 @@ describe('with two API processes', () => {
 
   it("sends nothing to another user's socket", async () => {
     const [strangerTokens] = accounts.pop();
-    const strangerSocket = await connect(secondUrl, strangerTokens.accessToken);
+    const strangerSocket = await connectSocket(secondUrl, strangerTokens.accessToken);
     const writer = await startDevice(firstUrl, accounts.pop()[0]);
 
     writer.recipes.createRecipe(buildRecipeContent());
@@ -94,7 +94,7 @@ describe('with two API processes', () => {
 
   it('closes a socket on the other process at sign-out', async () => {
     const [tokens] = accounts.pop();
-    const socket = await connect(secondUrl, tokens.accessToken);
+    const socket = await connectSocket(secondUrl, tokens.accessToken);
 
     await axios.post(`${firstUrl}/auth/sign-out`, tokens);
 
@@ -103,7 +103,7 @@ describe('with two API processes', () => {
 
   it('closes a socket on the other process at account deletion', async () => {
     const [deleterTokens, otherTokens] = accounts.pop();
-    const socket = await connect(secondUrl, otherTokens.accessToken);
+    const socket = await connectSocket(secondUrl, otherTokens.accessToken);
 
     await (await signInClient(firstUrl, deleterTokens)).api.delete('/account');
 
@@ -113,13 +113,13 @@ describe('with two API processes', () => {
   it('closes a socket when its token expires', async () => {
     const [{ accessToken }] = accounts.pop();
 
-    const socket = await connect(firstUrl, resignToken(accessToken, Date.now() / 1000 + 5));
+    const socket = await connectSocket(firstUrl, resignToken(accessToken, Date.now() / 1000 + 5));
 
     expect(await socket.closed).toEqual({ isRefused: false });
   });
 
   it.each(['not-a-token', '', 42])('refuses the token %j', async (token) => {
-    const socket = await connect(firstUrl, token);
+    const socket = await connectSocket(firstUrl, token);
 
     expect(await socket.closed).toEqual({ isRefused: true });
   });

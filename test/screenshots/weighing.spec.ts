@@ -12,7 +12,7 @@ test('templates, method and weighing', async ({ page, t, device, capture }) => {
   await capture('templates-preview');
 
   await page.getByRole('button', { name: t('templates.add') }).click();
-  await page.getByTestId('workday-rows').scrollIntoViewIfNeeded();
+  await page.getByTestId('bakery-task-rows').scrollIntoViewIfNeeded();
   await capture('weighing-detail-rows');
   await page.getByText(t('weighing.summary')).click();
   const lines = page.getByTestId('weighing-line');

@@ -30,7 +30,7 @@ export function PhoneForm(): ReactNode {
     resolver: joiResolver(createPhoneSchema(t('errors.invalid_phone'))),
   });
 
-  const submit = handleSubmit(({ phone }) => {
+  const submitForm = handleSubmit(({ phone }) => {
     sendCode.mutate(phone, {
       onSuccess: (resendAt) => router.navigate({ pathname: '/code', params: { phone, resendAt } }),
     });
@@ -50,12 +50,12 @@ export function PhoneForm(): ReactNode {
         keyboardType="phone-pad"
         autoComplete="tel"
         onChangeText={() => sendCode.isError && sendCode.reset()}
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
       <Button
         label={t('auth.welcome.sendCode')}
         loading={sendCode.isPending}
-        onPress={() => void submit()}
+        onPress={() => void submitForm()}
       />
     </Stack>
   );

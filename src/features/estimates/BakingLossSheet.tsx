@@ -56,7 +56,7 @@ export function BakingLossSheet({ recipe, onClose }: BakingLossSheetProps): Reac
       ? t(`estimates.bakingLoss.${result.status}`)
       : undefined;
 
-  const submit = handleSubmit(() => {
+  const submitForm = handleSubmit(() => {
     if (typedLossPct !== undefined) saveFields({ bakingLossPct: typedLossPct });
   });
   const isUnchanged = recipe.bakingLossPct !== undefined && !formState.isDirty;
@@ -67,7 +67,7 @@ export function BakingLossSheet({ recipe, onClose }: BakingLossSheetProps): Reac
       title={t('estimates.bakingLoss.title')}
       isDirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={isUnchanged ? onClose : submit} />}
+      footer={<Button label={t('common.save')} onPress={isUnchanged ? onClose : submitForm} />}
     >
       <ResultCard
         testID="baking-loss-result"

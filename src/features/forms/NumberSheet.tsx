@@ -41,7 +41,7 @@ export function NumberSheet({
     resolver: createFormResolver(Joi.object({ value: createNumberSchema(rules) })),
   });
   const { isDirty } = useFormState({ control });
-  const submit = handleSubmit(({ value }) => onSubmit(value));
+  const submitForm = handleSubmit(({ value }) => onSubmit(value));
 
   return (
     <Sheet
@@ -51,7 +51,7 @@ export function NumberSheet({
       onClose={onClose}
       footer={
         <Row>
-          <Button flex label={t('common.done')} onPress={() => void submit()} />
+          <Button flex label={t('common.done')} onPress={() => void submitForm()} />
           {footerAction}
         </Row>
       }
@@ -61,7 +61,7 @@ export function NumberSheet({
         control={control}
         name="value"
         autoFocus
-        onSubmitEditing={() => void submit()}
+        onSubmitEditing={() => void submitForm()}
       />
     </Sheet>
   );

@@ -20,8 +20,8 @@ export function GuideListScreen(): ReactNode {
     page,
     searchKey: joinSearchKeys([page.title, page.body]),
   }));
-  const isMatch = createSearchMatcher(query);
-  const matches = entries.filter(({ searchKey }) => isMatch(searchKey));
+  const matchesQuery = createSearchMatcher(query);
+  const matches = entries.filter(({ searchKey }) => matchesQuery(searchKey));
 
   return (
     <Screen

@@ -13,11 +13,11 @@ const PAGES = [
 function renderGuide(options) {
   const services = createTestServices();
   services.fakeApi.on('GET /guide', () => PAGES);
-  async function prepare(user) {
+  async function downloadGuideAndGoOffline(user) {
     await user.reference.refresh();
     services.setOnline(false);
   }
-  return renderApp({ services, prepare, ...options });
+  return renderApp({ services, prepare: downloadGuideAndGoOffline, ...options });
 }
 
 test('a page opens offline from the More tab', async () => {

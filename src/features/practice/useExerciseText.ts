@@ -24,14 +24,14 @@ export function useExerciseText({ kind, values, answer, decimals, unit }: Exerci
   ]);
   const replace = { ...Object.fromEntries(formattedValues), answer: formattedAnswer };
 
-  function translate(part: 'question' | 'rule' | 'steps'): string {
+  function translatePart(part: 'question' | 'rule' | 'steps'): string {
     return formatDigits(t(`practice.exercises.${kind}.${part}`, { replace }));
   }
 
   return {
-    question: translate('question'),
-    rule: translate('rule'),
-    steps: translate('steps').split('\n'),
+    question: translatePart('question'),
+    rule: translatePart('rule'),
+    steps: translatePart('steps').split('\n'),
     answer: formattedAnswer,
   };
 }

@@ -67,7 +67,7 @@ export function PriceSheet({ ingredients, onSaved, onClose }: PriceSheetProps): 
     form.setFocus('packPriceMmk');
   }
 
-  const submit = form.handleSubmit(() => {
+  const submitForm = form.handleSubmit(() => {
     const pack = parsePriceForm(form.getValues());
     if (!pack) return;
     const { customName } = ingredient;
@@ -105,7 +105,7 @@ export function PriceSheet({ ingredients, onSaved, onClose }: PriceSheetProps): 
           <Button
             flex
             label={t(nextIngredient ? 'prices.saveAndNext' : 'common.save')}
-            onPress={() => void submit()}
+            onPress={() => void submitForm()}
           />
           {savedPrice && (
             <IconButton
@@ -118,7 +118,7 @@ export function PriceSheet({ ingredients, onSaved, onClose }: PriceSheetProps): 
         </Row>
       }
     >
-      <PriceFields form={form} onSubmit={() => void submit()} />
+      <PriceFields form={form} onSubmit={() => void submitForm()} />
     </Sheet>
   );
 }

@@ -27,7 +27,7 @@ export function QuestionList(props: QuestionListProps): ReactNode {
   const questions = query.data?.items ?? [];
   const isStale = questions.length > 0 && query.isError;
 
-  async function refresh(): Promise<void> {
+  async function refreshList(): Promise<void> {
     setIsRefreshing(true);
     await query.refetch();
     setIsRefreshing(false);
@@ -50,7 +50,7 @@ export function QuestionList(props: QuestionListProps): ReactNode {
       renderItem={({ item }) => <QuestionCard question={item} scope={scope} />}
       hasFab={hasFab}
       refreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={refreshList}
       onEndReached={loadNextPage}
       ListHeaderComponent={
         notice || isStale ? (

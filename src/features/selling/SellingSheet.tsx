@@ -31,7 +31,7 @@ export function SellingSheet({ recipe, onClose }: SellingSheetProps): ReactNode 
   const { isDirty } = useFormState({ control });
   const cost = calculateFullCost({ ...recipe, ...fields }, usePrices());
 
-  const submit = form.handleSubmit(() => {
+  const submitForm = form.handleSubmit(() => {
     if (mode === 'margin' && fields.sellingPricePerPieceMmk === undefined) {
       form.setError('margin', { message: t('selling.noPriceForMargin') });
     } else {
@@ -47,7 +47,7 @@ export function SellingSheet({ recipe, onClose }: SellingSheetProps): ReactNode 
       subtitle={recipe.name}
       isDirty={isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.save')} onPress={() => void submit()} />}
+      footer={<Button label={t('common.save')} onPress={() => void submitForm()} />}
     >
       <ProfitCard
         mode={mode}

@@ -50,9 +50,9 @@ describe('the status line', () => {
   });
 
   it('tells a failing server from a missing network', async () => {
-    const failure = () => createErrorResponse(503, 'service_unavailable');
+    const respondWithOutage = () => createErrorResponse(503, 'service_unavailable');
 
-    await renderApp({ services: createServices('GET /sync/pull', failure) });
+    await renderApp({ services: createServices('GET /sync/pull', respondWithOutage) });
 
     expect(getStatusLine()).toHaveTextContent("Can't sync · saved on this phone");
   });

@@ -63,7 +63,7 @@ export function createRecordStore<Content, Summary>(
   const cache = new Map<string, StoredRecord<Content>>();
   const damagedKeys = new Set<string>();
 
-  function load(key: string): StoredRecord<Content> | undefined {
+  function loadRecord(key: string): StoredRecord<Content> | undefined {
     if (cache.has(key)) return cache.get(key);
     const json = storage.getString(recordPrefix + key);
     if (json === undefined) return undefined;
@@ -74,7 +74,7 @@ export function createRecordStore<Content, Summary>(
   }
 
   function readEntry(key: string): IndexEntry<Summary> | undefined {
-    const record = load(key);
+    const record = loadRecord(key);
     const visible = findVisibleRevision(record);
     const shown = visible ?? record?.revisions[0];
     if (!record || !shown) return undefined;
@@ -93,17 +93,17 @@ export function createRecordStore<Content, Summary>(
     return count;
   }
 
-  /** `load` runs during rendering, where a store must not notify its subscribers. */
+  /** `loadRecord` runs during rendering, where a store must not notify its subscribers. */
   function scheduleQuarantine(key: string): void {
     if (damagedKeys.has(key)) return;
     damagedKeys.add(key);
     Promise.resolve()
-      .then(() => updateRecords([key], () => quarantine(key)))
+      .then(() => updateRecords([key], () => quarantineRecord(key)))
       // On a full disk the value stays under its key, and `write` moves it before replacing it.
       .catch(() => undefined);
   }
 
-  function quarantine(key: string): void {
+  function quarantineRecord(key: string): void {
     if (!damagedKeys.has(key)) return;
     const value = storage.getString(recordPrefix + key);
     storage.set(quarantinePrefix + countQuarantined(), JSON.stringify({ key, value }));
@@ -128,8 +128,8 @@ export function createRecordStore<Content, Summary>(
     if (records.size === 0) return;
     updateRecords([...records.keys()], () => {
       for (const [key, record] of records) {
-        load(key);
-        quarantine(key);
+        loadRecord(key);
+        quarantineRecord(key);
         storage.set(recordPrefix + key, JSON.stringify(record));
         cache.set(key, record);
       }
@@ -149,7 +149,7 @@ export function createRecordStore<Content, Summary>(
     if (content !== null && !type.isContent(content)) {
       throw new TypeError(`content is not a valid ${type.kind}: ${JSON.stringify(content)}`);
     }
-    const record = load(key);
+    const record = loadRecord(key);
     if (content !== null && !findVisibleRevision(record)) assertBelowLimit();
     const revision = { id: createId(), updatedAt: new Date(now()).toISOString(), content };
     write(new Map([[key, addRevision(record, revision, supersededIds)]]));
@@ -174,5 +174,5 @@ export function createRecordStore<Content, Summary>(
     saveCount: 0,
   }));
 
-  return { kind: type.kind, state, read: load, save, write };
+  return { kind: type.kind, state, read: loadRecord, save, write };
 }

@@ -57,7 +57,7 @@ export async function createSimulatedDevice({ apiUrl, tokenPair, random, address
     });
   }
 
-  function write(operation) {
+  function applyWrite(operation) {
     try {
       operation();
     } catch (error) {
@@ -72,8 +72,8 @@ export async function createSimulatedDevice({ apiUrl, tokenPair, random, address
     storage = disk;
     const crashingStorage = {
       ...disk,
-      set: (key, value) => write(() => storage.set(key, value)),
-      remove: (key) => write(() => storage.remove(key)),
+      set: (key, value) => applyWrite(() => storage.set(key, value)),
+      remove: (key) => applyWrite(() => storage.remove(key)),
     };
     const now = () => clock.nowMs + clockOffsetMs;
     device.client = createClient({

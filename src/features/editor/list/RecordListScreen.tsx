@@ -78,7 +78,7 @@ function RecordList({ collection }: { collection: EditorCollection }): ReactNode
     active: rows.filter((row) => !row.isArchived),
     archived: rows.filter((row) => row.isArchived),
   };
-  const matchesSearch = createSearchMatcher(searchText);
+  const matchesQuery = createSearchMatcher(searchText);
   const canReorder = getDefinition(collection).isReorderable && rowsByFilter.active.length > 1;
 
   return (
@@ -112,7 +112,7 @@ function RecordList({ collection }: { collection: EditorCollection }): ReactNode
     >
       <List
         hasFab
-        data={rowsByFilter[filter].filter((row) => matchesSearch(row.searchKey))}
+        data={rowsByFilter[filter].filter((row) => matchesQuery(row.searchKey))}
         keyExtractor={(row) => row.id}
         renderItem={({ item }) => <RecordCard summary={item} onPress={() => openRecord(item.id)} />}
         ListEmptyComponent={

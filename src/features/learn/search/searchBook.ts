@@ -34,19 +34,19 @@ export function indexChapter({ id, titleMy, bodyMy }: Chapter): SearchEntry[] {
 /** Matching headings come first; the rest stay in reading order. */
 export function searchEntries(entries: readonly SearchEntry[], query: string): SearchEntry[] {
   if (createSearchKey(query) === '') return [];
-  const isMatch = createSearchMatcher(query);
-  const matches = entries.filter((entry) => isMatch(entry.searchKey));
+  const matchesQuery = createSearchMatcher(query);
+  const matches = entries.filter((entry) => matchesQuery(entry.searchKey));
   const isHeading = (entry: SearchEntry): boolean => entry.text === entry.sectionTitle;
   return [...matches.filter(isHeading), ...matches.filter((entry) => !isHeading(entry))];
 }
 
 /** Marks whole words, because a style change inside a Burmese syllable breaks its shaping. */
 export function createExcerpt(text: string, query: string): Excerpt {
-  const isMatch = createSearchMatcher(query);
+  const matchesQuery = createSearchMatcher(query);
   const words = text.split(/\s+/);
   const wordKeys = words.map(createSearchKey);
   const containsMatch = (from: number, to: number): boolean =>
-    isMatch(wordKeys.slice(from, to).join(''));
+    matchesQuery(wordKeys.slice(from, to).join(''));
 
   const end = words.findIndex((_, index) => containsMatch(0, index + 1)) + 1;
   let start = Math.max(0, end - 1);

@@ -36,18 +36,18 @@ export function AskScreen(): ReactNode {
   const confirmDiscard = useConfirmDiscard();
   const quota = useQuestionQuota();
   const hasDraft = useHasQuestionDraft();
-  const send = useSendQuestion();
+  const sendQuestion = useSendQuestion();
   const { control, handleSubmit } = useQuestionForm();
   const [topic, text] = useWatch({ control, name: ['topic', 'text'] });
 
-  const submit = handleSubmit((values) =>
-    send.mutate(values, { onSuccess: ({ id }) => router.replace(`/questions/${id}`) }),
+  const submitForm = handleSubmit((values) =>
+    sendQuestion.mutate(values, { onSuccess: ({ id }) => router.replace(`/questions/${id}`) }),
   );
 
   async function discardDraft(): Promise<void> {
     if (!(await confirmDiscard())) return;
     questionDraft.clear();
-    send.reset();
+    sendQuestion.reset();
   }
 
   return (
@@ -57,25 +57,25 @@ export function AskScreen(): ReactNode {
         <IconButton
           icon={Eraser}
           label={t('questions.ask.discard')}
-          disabled={!hasDraft || send.isPending}
+          disabled={!hasDraft || sendQuestion.isPending}
           onPress={discardDraft}
         />
       }
       footer={
         <>
-          {send.isError && (
+          {sendQuestion.isError && (
             <Notice
               tone="danger"
-              title={getErrorMessage(send.error)}
+              title={getErrorMessage(sendQuestion.error)}
               message={t('questions.ask.kept')}
             />
           )}
           <Button
             icon={Send}
             label={t('questions.ask.send')}
-            loading={send.isPending}
-            disabled={!send.isPending && quota?.remainingCount === 0}
-            onPress={submit}
+            loading={sendQuestion.isPending}
+            disabled={!sendQuestion.isPending && quota?.remainingCount === 0}
+            onPress={submitForm}
           />
         </>
       }
@@ -92,13 +92,13 @@ export function AskScreen(): ReactNode {
         control={control}
         name="text"
         multiline
-        editable={!send.isPending}
+        editable={!sendQuestion.isPending}
         label={t('questions.ask.text')}
         placeholder={t(`questions.ask.examples.${topic}`)}
         hint={t('questions.ask.hint')}
         counter={`${formatNumber(countCodePoints(text.trim()))} / ${formatNumber(QUESTION_LENGTH.maxLength)}`}
       />
-      <PhotoField disabled={send.isPending} />
+      <PhotoField disabled={sendQuestion.isPending} />
     </Screen>
   );
 }

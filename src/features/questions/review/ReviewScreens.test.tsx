@@ -37,7 +37,7 @@ async function renderAsEditor(url = REVIEW_URL) {
   return view;
 }
 
-async function approve() {
+async function approveAnswer() {
   await pressButton('Approve');
   await pressButton('Send answer');
 }
@@ -67,7 +67,7 @@ test('approval publishes the edited text and returns to the emptied queue', asyn
   await pressText(QUESTION_TEXT);
   await typeText('AI draft', OWN_TEXT);
 
-  await approve();
+  await approveAnswer();
 
   expect(getStoredQuestion()).toMatchObject({ status: 'answered', answer: { body: OWN_TEXT } });
   expect(screen.getByText('All caught up')).toBeOnTheScreen();
@@ -79,7 +79,7 @@ test('saving does not publish, and a later approval succeeds', async () => {
   await pressButton('Save without sending');
   expect(getStoredQuestion()).toMatchObject({ status: 'in_review', answer: { body: OWN_TEXT } });
 
-  await approve();
+  await approveAnswer();
 
   expect(getStoredQuestion().status).toBe('answered');
 });
@@ -89,7 +89,7 @@ test('an editor answers a question that has no draft', async () => {
   await renderAsEditor();
   await typeText('Your answer', OWN_TEXT);
 
-  await approve();
+  await approveAnswer();
 
   expect(getStoredQuestion().answer.body).toBe(OWN_TEXT);
 });
@@ -127,7 +127,7 @@ test("a stale approval shows the colleague's draft and keeps the typed text", as
   await typeText('AI draft', OWN_TEXT);
   storeColleagueEdit();
 
-  await approve();
+  await approveAnswer();
 
   expect(within(screen.getByTestId('newer-draft')).getByText(COLLEAGUE_TEXT)).toBeOnTheScreen();
   expect(screen.getByLabelText('AI draft')).toHaveDisplayValue(OWN_TEXT);
@@ -152,7 +152,7 @@ test.each([
   await emitChange();
 
   await pressButton(choice);
-  await approve();
+  await approveAnswer();
 
   expect(getStoredQuestion()).toMatchObject({ status: 'answered', answer: { body: expectedBody } });
 });
@@ -173,7 +173,7 @@ test('an approval while offline says so and keeps the text', async () => {
   await typeText('AI draft', OWN_TEXT);
   act(() => services.setOnline(false));
 
-  await approve();
+  await approveAnswer();
 
   expect(screen.getByText('Offline — try again')).toBeOnTheScreen();
   expect(screen.getByLabelText('AI draft')).toHaveDisplayValue(OWN_TEXT);

@@ -59,7 +59,7 @@ export function useReviewForm(question: ReviewQuestion): ReviewFormState {
   });
   const body = useWatch({ control, name: 'body' });
   const hasChanges = body.trim() !== seenBody.trim();
-  const allowLeaving = useDiscardGuard(hasChanges);
+  const allowLeave = useDiscardGuard(hasChanges);
 
   const mutation = useMutation({
     mutationFn: (action: ReviewAction) => postReviewAction(api, question.id, action),
@@ -75,7 +75,7 @@ export function useReviewForm(question: ReviewQuestion): ReviewFormState {
     mutation.mutate(action, {
       onSuccess(savedQuestion) {
         if (action.type === 'edit') return setSeenQuestion(savedQuestion);
-        allowLeaving();
+        allowLeave();
         router.dismissTo('/editor/review');
       },
     });

@@ -26,11 +26,11 @@ import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 
 import { RecipeNotFound } from '../RecipeNotFound';
+import { BakeryTaskRows } from './BakeryTaskRows';
 import { CostCard } from './CostCard';
 import { LineTable } from './LineTable';
 import { RecipeMenu } from './RecipeMenu';
 import { RecipeTiles } from './RecipeTiles';
-import { WorkdayRows } from './WorkdayRows';
 
 export function RecipeDetailScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -84,7 +84,7 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
       <DeferredContent>
         <DoseCard recipe={recipe} />
         <EstimateSection recipe={recipe} />
-        <WorkdayRows recipe={recipe} />
+        <BakeryTaskRows recipe={recipe} />
       </DeferredContent>
       {linesToPrice.length > 0 && (
         <PriceSheet

@@ -14,7 +14,7 @@ async function renderConflict(contents, url = '/recipes/bread/conflict') {
   return renderApp({ services, url });
 }
 
-async function press(name, index = 0) {
+async function pressButtonAt(name, index = 0) {
   fireEvent.press(screen.getAllByRole('button', { name })[index]);
   await advanceTime(500);
 }
@@ -30,7 +30,7 @@ const listRecipes = ({ recipes }) =>
 it('opens from the recipe', async () => {
   const { getPathname } = await renderConflict([TWELVE_PIECES, TWENTY_PIECES], '/recipes/bread');
 
-  await press('Compare versions');
+  await pressButtonAt('Compare versions');
 
   expect(getPathname()).toBe('/recipes/bread/conflict');
 });
@@ -76,8 +76,8 @@ it('describes a line whose weight is equal but whose flour flag is not', async (
 it('keeps the chosen version after confirmation', async () => {
   const { user } = await renderConflict([TWELVE_PIECES, TWENTY_PIECES]);
 
-  await press('Keep this version', 1);
-  await press('Yes, keep it');
+  await pressButtonAt('Keep this version', 1);
+  await pressButtonAt('Yes, keep it');
 
   expect(listRecipes(user)).toEqual([['Milk bread', 20, 'synced']]);
 });
@@ -85,7 +85,7 @@ it('keeps the chosen version after confirmation', async () => {
 it('saves three versions as three recipes', async () => {
   const { user } = await renderConflict([TWELVE_PIECES, TWENTY_PIECES, buildRecipeContent()]);
 
-  await press('Save all as separate recipes');
+  await pressButtonAt('Save all as separate recipes');
 
   expect(listRecipes(user).sort()).toEqual([
     ['Milk bread (Version 2)', 20, 'synced'],
@@ -96,12 +96,12 @@ it('saves three versions as three recipes', async () => {
 
 it('keeps a version that arrives while the confirmation is open', async () => {
   const { user } = await renderConflict([TWELVE_PIECES, TWENTY_PIECES]);
-  await press('Keep this version', 1);
+  await pressButtonAt('Keep this version', 1);
 
   await act(async () =>
     user.recipes.saveRecipe({ id: 'bread', revisionId: 'earlier' }, buildRecipeContent()),
   );
-  await press('Yes, keep it');
+  await pressButtonAt('Yes, keep it');
 
   const { revisions } = user.recipes.records.read('bread');
   expect(revisions.map(({ content }) => content.yieldCount)).toEqual([20, 10]);
@@ -110,7 +110,7 @@ it('keeps a version that arrives while the confirmation is open', async () => {
 it('keeps an edit against a later deletion', async () => {
   const { user } = await renderConflict([null, TWELVE_PIECES]);
 
-  await press('Keep this version');
+  await pressButtonAt('Keep this version');
 
   expect(listRecipes(user)).toEqual([['Milk bread', 12, 'synced']]);
 });
@@ -118,8 +118,8 @@ it('keeps an edit against a later deletion', async () => {
 it('accepts the deletion after confirmation', async () => {
   const { user } = await renderConflict([null, TWELVE_PIECES]);
 
-  await press('Delete the recipe');
-  await press('Delete');
+  await pressButtonAt('Delete the recipe');
+  await pressButtonAt('Delete');
 
   expect(listRecipes(user)).toEqual([]);
 });

@@ -10,10 +10,10 @@ import { ListGroup } from '@/ui/ListGroup';
 import { MethodRow } from '../method/MethodRow';
 
 /** Links to the tasks that use a finished recipe. */
-export function WorkdayRows({ recipe }: { recipe: SavedRecipe }): ReactNode {
+export function BakeryTaskRows({ recipe }: { recipe: SavedRecipe }): ReactNode {
   const { t } = useTranslation();
   return (
-    <ListGroup title={t('recipes.detail.workday')} testID="workday-rows">
+    <ListGroup title={t('recipes.detail.bakeryTasks')} testID="bakery-task-rows">
       <WeighingRows recipeId={recipe.id} />
       <MethodRow recipe={recipe} />
       <SellingRow recipe={recipe} />
