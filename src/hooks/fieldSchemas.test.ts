@@ -1,11 +1,11 @@
 import { createI18n } from '@/i18n/createI18n';
-import { createFormatter } from '@/lib/format';
+import { buildFormatter } from '@test/fixtures/formatter';
 
 import { createFieldSchemas } from './fieldSchemas';
 
 const { createNumberSchema, createTextSchema } = createFieldSchemas(
   createI18n('en').t,
-  createFormatter({ digits: 'latin', unitSystem: 'metric', unitLabels: {} }),
+  buildFormatter(),
 );
 
 test('a number schema converts typed text to a number', () => {

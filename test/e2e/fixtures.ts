@@ -10,7 +10,7 @@ import { createDevice, type Device } from './support/device';
 import { createPhone } from './support/server';
 
 export { expect } from '@playwright/test';
-export { createPhone, readSignInCode, runFlask } from './support/server';
+export { readSignInCode } from './support/server';
 export type { Device };
 
 export interface AppOptions {

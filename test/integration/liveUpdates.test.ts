@@ -1,13 +1,13 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 
 import axios from 'axios';
 
 import { openSocket } from '@/services/device/openSocket';
 import { buildRecipeContent } from '@test/fixtures/records';
 
-import { listenOnFreePort } from '../e2e/support/network';
+import { getFreePort } from '../e2e/support/network';
+import { getRedisArguments } from '../serverStorage';
 import { createBackend } from './support/backend';
 import { signInClient } from './support/client';
 import { resignToken } from './support/tokens';
@@ -126,10 +126,8 @@ describe('with two API processes', () => {
 });
 
 it('syncs two devices after Redis has stopped', async () => {
-  const reservation = createServer();
-  const port = await listenOnFreePort(reservation);
-  await once(reservation.close(), 'close');
-  const redis = spawn('redis-server', ['--bind', '127.0.0.1', '--port', `${port}`, '--save', '']);
+  const port = await getFreePort();
+  const redis = spawn('redis-server', getRedisArguments(port));
   cleanups.push(() => redis.kill());
   const apiUrl = await backend.startApi({ REDIS_URL: `redis://127.0.0.1:${port}` });
   const [writer, reader] = await Promise.all(

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { ROOT_DIRECTORY } from '../../dev/paths';
 import { test as base } from '../e2e/fixtures';
 
-export { createPhone, expect, readSignInCode, runFlask, type Device } from '../e2e/fixtures';
+export { expect, type Device } from '../e2e/fixtures';
 
 const MAX_FRAME_COUNT = 10;
 

@@ -1,13 +1,10 @@
+import { listRecipes } from '@test/fixtures/records';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildRecipe } from '@test/fixtures/recipes';
 import { pressButton, pressText } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/services/createTestServices';
-
-function listRecipes({ user: { recipes } }) {
-  return recipes.getSummaries().map(({ id }) => recipes.getRecipe(id));
-}
 
 async function previewFromEmptyList() {
   const app = await renderApp();

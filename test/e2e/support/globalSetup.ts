@@ -1,5 +1,4 @@
 /** Starts the preview, the API and the worker on free ports, with a database of their own. */
-import { randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
@@ -9,6 +8,7 @@ import sirv from 'sirv';
 
 import { runExpo } from '../../../dev/expo';
 import { ROOT_DIRECTORY } from '../../../dev/paths';
+import { createStorageEnvironment } from '../../serverStorage';
 import { listenOnFreePort } from './network';
 import { startApi, startWorker, waitForApi } from './processes';
 import { runFlask } from './server';
@@ -30,12 +30,7 @@ async function servePreview(): Promise<Cleanup> {
 
 /** Playwright passes `process.env` on to the test workers. */
 function configureServer(logFile: string) {
-  const runName = `montsaya_e2e_${randomUUID().slice(0, 8)}`;
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
-  databaseUrl.pathname = runName;
-  process.env.DATABASE_URL = databaseUrl.href;
-  process.env.REDIS_PREFIX = runName;
-  process.env.E2E_SERVER_LOG = logFile;
+  Object.assign(process.env, createStorageEnvironment('e2e'), { E2E_SERVER_LOG: logFile });
 }
 
 export default async function startServers() {

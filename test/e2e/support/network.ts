@@ -7,6 +7,14 @@ export async function listenOnFreePort(server: Server) {
   return (server.address() as AddressInfo).port;
 }
 
+/** For a child process that takes its port as an argument. */
+export async function getFreePort() {
+  const server = createServer();
+  const port = await listenOnFreePort(server);
+  await once(server.close(), 'close');
+  return String(port);
+}
+
 /**
  * One device's link to the API. Cutting it also drops WebSockets and leaves the preview's own
  * files reachable, as an installed app's are; the browser's offline mode does neither.

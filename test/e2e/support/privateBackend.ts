@@ -1,15 +1,14 @@
 /** A backend with its own PostgreSQL and Redis servers, which a test may stop and start. */
 import { execFileSync, spawnSync } from 'node:child_process';
-import { once } from 'node:events';
 import { chownSync, mkdtempSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
 import { ROOT_DIRECTORY } from '../../../dev/paths';
-import { listenOnFreePort } from './network';
+import { getRedisArguments } from '../../serverStorage';
+import { getFreePort } from './network';
 import { startApi, startProcess, startWorker, waitForApi, type StopProcess } from './processes';
 import { runFlask } from './server';
 
@@ -18,13 +17,6 @@ const START_TIMEOUT_MS = 60_000;
 
 function readOutput(command: string, ...args: string[]) {
   return execFileSync(command, args, { encoding: 'utf8' }).trim();
-}
-
-async function getFreePort() {
-  const server = createServer();
-  const port = await listenOnFreePort(server);
-  await once(server.close(), 'close');
-  return String(port);
 }
 
 function waitForSuccess(command: string, ...args: string[]) {
@@ -69,11 +61,9 @@ function createPostgres(directory: string, port: string) {
   );
 }
 
-/** It stores nothing, so a restart empties the task queue. */
 function createRedis(directory: string, port: string) {
-  const args = ['--bind', HOST, '--port', port, '--save', ''];
   return createService(
-    () => startProcess('redis-server', args, { cwd: directory }),
+    () => startProcess('redis-server', getRedisArguments(port), { cwd: directory }),
     'SIGKILL',
     () => waitForSuccess('redis-cli', '-h', HOST, '-p', port, 'ping'),
   );

@@ -32,7 +32,7 @@ export function readSignInCode(phone: string) {
   return waitForServerLog(new RegExp(`Sign-in code for \\+95${phone.slice(1)}: (\\d{6})`, 'g'));
 }
 
-export function createApiClient(accessToken?: string) {
+function createApiClient(accessToken?: string) {
   return request.newContext({
     baseURL: process.env.E2E_API_URL,
     failOnStatusCode: true,

@@ -1,6 +1,5 @@
 /** Runs the real API on loopback, with a database and a Redis prefix of its own. */
 import { execFile, spawn } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
@@ -9,14 +8,12 @@ import type { TokenPair } from '@/api/tokenManager';
 
 import { PYTHON, SERVER_DIRECTORY } from '../../../dev/paths';
 import { getApiArguments, getFlaskArguments } from '../../../dev/serverCommands';
+import { createStorageEnvironment } from '../../serverStorage';
 
 export const SECRET_KEY = 'integration-test-key-that-protects-nothing';
 
 export async function createBackend() {
-  const runName = `montsaya_integration_${randomUUID().slice(0, 8)}`;
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost');
-  databaseUrl.pathname = runName;
-  const env = { ...process.env, DATABASE_URL: databaseUrl.href, REDIS_PREFIX: runName, SECRET_KEY };
+  const env = { ...process.env, ...createStorageEnvironment('integration'), SECRET_KEY };
   const stopFunctions: (() => Promise<unknown>)[] = [];
   const signInCodes = new EventEmitter();
 
@@ -71,7 +68,7 @@ export async function createBackend() {
 
   await runFlask('dev', 'prepare');
   return {
-    databaseUrl: databaseUrl.href,
+    databaseUrl: env.DATABASE_URL,
     runFlask,
     startApi,
     createAccounts,

@@ -1,3 +1,4 @@
+import { listRecipes } from '@test/fixtures/records';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addIngredients, openEditor, typeWeight } from '@test/editorSteps';
@@ -24,10 +25,6 @@ async function enterNewRecipe() {
   await typeWeight('Bread flour', '1000');
   await typeWeight('Water', '600');
   return app;
-}
-
-function listRecipes({ user: { recipes } }) {
-  return recipes.getSummaries().map(({ id }) => recipes.getRecipe(id));
 }
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createFormatter } from '@/lib/format';
+import { buildFormatter } from '@test/fixtures/formatter';
 import { buildLine, buildRecipe } from '@test/fixtures/recipes';
 import { REFERENCE_DATA } from '@test/fixtures/referenceData';
 
@@ -13,10 +13,6 @@ import {
 import { createFormValues } from './recipeForm';
 
 const { ingredientsById } = REFERENCE_DATA;
-
-function buildFormatter(unitSystem = 'metric') {
-  return createFormatter({ digits: 'latin', unitSystem, unitLabels: {} });
-}
 
 function buildPercentView(lines, formatter = buildFormatter()) {
   return convertToPercentView(createFormValues(buildRecipe({ lines }), formatter), formatter);

@@ -2,14 +2,10 @@ import fc from 'fast-check';
 
 import { createFieldSchemas } from '@/hooks/fieldSchemas';
 import { createI18n } from '@/i18n/createI18n';
-import { createFormatter } from '@/lib/format';
+import { buildFormatter } from '@test/fixtures/formatter';
 import { buildLine, buildRecipe } from '@test/fixtures/recipes';
 
 import { convertLines, createFormValues, createRecipeSchema } from './recipeForm';
-
-function buildFormatter(unitSystem = 'metric') {
-  return createFormatter({ digits: 'latin', unitSystem, unitLabels: {} });
-}
 
 const schema = createRecipeSchema(
   createFieldSchemas(createI18n('en').t, buildFormatter()),
