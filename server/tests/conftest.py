@@ -31,10 +31,6 @@ class SignedInUser:
     client: FlaskClient
 
 
-def build_app(settings, code_sender, answer_drafter=None):
-    return create_app(settings, code_sender, answer_drafter)
-
-
 @pytest.fixture(scope="session")
 def settings():
     run_name = f"montsaya_test_{uuid.uuid4().hex[:12]}"
@@ -42,7 +38,7 @@ def settings():
     settings = DevelopmentSettings(database_url=database_url, redis_prefix=run_name)
     storage.create_database_if_absent(settings.database_url)
     try:
-        with build_app(settings, RecordingCodeSender()).app_context():
+        with create_app(settings, RecordingCodeSender(), None).app_context():
             flask_migrate.upgrade()
             db.engine.dispose()
         yield settings
@@ -65,11 +61,11 @@ def make_app(settings, code_sender, answer_drafter):
     """Return a function that creates an app with some settings overridden."""
     apps = []
 
-    def make(**overrides):
-        apps.append(build_app(settings.model_copy(update=overrides), code_sender, answer_drafter))
+    def create_test_app(**overrides):
+        apps.append(create_app(settings.model_copy(update=overrides), code_sender, answer_drafter))
         return apps[-1]
 
-    yield make
+    yield create_test_app
     for app in apps:
         app.extensions["celery"].close()
         with app.app_context():
@@ -100,7 +96,7 @@ def sign_in(app):
     """Return a function that starts a session; the same phone twice gives a second device."""
     phones = (f"+9597900{number:05d}" for number in itertools.count())
 
-    def start(phone=None, role=Role.USER):
+    def sign_in_user(phone=None, role=Role.USER):
         with app.app_context():
             user = get_or_create_user(phone or next(phones))
             user.role = role
@@ -109,7 +105,7 @@ def sign_in(app):
         client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {tokens.access_token}"
         return SignedInUser(user.id, user.phone, tokens.access_token, tokens.refresh_token, client)
 
-    return start
+    return sign_in_user
 
 
 @pytest.fixture
