@@ -61,6 +61,27 @@ test('conflicts', async ({ page, device, language, t, capture }) => {
   await capture('sync-conflict-resolved');
 });
 
+test('three edits and a deletion', async ({ page, device, language, t, capture }) => {
+  const { bread, mix, bake } = TEXT[language];
+  const { api } = await device.signIn({ path: null });
+  const buildVersion = (fields, ageHours) =>
+    buildChange(
+      'bread',
+      fields && createReferenceRecipe(BREAD_G, { name: bread, ...fields }),
+      new Date(Date.now() - ageHours * HOUR_MS),
+    );
+  await pushChanges(api, 'recipes', [
+    buildVersion({ method: `${mix}\n${bake} 180 °C`, sellingPricePerPieceMmk: 800 }, 1),
+    buildVersion({ method: `${mix}\n${bake} 190 °C`, sellingPricePerPieceMmk: 1250 }, 2),
+    buildVersion({ preservativeId: 'calcium_propionate', preservativePpm: 1500 }, 30),
+    buildVersion(null, 3),
+  ]);
+
+  await page.goto('/recipes/bread/conflict');
+  await expect(page.getByText(t('sync.conflict.deleted'), { exact: true })).toBeVisible();
+  await capture('sync-conflict-four-versions', { height: 2300 });
+});
+
 test('offline, then rejected', async ({ page, device, language, t, capture }) => {
   await signInWithSampleRecords(device, language);
   device.setApiReachable(false);
