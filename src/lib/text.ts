@@ -2,6 +2,7 @@ const MYANMAR_ZERO_CODE_POINT = 0x1040;
 // Zero-width spaces and joiners, bidirectional controls and the byte order mark. Burmese keyboards
 // insert the first; numbers copied from a contact list carry the second.
 const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const SURROGATE_PAIR_OR_UNSTORABLE = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\0\uD800-\uDFFF]/g;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -18,6 +19,13 @@ export function appendSuffix(text: string, suffix: string, maxLength: number): s
 
 export function removeInvisibleCharacters(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, '');
+}
+
+/** Replaces NUL and unpaired surrogates, which the server refuses, with U+FFFD. */
+export function replaceUnstorableCharacters(text: string): string {
+  return text.replace(SURROGATE_PAIR_OR_UNSTORABLE, (match) =>
+    match.length === 2 ? match : '\uFFFD',
+  );
 }
 
 export function isBlank(text: string): boolean {

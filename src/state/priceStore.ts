@@ -71,7 +71,10 @@ export function createPriceStore(dependencies: RecordStoreDependencies): PriceSt
   return {
     records,
     getPrices: () => buildPrices(records.state.getState().entries),
-    savePrice: (content) => replacePrice(content.ingredientKey, pickFields(content, PRICE_FIELDS)),
+    savePrice(content) {
+      const price = pickFields(content, PRICE_FIELDS);
+      replacePrice(price.ingredientKey, price);
+    },
     deletePrice: (ingredientKey) => replacePrice(ingredientKey, null),
   };
 }

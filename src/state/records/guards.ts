@@ -1,5 +1,7 @@
 // Structural checks for stored JSON. They run at start-up, which is why they do not use joi.
 
+import { replaceUnstorableCharacters } from '@/lib/text';
+
 export type Guard = (value: unknown) => boolean;
 
 /** One guard for every field of `T`, optional fields included. */
@@ -41,11 +43,11 @@ export function createObjectGuard<T>(fields: FieldGuards<T>): (value: unknown) =
     guards.every(([name, guard]) => guard((value as Record<string, unknown>)[name]));
 }
 
-/** Copies the defined properties of `source` that `fields` names. */
+/** Copies the defined properties of `source` that `fields` names, with text that can sync. */
 export function pickFields<T extends object>(source: T, fields: FieldGuards<T>): T {
-  const entries = Object.entries(source).filter(
-    ([name, value]) => name in fields && value !== undefined,
-  );
+  const entries = Object.entries(source)
+    .filter(([name, value]) => name in fields && value !== undefined)
+    .map(([name, value]) => [name, isString(value) ? replaceUnstorableCharacters(value) : value]);
   return Object.fromEntries(entries) as T;
 }
 
