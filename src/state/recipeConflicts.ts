@@ -1,7 +1,7 @@
 import type { RecipeContent } from '@/lib/recipe';
 
 import type { RecordStore } from './records/recordStore';
-import type { Revision } from './records/storedRecord';
+import { findVisibleRevision, listRevisionIds, type Revision } from './records/storedRecord';
 
 export type RecipeVersion = Revision<RecipeContent>;
 
@@ -35,9 +35,10 @@ export function keepAllVersions(
   const [first, ...others] = conflict.versions.filter((version) => version.content !== null);
   others.forEach(({ id, content }, index) => {
     // A copy takes its revision's id, so a repeat, here or on another device, adds no second copy.
-    if (content && !records.read(id)) {
-      records.save(id, { ...content, name: nameCopy(content.name, index + 2) }, []);
-    }
+    const copy = records.read(id);
+    if (!content || findVisibleRevision(copy)) return;
+    const name = nameCopy(content.name, index + 2);
+    records.save(id, { ...content, name }, listRevisionIds(copy));
   });
   keepVersion(records, conflict, first?.content ?? null);
 }

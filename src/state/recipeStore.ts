@@ -36,7 +36,8 @@ export interface RecipeActions {
   saveRecipe(base: Pick<SavedRecipe, 'id' | 'revisionId'>, content: RecipeContent): void;
   /** Sets `fields` on the current revision; an undefined value clears its field. */
   updateRecipe(id: string, fields: Partial<RecipeContent>): void;
-  deleteRecipe(id: string): void;
+  /** A revision outside `seenRevisionIds`, by default the current ones, remains as a conflict. */
+  deleteRecipe(id: string, seenRevisionIds?: readonly string[]): void;
 }
 
 export interface RecipeStore extends RecipeActions {
@@ -99,8 +100,8 @@ export function createRecipeStore(dependencies: RecordStoreDependencies): Recipe
       if (!recipe) throw new Error(`No recipe has id ${id}.`);
       records.save(id, pickRecipeContent({ ...recipe, ...fields }), [recipe.revisionId]);
     },
-    deleteRecipe(id) {
-      if (getRecipe(id)) records.save(id, null, listRevisionIds(records.read(id)));
+    deleteRecipe(id, seenRevisionIds = listRevisionIds(records.read(id))) {
+      if (getRecipe(id)) records.save(id, null, seenRevisionIds);
     },
   };
 }

@@ -104,6 +104,18 @@ test('a deletion also removes the draft of the recipe', async () => {
   expect(screen.queryByText('Not saved yet: Bun')).toBeNull();
 });
 
+test('an edit that arrives during the confirmation conflicts with the deletion', async () => {
+  const { user } = await openRecipe();
+  const [{ id }] = user.recipes.getSummaries();
+  await pressButton('Recipe options');
+  await pressButton('Delete');
+  act(() => user.recipes.updateRecipe(id, { yieldCount: 24 }));
+
+  await pressButton('Delete');
+
+  expect(user.recipes.getRecipe(id)).toMatchObject({ yieldCount: 24, syncState: 'conflict' });
+});
+
 test('a cancelled deletion keeps the recipe', async () => {
   const app = await openRecipe();
   await pressButton('Recipe options');

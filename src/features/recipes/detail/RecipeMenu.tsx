@@ -10,6 +10,7 @@ import { useTrySave } from '@/hooks/useTrySave';
 import { RECIPE_LIMITS, type Recipe } from '@/lib/recipe';
 import { appendSuffix } from '@/lib/text';
 import { useUserRuntime } from '@/runtime/hooks';
+import { listRevisionIds } from '@/state/records/storedRecord';
 import { ActionSheet } from '@/ui/ActionSheet';
 import { IconButton } from '@/ui/IconButton';
 import { useConfirm } from '@/ui/useConfirm';
@@ -18,7 +19,7 @@ import { useToast } from '@/ui/useToast';
 export function RecipeMenu({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();
   const { createRecipe, deleteRecipe } = useRecipeActions();
-  const { recipeDrafts } = useUserRuntime();
+  const { recipes, recipeDrafts } = useUserRuntime();
   const confirm = useConfirm();
   const showToast = useToast();
   const trySave = useTrySave();
@@ -37,13 +38,15 @@ export function RecipeMenu({ recipe }: { recipe: Recipe }): ReactNode {
   }
 
   async function confirmDeletion(): Promise<void> {
+    // Another phone's edit can arrive while the dialog is open.
+    const seenRevisionIds = listRevisionIds(recipes.records.read(recipe.id));
     const isConfirmed = await confirm({
       title: t('recipes.detail.deleteTitle'),
       message: t('recipes.detail.deleteMessage', { name: recipe.name }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && trySave(() => deleteRecipe(recipe.id))) {
+    if (isConfirmed && trySave(() => deleteRecipe(recipe.id, seenRevisionIds))) {
       recipeDrafts.setDraft(recipe.id, undefined);
       router.dismissTo('/');
       showToast({ message: t('recipes.detail.deleted') });
