@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from marshmallow import ValidationError
-from sqlalchemy import func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from montsaya.extensions import db
@@ -15,6 +15,9 @@ from montsaya.sync.serialization import COLLECTION_NAMES, create_revision, seria
 from montsaya.sync.versions import get_epoch, parse_counter
 
 RECORD_LIMITS = {RecordKind.RECIPE: 10_000, RecordKind.PRICE: 5_000}
+# Tombstones are never pruned, because a device that was offline would bring the record back.
+# This bound on an account's rows of one kind, tombstones included, is far above real use.
+ROW_LIMIT = 100_000
 
 Change = dict[str, Any]
 Result = dict[str, Any]
@@ -68,8 +71,9 @@ class RecordWriter:
     counter: SyncCounter
     epoch: str
     records_by_key: dict[str, SyncRecord]
-    # Counted on the first creation, because an edit does not need it.
+    # Counted on the first creation, because an edit does not need them.
     live_count: int | None = None
+    row_count: int | None = None
 
     def apply_change(self, change: Change | ValidationError) -> Result:
         if isinstance(change, ValidationError):
@@ -84,6 +88,9 @@ class RecordWriter:
         if was_deleted and not is_deleted and self.count_live() >= RECORD_LIMITS[self.kind]:
             message = f"An account holds at most {RECORD_LIMITS[self.kind]} {self.kind} records."
             return {"error": {"code": f"{self.kind}_limit", "message": message}}
+        if record is None and self.count_rows() >= ROW_LIMIT:
+            message = f"An account holds at most {ROW_LIMIT} {self.kind} records and tombstones."
+            return {"error": {"code": "row_limit", "message": message}}
         if self.live_count is not None:
             self.live_count += was_deleted - is_deleted
 
@@ -107,6 +114,7 @@ class RecordWriter:
         return merge_histories(self.kind, stored, pushed, is_base_current=is_base_current)
 
     def add_record(self, key: str) -> SyncRecord:
+        self.row_count = self.count_rows() + 1
         record = SyncRecord(user_id=self.counter.user_id, kind=self.kind, key=key, revisions=[])
         db.session.add(record)
         self.records_by_key[key] = record
@@ -114,10 +122,16 @@ class RecordWriter:
 
     def count_live(self) -> int:
         if self.live_count is None:
-            statement = select(func.count()).where(
-                SyncRecord.user_id == self.counter.user_id,
-                SyncRecord.kind == self.kind,
-                ~SyncRecord.is_deleted,
-            )
-            self.live_count = db.session.scalars(statement).one()
+            self.live_count = self.select_count(~SyncRecord.is_deleted)
         return self.live_count
+
+    def count_rows(self) -> int:
+        if self.row_count is None:
+            self.row_count = self.select_count()
+        return self.row_count
+
+    def select_count(self, *conditions: ColumnElement[bool]) -> int:
+        statement = select(func.count()).where(
+            SyncRecord.user_id == self.counter.user_id, SyncRecord.kind == self.kind, *conditions
+        )
+        return db.session.scalars(statement).one()

@@ -195,6 +195,22 @@ def test_deleted_recipe_does_not_count_towards_the_limit(user, original, monkeyp
     assert list_names(push_change(user, build_change(build_recipe(), key="new"))) == ["Milk bread"]
 
 
+def test_tombstones_count_towards_the_row_limit(user, monkeypatch):
+    monkeypatch.setattr(push, "ROW_LIMIT", 2)
+
+    results = push_changes(user, [build_change(None, key=key) for key in "abc"])
+
+    assert [result.get("error", {}).get("code") for result in results] == [None, None, "row_limit"]
+
+
+def test_edit_is_accepted_at_the_row_limit(user, original, monkeypatch):
+    monkeypatch.setattr(push, "ROW_LIMIT", 1)
+
+    record = push_change(user, build_change(build_recipe("Edited"), base=original))
+
+    assert list_names(record) == ["Edited"]
+
+
 def test_user_cannot_read_another_users_record(sign_in, original):
     assert pull_page(sign_in())["recipes"] == []
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-const KNOWN_CODES = ['recipe_limit', 'price_limit', 'payload_too_large'] as const;
+const KNOWN_CODES = ['recipe_limit', 'price_limit', 'row_limit', 'payload_too_large'] as const;
 
 /** Returns the function that explains a record's `rejectionCode`. */
 export function useRejectionReason(): (rejectionCode: string | undefined) => string {
