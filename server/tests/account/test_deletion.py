@@ -5,7 +5,9 @@ from montsaya.account.tasks import purge_account, purge_deleted_accounts
 from montsaya.auth.models import User
 from montsaya.extensions import db
 from montsaya.sync.models import SyncCounter, SyncRecord
+from tests.network import open_refusing_port
 from tests.sync.helpers import build_new_recipes, pull_page, push_changes
+from tests.workers import run_worker, wait_until
 
 
 @pytest.fixture
@@ -17,6 +19,16 @@ def deleted_user(user):
 
 def count_rows(model):
     return db.session.scalar(select(func.count()).select_from(model))
+
+
+def wait_for_purge_by_worker(app):
+    def is_purged():
+        with app.app_context():
+            return count_rows(SyncRecord) == 0
+
+    assert not is_purged()
+    with open_refusing_port() as port, run_worker(app, f"http://127.0.0.1:{port}"):
+        wait_until(is_purged)
 
 
 def test_another_device_gets_account_deleted(sign_in, user):
@@ -46,6 +58,21 @@ def test_purge_removes_the_users_rows(app, deleted_user):
         purge_account.run(str(deleted_user.id))
 
         assert (count_rows(SyncRecord), count_rows(SyncCounter)) == (0, 0)
+
+
+def test_worker_purges_the_account(app, deleted_user):
+    wait_for_purge_by_worker(app)
+
+
+def test_worker_runs_the_scheduled_purge_after_a_lost_task(app, user, monkeypatch):
+    monkeypatch.setattr("montsaya.account.routes.enqueue", lambda *args: None)
+    push_changes(user, build_new_recipes(3))
+    user.client.delete("/account")
+    celery = app.extensions["celery"]
+
+    celery.send_task(celery.conf.beat_schedule[purge_deleted_accounts.name]["task"])
+
+    wait_for_purge_by_worker(app)
 
 
 def test_refresh_after_the_purge_gets_account_deleted(app, client, deleted_user):

@@ -1,12 +1,8 @@
 """Real Celery workers, started from the production entry point, and a private Redis."""
 
 import json
-import subprocess
-import sys
-import time
 from contextlib import contextmanager
 from dataclasses import replace
-from pathlib import Path
 
 import pytest
 from redis import Redis, RedisError
@@ -18,26 +14,9 @@ from montsaya.questions.models import Question
 from montsaya.questions.tasks import retry_drafts
 from tests.network import open_hanging_port, open_refusing_port, run_http_stub
 from tests.questions.helpers import create_question, get_question, run_task
+from tests.workers import run_until_killed, run_worker, wait_until
 
-SERVER_DIRECTORY = Path(__file__).parents[2]
 COMPLETION = json.dumps({"choices": [{"finish_reason": "stop", "message": {"content": "Draft"}}]})
-WORKER_ARGUMENTS = ["-m", "celery", "--app", "montsaya.production:celery", "worker", "--pool=solo"]
-
-
-def wait_until(predicate, timeout_seconds=90):
-    deadline = time.monotonic() + timeout_seconds
-    while not predicate():
-        assert time.monotonic() < deadline, f"Timed out after {timeout_seconds} s."
-        time.sleep(0.1)
-
-
-@contextmanager
-def run_until_killed(arguments, **options):
-    with subprocess.Popen(arguments, **options) as process:
-        try:
-            yield
-        finally:
-            process.kill()
 
 
 def is_redis_ready(port):
@@ -54,24 +33,6 @@ def run_redis(port, directory):
     with run_until_killed(arguments, cwd=directory):
         wait_until(lambda: is_redis_ready(port))
         yield
-
-
-def run_worker(app, drafter_url):
-    settings = app.extensions["settings"]
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "REDIS_PREFIX": settings.redis_prefix,
-        "SECRET_KEY": "k" * 32,
-        # The worker sends no SMS.
-        "KANNEL_URL": drafter_url,
-        "KANNEL_USERNAME": "unused",
-        "KANNEL_PASSWORD": "unused",
-        "DRAFTER_URL": drafter_url,
-        "DRAFTER_MODEL": "test-model",
-    }
-    arguments = [sys.executable, *WORKER_ARGUMENTS]
-    return run_until_killed(arguments, cwd=SERVER_DIRECTORY, env=environment)
 
 
 def is_in_status(user, question_id, expected_status):
