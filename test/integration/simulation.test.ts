@@ -23,6 +23,6 @@ it.each(SEEDS)('three devices converge and lose no edit with seed %i', async (se
 
   const { states, ...faults } = await runSimulation({ seed, apiUrl, tokenPairs });
 
-  expect(faults).toEqual({ pendingKeys: [], lostEdits: [], resurrectedEdits: [] });
+  expect(faults).toEqual({ pendingKeys: [], lostEdits: [], lostChoices: [], resurrectedEdits: [] });
   expect(states).toEqual([states[0], states[0], states[0]]);
 });

@@ -1,6 +1,6 @@
 /**
  * What can happen to a device in one step. Each edit carries a unique marker in `method`, and
- * `history` records markers from what the user saw, independently of the protocol's ids.
+ * `history` records markers from what the user saw, independently of `replacedIds`.
  */
 import { keepAllVersions, keepVersion } from '@/state/recipeConflicts';
 import { SaveError } from '@/state/records/errors';
@@ -16,12 +16,23 @@ export function createHistory() {
     supersededMarkers: new Set(),
     /** Chosen in a conflict, which saves the same content again. */
     keptMarkers: new Set(),
+    /** Of those, the choices whose save succeeded. */
+    chosenMarkers: new Set(),
+    /** A choice ends only when the revision that it saved, not the original edit, is superseded. */
+    supersededChoiceMarkers: new Set(),
+    editRevisionIds: new Set(),
     markerCount: 0,
   };
 }
 
 export const listMarkers = (versions) => versions.flatMap(({ content }) => content?.method ?? []);
 const addAll = (set, markers) => markers.forEach((marker) => set.add(marker));
+
+function recordSuperseded(history, versions) {
+  const choices = versions.filter(({ id }) => !history.editRevisionIds.has(id));
+  addAll(history.supersededMarkers, listMarkers(versions));
+  addAll(history.supersededChoiceMarkers, listMarkers(choices));
+}
 
 function pickRecipe({ device, random }, syncState = undefined) {
   const { recipes } = device.client;
@@ -33,17 +44,19 @@ function pickRecipe({ device, random }, syncState = undefined) {
 
 function saveEdit({ device, history }, base) {
   const content = buildRecipeContent({ method: `edit-${++history.markerCount}` });
-  if (base) device.client.recipes.saveRecipe(base, content);
-  else device.client.recipes.createRecipe(content);
+  const { recipes } = device.client;
+  if (base) recipes.saveRecipe(base, content);
+  const id = base?.id ?? recipes.createRecipe(content);
+  history.editRevisionIds.add(recipes.getRecipe(id).revisionId);
   history.savedMarkers.add(content.method);
-  if (base) history.supersededMarkers.add(base.method);
+  if (base) recordSuperseded(history, [{ id: base.revisionId, content: base }]);
 }
 
 function deleteRecipe(step) {
   const recipe = pickRecipe(step);
   if (!recipe) return;
   step.device.client.recipes.deleteRecipe(recipe.id);
-  addAll(step.history.supersededMarkers, listMarkers(recipe.versions));
+  recordSuperseded(step.history, recipe.versions);
 }
 
 function keepOneVersion(step) {
@@ -51,11 +64,12 @@ function keepOneVersion(step) {
   if (!conflict) return;
   const kept = step.random.pick(conflict.versions);
   keepVersion(step.device.client.recipes.records, conflict, kept.content);
-  const discarded = listMarkers(conflict.versions).filter(
-    (marker) => marker !== kept.content?.method,
+  const discarded = conflict.versions.filter(
+    ({ content }) => content?.method !== kept.content?.method,
   );
-  addAll(step.history.supersededMarkers, discarded);
+  recordSuperseded(step.history, discarded);
   addAll(step.history.keptMarkers, listMarkers([kept]));
+  addAll(step.history.chosenMarkers, listMarkers([kept]));
 }
 
 function keepEveryVersion(step) {
@@ -63,6 +77,7 @@ function keepEveryVersion(step) {
   if (!conflict) return;
   addAll(step.history.keptMarkers, listMarkers(conflict.versions));
   keepAllVersions(step.device.client.recipes.records, conflict, (name) => name);
+  addAll(step.history.chosenMarkers, listMarkers(conflict.versions));
 }
 
 function changePrice({ device, random }) {

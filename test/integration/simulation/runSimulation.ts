@@ -53,6 +53,9 @@ export async function runSimulation({ seed, apiUrl, tokenPairs }) {
     lostEdits: [...savedMarkers].filter(
       (marker) => !finalMarkers.includes(marker) && !supersededMarkers.has(marker),
     ),
+    lostChoices: [...history.chosenMarkers].filter(
+      (marker) => !finalMarkers.includes(marker) && !history.supersededChoiceMarkers.has(marker),
+    ),
     resurrectedEdits: finalMarkers.filter(
       (marker) => supersededMarkers.has(marker) && !keptMarkers.has(marker),
     ),
