@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
   line: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
+    paddingVertical: spacing.md,
     marginVertical: -spacing.md,
     zIndex: 1,
   },
