@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildRecipeContent } from '@test/fixtures/records';
 import { pressButton } from '@test/interactions';
-import { renderApp } from '@test/renderApp';
+import { advanceTime, renderApp } from '@test/renderApp';
 
 async function openConfirmation() {
   const app = await renderApp({
@@ -38,4 +38,22 @@ it('deletes nothing offline, and says that a connection is needed', async () => 
 
   expect(screen.getByText(/needs a connection/)).toBeOnTheScreen();
   expect(user.storage.getAllKeys()).toContainEqual(expect.stringMatching(/^recipe\//));
+});
+
+it('keeps the data of another user who signs in before the response arrives', async () => {
+  const { runtime, services } = await openConfirmation();
+  const { auth, on } = services.fakeApi;
+  let respond;
+  on('DELETE /account', () => new Promise((resolve) => (respond = resolve)));
+  await pressButton('Delete for good');
+  await act(() => runtime.endSession('expired'));
+  const profile = { ...auth.profile, id: 'other-user', phone: '+959790000002' };
+  await act(() => runtime.signIn({ ...auth.issueTokens(), profile }));
+  const otherUser = runtime.currentUser.getState();
+  otherUser.storage.set('note', 'kept');
+
+  respond();
+  await advanceTime(100);
+
+  expect(otherUser.storage.getString('note')).toBe('kept');
 });

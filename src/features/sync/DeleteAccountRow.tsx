@@ -12,16 +12,20 @@ import { useToast } from '@/ui/useToast';
 
 export function DeleteAccountRow(): ReactNode {
   const { t } = useTranslation();
-  const { endSession } = useAppRuntime();
-  const { api } = useUserRuntime();
+  const { currentUser, endSession } = useAppRuntime();
+  const user = useUserRuntime();
   const confirm = useConfirm();
   const showToast = useToast();
   const getErrorMessage = useErrorMessage();
 
   const deletion = useMutation({
-    mutationFn: () => api.delete('/account'),
+    mutationFn: () => user.api.delete('/account'),
     // The phone is wiped only once the server has confirmed.
-    onSuccess: () => endSession('account_deleted'),
+    async onSuccess() {
+      // On a slow connection, another user can have signed in by now.
+      if (currentUser.getState()?.userId === user.userId) await endSession('account_deleted');
+      else user.wipe();
+    },
     onError(error) {
       const { code } = describeApiError(error);
       // A repeat after a lost response gets this code, and the session has then ended already.
