@@ -1,3 +1,4 @@
+import { buildPriceContent } from '@test/fixtures/records';
 import { createTestServices } from '@test/services/createTestServices';
 import { createErrorResponse } from '@test/services/fakeApi';
 import { refuseDeviceWrites } from '@test/services/faultyStorage';
@@ -92,6 +93,24 @@ test('a voluntary sign-out wipes the data', async () => {
   const { runtime, user } = await createSignedInRuntime();
 
   await runtime.endSession('signed_out');
+
+  expect(user.storage.getAllKeys()).toEqual([]);
+});
+
+test('a write after the wipe is not stored', async () => {
+  const { runtime, user } = await createSignedInRuntime();
+  await runtime.endSession('account_deleted');
+
+  user.prices.savePrice(buildPriceContent());
+
+  expect(user.storage.getAllKeys()).toEqual([]);
+});
+
+test('reference data that arrives after the wipe is not stored', async () => {
+  const { runtime, user, fakeApi } = await createSignedInRuntime();
+  fakeApi.on('GET /ingredients', () => runtime.endSession('signed_out').then(() => []));
+
+  await user.reference.refresh();
 
   expect(user.storage.getAllKeys()).toEqual([]);
 });

@@ -3,15 +3,18 @@ import type { i18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createPublicClient } from '@/api/client';
-import { createTokenManager, type SessionEndReason, type TokenPair } from '@/api/tokenManager';
-import type { Profile } from '@/api/types';
+import { createTokenManager, type SessionEndReason } from '@/api/tokenManager';
+import type { ApiSchemas, Profile } from '@/api/types';
 import { createI18n } from '@/i18n/createI18n';
 import type { Services, Unsubscribe } from '@/services/services';
+import { createLocalAccountStore, type LocalAccountStore } from '@/state/localAccountStore';
 import { createSessionStore, type Session } from '@/state/sessionStore';
 import { createSettingsStore, type Settings } from '@/state/settingsStore';
 
 import { createUserRuntime, type UserRuntime } from './createUserRuntime';
 import { startProfileSync } from './profileSync';
+import { transferUserData } from './transferUserData';
+import { openUserStorage } from './userStorage';
 
 /** The state that outlives a sign-out, and the session's life cycle. */
 export interface AppRuntime {
@@ -20,10 +23,11 @@ export interface AppRuntime {
   publicApi: AxiosInstance;
   settings: StoreApi<Settings>;
   session: StoreApi<Session>;
+  localAccounts: LocalAccountStore;
   currentUser: StoreApi<UserRuntime | null>;
   /** Starts the signed-in user's background work, and returns the function that stops it. */
   startUser(user: UserRuntime): Unsubscribe;
-  signIn(credentials: TokenPair & { profile: Profile }): Promise<void>;
+  signIn(response: ApiSchemas['VerifyResponse']): Promise<void>;
   acceptDisclaimer(): void;
   /** Every reason but `expired` also wipes the user's data from this phone. */
   endSession(reason: SessionEndReason | 'signed_out'): Promise<void>;
@@ -33,6 +37,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   const deviceStorage = services.openStorage('device');
   const settings = createSettingsStore(deviceStorage);
   const session = createSessionStore(deviceStorage);
+  const localAccounts = createLocalAccountStore(deviceStorage);
   const publicApi = createPublicClient(services);
 
   const i18n = createI18n(settings.getState().language);
@@ -61,6 +66,17 @@ export function createAppRuntime(services: Services): AppRuntime {
     return createUserRuntime(services, userId, tokens);
   }
 
+  /** The number's earlier account has another id after a database restore or a deletion. */
+  function resolvePreviousAccount(response: ApiSchemas['VerifyResponse']): void {
+    const { profile, previousAccountState } = response;
+    const previousUserId = localAccounts.getUserId(profile.phone);
+    if (previousUserId === undefined || previousUserId === profile.id) return;
+    if (previousAccountState === 'deleted') openUser(previousUserId).wipe();
+    if (previousAccountState === 'lost') {
+      transferUserData(openUser(previousUserId), openUserStorage(services, profile.id));
+    }
+  }
+
   function stopUser(): void {
     stopBackgroundWork.forEach((stop) => stop());
     stopBackgroundWork = [];
@@ -68,9 +84,13 @@ export function createAppRuntime(services: Services): AppRuntime {
 
   async function endSession(reason: SessionEndReason | 'signed_out'): Promise<void> {
     const user = currentUser.getState();
-    if (!user) return;
+    const { profile } = session.getState();
+    if (!user || !profile) return;
     stopUser();
-    if (reason !== 'expired') user.wipe();
+    if (reason !== 'expired') {
+      user.wipe();
+      localAccounts.setUserId(profile.phone, undefined);
+    }
     currentUser.setState(null, true);
     session.setState({ profile: null, endReason: reason === 'signed_out' ? null : reason });
 
@@ -87,6 +107,7 @@ export function createAppRuntime(services: Services): AppRuntime {
     publicApi,
     settings,
     session,
+    localAccounts,
     currentUser,
     endSession,
     startUser(user) {
@@ -96,9 +117,12 @@ export function createAppRuntime(services: Services): AppRuntime {
       ];
       return stopUser;
     },
-    async signIn({ profile, ...tokenPair }) {
+    async signIn(response) {
+      const { profile } = response;
+      resolvePreviousAccount(response);
+      localAccounts.setUserId(profile.phone, profile.id);
       const user = openUser(profile.id);
-      await user.tokens.setTokens(tokenPair);
+      await user.tokens.setTokens(response);
       session.setState({ profile, endReason: null });
       currentUser.setState(user, true);
     },

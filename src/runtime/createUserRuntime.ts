@@ -24,6 +24,8 @@ import { createReferenceStore, type ReferenceStore } from '@/state/referenceStor
 import { createWeighingStore, type WeighingStore } from '@/state/weighingStore';
 import { createSyncEngine, type SyncEngine } from '@/sync/syncEngine';
 
+import { openUserStorage } from './userStorage';
+
 /** The stores and clients of one signed-in user. */
 export interface UserRuntime {
   userId: string;
@@ -53,7 +55,7 @@ export function createUserRuntime(
   userId: string,
   tokens: TokenManager,
 ): UserRuntime {
-  const storage = services.openStorage(`user.${userId}`);
+  const storage = openUserStorage(services, userId);
   const api = createAuthorizedClient(services, tokens);
   const queryClient = createQueryClient();
   const recordDependencies = { storage, now: services.now, createId: services.createId };
@@ -116,7 +118,7 @@ export function createUserRuntime(
     },
     wipe() {
       chapterDownloads.wipe();
-      storage.clearAll();
+      storage.wipe();
     },
   };
 }

@@ -39,3 +39,7 @@ export function writeCheckpoint(storage: KeyValueStorage, checkpoint: Checkpoint
     throw new SaveError('storage_full', 'Storage refused the sync checkpoint.', { cause });
   }
 }
+
+export function removeCheckpoint(storage: KeyValueStorage): void {
+  storage.remove(CHECKPOINT_KEY);
+}

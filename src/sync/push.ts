@@ -31,6 +31,16 @@ export async function pushChanges(context: SyncContext, includeRejected: boolean
   }
 }
 
+/** Queues every record as one that the server has never seen. */
+export function queueAsNew(store: SyncedStore): void {
+  const updates = new Map<string, StoredRecord<unknown>>();
+  for (const key of store.state.getState().entries.keys()) {
+    const record = store.read(key);
+    if (record) updates.set(key, { ...record, baseVersion: null, isPending: true });
+  }
+  store.write(updates);
+}
+
 function* readQueue(store: SyncedStore, includeRejected: boolean): Generator<QueuedChange> {
   for (const { key, isPending } of store.state.getState().entries.values()) {
     const record = isPending ? store.read(key) : undefined;

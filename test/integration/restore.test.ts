@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process';
 
+import { createAppRuntime } from '@/runtime/createAppRuntime';
 import { buildPriceContent, buildRecipeContent } from '@test/fixtures/records';
+import { createTestServices } from '@test/services/createTestServices';
 
 import { createBackend } from './support/backend';
-import { signInClient } from './support/client';
+import { sendOverHttp, signInClient } from './support/client';
 
 let backend;
 let apiUrl;
@@ -86,4 +88,34 @@ it('offers a conflict when the restored version was edited in the meantime', asy
   await syncInOrder(author);
 
   expect(listYields(author, id)).toEqual([30, 20]);
+});
+
+async function signInWithCode(runtime, phone) {
+  const request = { phone, language: 'my' };
+  const [code] = await Promise.all([
+    backend.waitForSignInCode(),
+    runtime.publicApi.post('/auth/code', request),
+  ]);
+  const body = { ...request, code, previousUserId: runtime.localAccounts.getUserId(phone) };
+  await runtime.signIn((await runtime.publicApi.post('/auth/verify', body)).data);
+  return runtime.currentUser.getState();
+}
+
+it('gets back the recipes of an account that was created after the backup', async () => {
+  const restoreBackup = createBackup();
+  const services = { ...createTestServices(), apiBaseUrl: apiUrl, httpAdapter: sendOverHttp };
+  const runtime = createAppRuntime(services);
+  const lostUser = await signInWithCode(runtime, '+959791234567');
+  lostUser.recipes.createRecipe(buildRecipeContent({ name: 'After the backup' }));
+  await syncInOrder(lostUser);
+
+  await restoreBackup();
+  await expect(lostUser.api.get('/profile')).rejects.toThrow('401');
+  const newUser = await signInWithCode(runtime, '+959791234567');
+  await syncInOrder(newUser);
+
+  const { data } = await newUser.api.get('/sync/pull');
+  expect(data.recipes.map(({ revisions }) => revisions[0].content.name)).toEqual([
+    'After the backup',
+  ]);
 });

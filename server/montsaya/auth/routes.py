@@ -6,7 +6,7 @@ from montsaya.auth import codes, schemas, sessions
 from montsaya.auth.guards import get_current_user, require_user
 from montsaya.auth.models import User
 from montsaya.auth.tokens import TokenPair
-from montsaya.auth.users import get_or_create_user
+from montsaya.auth.users import get_or_create_user, get_previous_account_state
 from montsaya.clock import get_now
 from montsaya.extensions import db, limiter
 
@@ -39,7 +39,11 @@ def verify_code(body: dict[str, Any]) -> dict[str, Any]:
     """Exchange a code for tokens. A first sign-in creates the profile."""
     codes.consume_code(body["phone"], body["code"])
     user = get_or_create_user(body["phone"], body["language"])
-    return {**asdict(sessions.start_session(user)), "profile": user}
+    return {
+        **asdict(sessions.start_session(user)),
+        "profile": user,
+        "previous_account_state": get_previous_account_state(body.get("previous_user_id")),
+    }
 
 
 @blueprint.post("/auth/refresh")

@@ -6,6 +6,7 @@ from phonenumbers import normalize_digits_only
 from montsaya.auth.codes import CODE_LENGTH
 from montsaya.auth.models import Language, Role
 from montsaya.auth.phone_numbers import normalize_phone_number
+from montsaya.auth.users import PreviousAccountState
 from montsaya.errors import ApiError
 from montsaya.schemas import CamelCaseSchema, Text
 
@@ -36,6 +37,9 @@ class Digits(Text):
 
 class VerifyRequestSchema(CodeRequestSchema):
     code = Digits(required=True, validate=validate.Length(equal=CODE_LENGTH))
+    previous_user_id = fields.UUID(
+        metadata={"description": "The id under which the device holds data for this number."}
+    )
 
 
 class RefreshTokenRequestSchema(CamelCaseSchema):
@@ -65,3 +69,10 @@ class TokenPairSchema(CamelCaseSchema):
 
 class VerifyResponseSchema(TokenPairSchema):
     profile = fields.Nested(ProfileSchema, required=True)
+    previous_account_state = fields.Enum(
+        PreviousAccountState,
+        by_value=fields.String,
+        required=True,
+        allow_none=True,
+        metadata={"description": "Null when previousUserId is absent or names an active account."},
+    )

@@ -1,8 +1,26 @@
+import uuid
+from enum import StrEnum
+
 from sqlalchemy.dialects.postgresql import insert
 
 from montsaya.auth.models import Language, Role, User
 from montsaya.auth.signals import role_changed
 from montsaya.extensions import db
+
+
+class PreviousAccountState(StrEnum):
+    DELETED = "deleted"
+    # A deleted account keeps its row, so only a database restore removes one.
+    LOST = "lost"
+
+
+def get_previous_account_state(user_id: uuid.UUID | None) -> PreviousAccountState | None:
+    if user_id is None:
+        return None
+    user = db.session.get(User, user_id)
+    if user is None:
+        return PreviousAccountState.LOST
+    return PreviousAccountState.DELETED if user.deleted_at else None
 
 
 def get_or_create_user(phone: str, language: Language = Language.BURMESE) -> User:

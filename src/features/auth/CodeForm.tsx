@@ -34,7 +34,7 @@ interface CodeFormProps {
 
 export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
   const { t } = useTranslation();
-  const { publicApi, settings, signIn } = useAppRuntime();
+  const { publicApi, settings, localAccounts, signIn } = useAppRuntime();
   const { formatNumber } = useFormatter();
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
@@ -47,7 +47,8 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
   const verifyCode = useMutation({
     async mutationFn(code: string) {
       const { language } = settings.getState();
-      const { data } = await publicApi.post('/auth/verify', { phone, code, language });
+      const body = { phone, code, language, previousUserId: localAccounts.getUserId(phone) };
+      const { data } = await publicApi.post('/auth/verify', body);
       await signIn(data);
     },
   });

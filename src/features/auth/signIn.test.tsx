@@ -93,6 +93,15 @@ describe('code', () => {
     });
   });
 
+  test("the request names the number's account on this phone", async () => {
+    const { fakeApi, runtime } = await renderCodeScreen();
+    runtime.localAccounts.setUserId('+959791234567', 'previous-id');
+
+    await typeText('Verification code', '123456');
+
+    expect(fakeApi.getRequests('POST /auth/verify')[0].body.previousUserId).toBe('previous-id');
+  });
+
   test('a wrong code shows the tries left', async () => {
     const { fakeApi } = await renderCodeScreen();
     fakeApi.on('POST /auth/verify', () =>
