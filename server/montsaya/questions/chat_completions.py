@@ -30,6 +30,9 @@ SYSTEM_PROMPT = (
 )
 # A shorter remainder of a section explains nothing.
 MIN_EXCERPT_LENGTH = 200
+# Model servers parse control tokens such as <|im_end|> and [/INST] inside a message's content,
+# even within a JSON string. Full-width brackets read the same and start no control token.
+FULL_WIDTH_BRACKETS = str.maketrans("<[", "\uff1c\uff3b")
 
 
 class ChatCompletionsSettings(BaseSettings):
@@ -115,7 +118,8 @@ def create_prompt(request: DraftRequest, max_length: int) -> str:
             break
         excerpts.append(f"{section.title}\n{section.text}"[:remaining_length])
         remaining_length -= len(excerpts[-1])
-    prompt = {"sections": excerpts, "topic": request.topic, "question": request.text}
+    question = request.text.translate(FULL_WIDTH_BRACKETS)
+    prompt = {"sections": excerpts, "topic": request.topic, "question": question}
     return json.dumps(prompt, ensure_ascii=False)
 
 
