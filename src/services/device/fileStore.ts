@@ -8,6 +8,10 @@ export const deviceFileStore: FileStore = {
     const file = new File(Paths.document, path);
     file.parentDirectory.create({ intermediates: true, idempotent: true });
     file.write(content);
+    // Android writes bytes with one FileChannel.write, which stops short on a full disk silently.
+    if (typeof content !== 'string' && file.size !== content.byteLength) {
+      throw new Error(`File ${path} has ${file.size} of ${content.byteLength} bytes.`);
+    }
   },
   async readText(path) {
     return new File(Paths.document, path).text();
