@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { exercises as exerciseTexts } from '../i18n/en/practice.json';
-import { EXERCISE_KINDS, generateExercise, getNextKind, isCorrectAnswer } from './exercises';
+import { EXERCISE_KINDS, generateExercise, getNextKind, gradeAnswer } from './exercises';
 
 const randomValues = fc.array(fc.integer({ min: 0, max: 999 }), { minLength: 3, maxLength: 3 });
 
@@ -45,19 +45,24 @@ test.each(EXERCISE_KINDS)('the working of a %s exercise, as shown, gives its ans
       const shownExpression = expression.replace(/{{(\w+)}}/g, (_, name) =>
         exercise.values[name].toFixed(2),
       );
-      return isCorrectAnswer(exercise, evaluateExpression(shownExpression));
+      return gradeAnswer(exercise, evaluateExpression(shownExpression)) === 'correct';
     }),
     { seed: 1, numRuns: 500 },
   );
 });
 
 test.each([
-  [8.6, true],
-  [8.5714, true],
-  [8.5, false],
-  [9, false],
-])('for an answer of 8.6, %p is correct: %p', (givenAnswer, expected) => {
-  expect(isCorrectAnswer({ answer: 8.6, decimals: 1 }, givenAnswer)).toBe(expected);
+  [8.5714, 8.6, 'correct'],
+  [8.5714, 8.57, 'correct'],
+  [8.547, 8.55, 'correct'],
+  [56.25, 56.3, 'correct'],
+  [56.25, 56.2, 'correct'],
+  [8.5714, 8.5, 'misrounded'],
+  [8.5714, 9, 'misrounded'],
+  [8.5714, 8.7, 'incorrect'],
+  [60, 60.1, 'incorrect'],
+])('for an exact answer of %p to one decimal, %p is %s', (exactAnswer, givenAnswer, expected) => {
+  expect(gradeAnswer({ exactAnswer, decimals: 1 }, givenAnswer)).toBe(expected);
 });
 
 test('a topic cycles through its own kinds', () => {

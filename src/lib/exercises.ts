@@ -2,7 +2,7 @@ import { calculateExactBakersPercents } from './bakersPercent';
 import { calculateBakingLoss } from './bakingLoss';
 import type { BookSection } from './bookSections';
 import { calculateDoseG, calculatePpm } from './preservativeDose';
-import { removeBinaryError, roundHalfUp } from './rounding';
+import { removeBinaryError, roundDown, roundHalfUp } from './rounding';
 import { calculateScaleFactor, scaleWeight } from './scaling';
 
 export const EXERCISE_TOPICS = ['bakersPercent', 'scaling', 'bakingLoss', 'ppm'] as const;
@@ -24,13 +24,15 @@ export interface Exercise {
   values: Record<string, number>;
   /** Rounded to `decimals`. */
   answer: number;
+  exactAnswer: number;
   decimals: number;
   unit: 'g' | '%' | 'ppm';
 }
 
 /** Returns a number from 0 up to but excluding 1, as `Math.random` does. */
 type Random = () => number;
-type Problem = Omit<Exercise, 'kind' | 'topic'>;
+/** Its `answer` is not yet rounded. */
+type Problem = Omit<Exercise, 'kind' | 'topic' | 'exactAnswer'>;
 
 function pickNumber(random: Random, min: number, max: number, step: number): number {
   const stepCount = Math.round((max - min) / step) + 1;
@@ -149,7 +151,8 @@ export const EXERCISE_KINDS = Object.keys(GENERATORS) as ExerciseKind[];
 export function generateExercise(kind: ExerciseKind, random: Random): Exercise {
   const { topic, generate } = GENERATORS[kind];
   const problem = generate(random);
-  return { ...problem, kind, topic, answer: roundHalfUp(problem.answer, problem.decimals) };
+  const answer = roundHalfUp(problem.answer, problem.decimals);
+  return { ...problem, kind, topic, answer, exactAnswer: problem.answer };
 }
 
 /** Cycles through the kinds of `topic`, or through every kind when `topic` is null. */
@@ -162,7 +165,19 @@ export function getNextKind(
   return kinds[(previousIndex + 1) % kinds.length] ?? 'hydration';
 }
 
-/** An answer with more decimals than the exercise asks for is rounded first. */
-export function isCorrectAnswer({ answer, decimals }: Exercise, givenAnswer: number): boolean {
-  return roundHalfUp(givenAnswer, decimals) === answer;
+/** `misrounded`: the exact answer was cut off, or rounded to one decimal too few. */
+export type AnswerGrade = 'correct' | 'misrounded' | 'incorrect';
+
+export function gradeAnswer({ exactAnswer, decimals }: Exercise, givenAnswer: number): AnswerGrade {
+  const isSameWhenRounded =
+    roundHalfUp(givenAnswer, decimals) === roundHalfUp(exactAnswer, decimals);
+  // 8.55 is a right answer for 8.547, although the two round to 8.6 and 8.5.
+  const errorInLastDecimal = Math.abs(givenAnswer - exactAnswer) * 10 ** decimals;
+  if (isSameWhenRounded || roundHalfUp(errorInLastDecimal, 6) <= 0.5) return 'correct';
+
+  const misroundedAnswers = [
+    roundDown(exactAnswer, decimals),
+    roundHalfUp(exactAnswer, decimals - 1),
+  ];
+  return misroundedAnswers.includes(givenAnswer) ? 'misrounded' : 'incorrect';
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openBookSection } from '@/features/learn/openBookSection';
-import { TOPIC_SECTIONS, type Exercise } from '@/lib/exercises';
+import { TOPIC_SECTIONS, type AnswerGrade, type Exercise } from '@/lib/exercises';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
@@ -13,12 +13,13 @@ import { Text } from '@/ui/Text';
 
 import { useExerciseText } from './useExerciseText';
 
-export type ExerciseOutcome = 'correct' | 'incorrect' | 'revealed';
+export type ExerciseOutcome = AnswerGrade | 'revealed';
 
 const APPEARANCES = {
-  correct: { tone: 'success', expression: 'welcome' },
-  incorrect: { tone: 'warning', expression: 'worried' },
-  revealed: { tone: 'info', expression: 'thinking' },
+  correct: { tone: 'success', expression: 'welcome', messageKey: 'answerIs' },
+  misrounded: { tone: 'info', expression: 'thinking', messageKey: 'comparison' },
+  incorrect: { tone: 'warning', expression: 'worried', messageKey: 'comparison' },
+  revealed: { tone: 'info', expression: 'thinking', messageKey: 'answerIs' },
 } as const;
 
 interface ExerciseSolutionProps {
@@ -34,7 +35,7 @@ export function ExerciseSolution({
 }: ExerciseSolutionProps): ReactNode {
   const { t } = useTranslation();
   const { rule, steps, answer } = useExerciseText(exercise);
-  const { tone, expression } = APPEARANCES[outcome];
+  const { tone, expression, messageKey } = APPEARANCES[outcome];
   const { chapterId, section } = TOPIC_SECTIONS[exercise.topic];
   return (
     <>
@@ -42,10 +43,7 @@ export function ExerciseSolution({
         tone={tone}
         leading={<Mascot expression={expression} size={48} />}
         title={t(`practice.outcome.${outcome}`)}
-        message={t(outcome === 'incorrect' ? 'practice.comparison' : 'practice.answerIs', {
-          answer,
-          typedAnswer,
-        })}
+        message={t(`practice.${messageKey}`, { answer, typedAnswer })}
       />
       <Card testID="exercise-working">
         <Text role="heading" variant="label" tone="secondary">

@@ -32,6 +32,12 @@ test('a wrong answer shows the right one and the working', async () => {
   expect(screen.getByText('210 ÷ 400 × 100 = 52.5%')).toBeOnTheScreen();
 });
 
+test('an answer with too few decimals names the rounding as the cause', async () => {
+  await submitAnswer('၅၃');
+
+  expect(screen.getByText('Almost: check the rounding')).toBeOnTheScreen();
+});
+
 test('text that is not a number shows an error and does not count', async () => {
   await submitAnswer('abc');
 

@@ -11,7 +11,7 @@ import {
   EXERCISE_TOPICS,
   generateExercise,
   getNextKind,
-  isCorrectAnswer,
+  gradeAnswer,
   type ExerciseTopic,
 } from '@/lib/exercises';
 import { Button } from '@/ui/Button';
@@ -58,9 +58,7 @@ export function PracticeScreen(): ReactNode {
     reset();
   }
 
-  const checkAnswer = handleSubmit(({ answer }) =>
-    finishExercise(isCorrectAnswer(exercise, answer) ? 'correct' : 'incorrect'),
-  );
+  const checkAnswer = handleSubmit(({ answer }) => finishExercise(gradeAnswer(exercise, answer)));
   const score = t('practice.score', {
     correctCount: formatNumber(outcomes.filter((outcome) => outcome === 'correct').length),
     exerciseCount: formatNumber(outcomes.length),
