@@ -105,6 +105,10 @@ test('suppliers', async ({ page, device, t, capture }) => {
   await page.reload();
   await page.getByTestId('supplier-card').first().waitFor();
   await capture('suppliers-list');
+  await page.getByTestId('city-filter').click();
+  await capture('suppliers-cities');
+  await page.getByRole('radio', { name: SUPPLIERS[0].city }).click();
+  await capture('suppliers-filtered');
   await page.getByTestId('supplier-card').first().click();
   await page.getByText(t('suppliers.products')).waitFor();
   await capture('suppliers-detail');

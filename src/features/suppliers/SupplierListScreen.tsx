@@ -4,25 +4,32 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RequestErrorState } from '@/features/reference/RequestErrorState';
+import { useFormatter } from '@/hooks/useFormatter';
 import { SUPPLIER_CATEGORIES } from '@/lib/content';
 import { useProfile } from '@/runtime/hooks';
+import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
 import { ListSkeleton } from '@/ui/ListSkeleton';
+import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
 import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
 
 import { CATEGORY_ICONS } from './CategoryBadges';
-import { EMPTY_FILTER, filterSuppliers, listCities } from './filterSuppliers';
+import { CitySheet } from './CitySheet';
+import { EMPTY_FILTER, filterSuppliers } from './filterSuppliers';
 import { SupplierCard } from './SupplierCard';
 import { useSuppliers } from './useSuppliers';
 
 export function SupplierListScreen(): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
   const suppliersQuery = useSuppliers();
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [isChoosingCity, setIsChoosingCity] = useState(false);
   const suppliers = suppliersQuery.data;
 
   if (!suppliers?.length) {
@@ -37,7 +44,7 @@ export function SupplierListScreen(): ReactNode {
     );
   }
 
-  const cityOptions = listCities(suppliers).map((city) => ({ value: city, label: city }));
+  const matches = filterSuppliers(suppliers, filter);
   const categoryOptions = SUPPLIER_CATEGORIES.map((category) => ({
     value: category,
     label: t(`suppliers.category.${category}`),
@@ -55,16 +62,18 @@ export function SupplierListScreen(): ReactNode {
             value={filter.query}
             onChangeText={(query) => setFilter({ ...filter, query })}
           />
-          <ChipGroup
-            layout="scroll"
-            accessibilityLabel={t('suppliers.city')}
-            options={[
-              { value: null, label: t('suppliers.allCities'), icon: MapPin },
-              ...cityOptions,
-            ]}
-            value={filter.city}
-            onChange={(city) => setFilter({ ...filter, city })}
-          />
+          <Row justify="space-between">
+            <Chip
+              testID="city-filter"
+              icon={MapPin}
+              label={filter.city?.name ?? t('suppliers.allCities')}
+              selected={filter.city !== null}
+              onPress={() => setIsChoosingCity(true)}
+            />
+            <Text variant="caption" tone="secondary" aria-live="polite">
+              {t('suppliers.matchCount', { number: formatNumber(matches.length) })}
+            </Text>
+          </Row>
           <ChipGroup
             layout="scroll"
             accessibilityLabel={t('suppliers.categoryLabel')}
@@ -76,8 +85,8 @@ export function SupplierListScreen(): ReactNode {
       }
     >
       <List
-        key={`${filter.city} ${filter.category}`}
-        data={filterSuppliers(suppliers, filter)}
+        key={`${filter.city?.key} ${filter.category} ${filter.query}`}
+        data={matches}
         keyExtractor={(supplier) => supplier.id}
         renderItem={({ item }) => <SupplierCard supplier={item} />}
         ListEmptyComponent={
@@ -88,6 +97,14 @@ export function SupplierListScreen(): ReactNode {
           />
         }
       />
+      {isChoosingCity && (
+        <CitySheet
+          suppliers={suppliers}
+          value={filter.city}
+          onChange={(city) => setFilter({ ...filter, city })}
+          onClose={() => setIsChoosingCity(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -18,6 +18,13 @@ async function renderDirectory({
   services.setOnline(isOnline);
   await renderApp({ url, services });
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  return services;
+}
+
+async function chooseCity(name) {
+  await pressButton('All cities');
+  await typeText('Search for a city', name);
+  await pressControl('radio', new RegExp(`^${name}`));
 }
 
 beforeEach(() => {
@@ -27,10 +34,31 @@ beforeEach(() => {
 test('the city and category filters combine', async () => {
   await renderDirectory();
 
-  await pressControl('radio', 'ရန်ကုန်');
+  await chooseCity('ရန်ကုန်');
   await pressControl('radio', 'Packaging');
 
   expect(screen.getByTestId('supplier-card')).toHaveTextContent(/^Sample Boxes/);
+});
+
+test('the last of 200 cities narrows a directory of 2,000 suppliers', async () => {
+  const suppliers = Array.from({ length: 2000 }, (_, index) => ({
+    ...SUPPLIERS[0],
+    id: `supplier-${index}`,
+    city: `Town ${index % 200}`,
+  }));
+  await renderDirectory({ suppliers });
+
+  await chooseCity('Town 199');
+
+  expect(screen.getByText('10 found')).toBeOnTheScreen();
+});
+
+test('opening a supplier does not fetch the directory again', async () => {
+  const services = await renderDirectory();
+
+  await pressText('Sample Boxes');
+
+  expect(services.fakeApi.getRequests('GET /suppliers')).toHaveLength(1);
 });
 
 test('search finds a supplier by product', async () => {
@@ -43,7 +71,7 @@ test('search finds a supplier by product', async () => {
 
 test('filters that match nothing can be cleared with one press', async () => {
   await renderDirectory();
-  await pressControl('radio', 'ရန်ကုန်');
+  await chooseCity('ရန်ကုန်');
   await pressControl('radio', 'Dairy');
 
   await pressButton('Show all suppliers');
