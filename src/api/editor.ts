@@ -23,17 +23,22 @@ export async function fetchRecords(
   return (await api.get<EditorRecord[]>(`/editor/${collection}`)).data;
 }
 
-/** Creates a record without `base`. With it, fails with `stale_version` if `base` is outdated. */
+/**
+ * Creates the record if `baseVersion` is undefined; a retry with the same `id` creates no second
+ * one. Fails with `stale_version` if the record has changed since.
+ */
 export async function saveRecord(
   api: AxiosInstance,
   collection: EditorCollection,
+  id: string,
+  baseVersion: number | undefined,
   values: Record<string, unknown>,
-  base: EditorRecord | undefined,
 ): Promise<EditorRecord> {
   const path = `/editor/${collection}`;
-  const response = base
-    ? await api.put<EditorRecord>(`${path}/${base.id}`, { ...values, version: base.version })
-    : await api.post<EditorRecord>(path, values);
+  const response =
+    baseVersion === undefined
+      ? await api.post<EditorRecord>(path, { ...values, id })
+      : await api.put<EditorRecord>(`${path}/${id}`, { ...values, version: baseVersion });
   return response.data;
 }
 

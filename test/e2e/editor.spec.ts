@@ -95,6 +95,29 @@ test("a stale edit is merged with a colleague's change", async ({ page, device }
   await api.post(`/editor/suppliers/${id}/archive`);
 });
 
+test('saving again after a lost response creates one supplier', async ({ page, device }) => {
+  const { api } = await device.signIn({ role: 'editor', path: '/editor/suppliers/new' });
+  await page.getByLabel('Name', { exact: true }).fill(SUPPLIER.name);
+  await page.getByLabel('City').fill('Dawei');
+  await page.getByLabel('Phone number').fill(SUPPLIER.contact);
+  await page.getByRole('checkbox', { name: 'Flour' }).click();
+  await page.getByLabel('Products').fill(SUPPLIER.products);
+  await page.route(`${device.apiUrl}/editor/suppliers`, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Offline — try again')).toBeVisible();
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page).toHaveURL(/\/editor\/suppliers$/);
+  const suppliers = await (await api.get('/suppliers?city=Dawei')).json();
+  expect(suppliers).toHaveLength(1);
+  await api.post(`/editor/suppliers/${suppliers[0].id}/archive`);
+});
+
 test('an uploaded image appears in the preview of a chapter', async ({ page, device }) => {
   await device.signIn({ role: 'editor', path: '/editor/chapters/new' });
 

@@ -1,5 +1,6 @@
 """The editor's routes. Every collection gets the same ones from `register_collection`."""
 
+import uuid
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Any
@@ -64,6 +65,9 @@ COLLECTIONS = [
 
 def register_collection(collection: Collection) -> None:
     model, record_schema = collection.model, collection.record_schema
+    create_schema = type(
+        f"{model.__name__}CreateSchema", (schemas.NewIdField, collection.input_schema), {}
+    )
     update_schema = type(
         f"{model.__name__}UpdateSchema", (schemas.VersionField, collection.input_schema), {}
     )
@@ -85,12 +89,13 @@ def register_collection(collection: Collection) -> None:
         return records.list_records(model)
 
     @add_route("POST", "")
-    @blueprint.arguments(collection.input_schema)
+    @blueprint.arguments(create_schema)
     @blueprint.response(201, record_schema)
     def create_record(values: dict[str, Any]) -> ContentRecord:
-        """Add a record at the end."""
+        """Add a record at the end. A repeated `id` is an update based on version 1."""
+        record_id = str(values.pop("id", uuid.uuid4()))
         collection.check_values(values)
-        return records.create_record(model, values)
+        return records.create_record(model, record_id, values)
 
     @add_route("PUT", "/<content_id:record_id>")
     @blueprint.arguments(update_schema)

@@ -41,9 +41,12 @@ def apply_values(record: ContentRecord, values: dict[str, Any]) -> bool:
     return bool(changes)
 
 
-def create_record(model: type[Record], values: dict[str, Any]) -> Record:
+def create_record(model: type[Record], record_id: str, values: dict[str, Any]) -> Record:
+    """A repeat after a lost response updates the record that the first request created."""
+    if db.session.scalar(select(model.id).where(model.id == record_id)):
+        return update_record(model, record_id, 1, values)
     last_order = db.session.scalar(select(func.max(model.order))) or 0
-    record = model(**values, order=last_order + 1, edited_at=get_now())
+    record = model(**values, id=record_id, order=last_order + 1, edited_at=get_now())
     db.session.add(record)
     commit_unless_duplicate()
     return record

@@ -37,6 +37,10 @@ class VersionField(CamelCaseSchema):
     )
 
 
+class NewIdField(CamelCaseSchema):
+    id = fields.UUID(metadata={"description": "Repeating an id creates no second record."})
+
+
 class IngredientInputSchema(CamelCaseSchema):
     name_my = create_text_field(NAME_LENGTH)
     name_en = create_text_field(NAME_LENGTH)

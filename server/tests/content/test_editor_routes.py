@@ -7,6 +7,8 @@ from tests.concurrency import run_concurrently
 from tests.content.samples import BODIES, get_ids, get_record, post_record, put_record
 from tests.images import create_image
 
+RECORD_ID = "7d4a1c52-0b6e-4f0a-9a53-2f6c8e1d9b70"
+
 
 def upload_image(editor, data):
     return editor.client.post("/editor/images", json={"data": base64.b64encode(data).decode()})
@@ -46,6 +48,39 @@ def test_restored_record_reaches_users_again(user, editor):
     editor.client.post(f"/editor/suppliers/{record_id}/restore")
 
     assert get_ids(user.client.get("/suppliers")) == [record_id]
+
+
+@pytest.mark.parametrize("collection", BODIES)
+def test_repeated_create_stores_one_record(editor, collection):
+    post_record(editor, collection, id=RECORD_ID)
+
+    response = post_record(editor, collection, id=RECORD_ID)
+
+    assert response.status_code == 201
+    assert get_ids(editor.client.get(f"/editor/{collection}")) == [RECORD_ID]
+
+
+def test_concurrent_repeats_of_a_create_store_one_record(editor):
+    run_concurrently(lambda: post_record(editor, "suppliers", id=RECORD_ID), 10)
+
+    assert get_ids(editor.client.get("/editor/suppliers")) == [RECORD_ID]
+
+
+def test_repeated_create_stores_corrected_values(editor):
+    post_record(editor, "chapters", id=RECORD_ID, titleEn="Wheet")
+
+    post_record(editor, "chapters", id=RECORD_ID, titleEn="Wheat")
+
+    assert get_record(editor, "/chapters", RECORD_ID)["titleEn"] == "Wheat"
+
+
+def test_repeated_create_does_not_overwrite_a_later_update(editor):
+    chapter = post_record(editor, "chapters", id=RECORD_ID).json
+    put_record(editor, "chapters", chapter, titleEn="Wheat")
+
+    response = post_record(editor, "chapters", id=RECORD_ID)
+
+    assert (response.status_code, response.json["code"]) == (409, "stale_version")
 
 
 def test_update_raises_version(editor):

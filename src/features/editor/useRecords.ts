@@ -38,12 +38,13 @@ function useApplyChange(collection: EditorCollection): (changedRecords: EditorRe
 
 export function useSaveRecord(
   collection: EditorCollection,
-  base: EditorRecord | undefined,
+  recordId: string,
+  baseVersion: number | undefined,
 ): UseMutationResult<EditorRecord, Error, Record<string, unknown>> {
   const { api } = useUserRuntime();
   const applyChange = useApplyChange(collection);
   return useMutation({
-    mutationFn: (values) => saveRecord(api, collection, values, base),
+    mutationFn: (values) => saveRecord(api, collection, recordId, baseVersion, values),
     onSuccess: (record) => applyChange([record]),
   });
 }

@@ -33,6 +33,34 @@ describe('saving', () => {
     ]);
   });
 
+  test('a retried create repeats its id', async () => {
+    const { services } = await renderEditor('suppliers', [], 'new');
+    services.fakeApi.on('POST /editor/suppliers', () => createErrorResponse(504, 'unavailable'));
+    await fillSupplier();
+
+    await pressButton('Save');
+    await pressButton('Save');
+
+    const [first, second] = services.fakeApi.getRequests('POST /editor/suppliers');
+    expect(first.body.id).toMatch(/^[\da-f-]{36}$/);
+    expect(second.body.id).toBe(first.body.id);
+  });
+
+  test('a retried create continues as an edit when the stored record has changed', async () => {
+    const { services, records } = await renderEditor('suppliers', [], 'new');
+    services.fakeApi.on('POST /editor/suppliers', ({ body }) => {
+      records.push({ ...body, name: 'Renamed', order: 1, version: 2, archivedAt: null });
+      return createErrorResponse(409, 'stale_version');
+    });
+    await fillSupplier();
+    await pressButton('Save');
+
+    await pressButton('Keep my changes');
+    await pressButton('Save');
+
+    expect(records).toMatchObject([{ name: 'Example Flour', version: 3 }]);
+  });
+
   test('the list shows the change after a save', async () => {
     await openSorbateLimit();
 
@@ -176,6 +204,18 @@ describe('a stale edit', () => {
     await pressButton('Save');
 
     expect(records[0]).toMatchObject({ version: 3, titleEn: 'Mine', bodyMy: 'စာ\nအသစ်' });
+  });
+
+  test("keeps the colleague's paragraph in a text that both changed", async () => {
+    const { records } = await openChapter();
+    await typeText('Text in Burmese', 'Mine\nစာ');
+    Object.assign(records[0], { version: 2, bodyMy: 'စာ\nTheirs' });
+    await pressButton('Save');
+
+    await chooseInSheet('Keep my changes');
+    await pressButton('Save');
+
+    expect(records[0].bodyMy).toBe('Mine\nစာ\nTheirs');
   });
 
   test('still counts as unsaved after the merge', async () => {

@@ -36,12 +36,18 @@ const TYPED_KINDS: FieldSpec['kind'][] = ['text', 'textList', 'phone', 'number',
 
 interface RecordFormProps {
   collection: EditorCollection;
+  recordId: string;
   /** The latest known version; absent for a new record. A change to it never resets the form. */
   record?: EditorRecord;
-  reloadRecord?: () => Promise<unknown>;
+  reloadRecord: () => Promise<unknown>;
 }
 
-export function RecordForm({ collection, record, reloadRecord }: RecordFormProps): ReactNode {
+export function RecordForm({
+  collection,
+  recordId,
+  record,
+  reloadRecord,
+}: RecordFormProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const fieldSchemas = useFieldSchemas();
@@ -55,7 +61,7 @@ export function RecordForm({ collection, record, reloadRecord }: RecordFormProps
   const [isStale, setIsStale] = useState(false);
   const baseValues = toFormValues(fields, baseRecord, formatter);
   const latestValues = toFormValues(fields, record, formatter);
-  const saveRecord = useSaveRecord(collection, baseRecord);
+  const saveRecord = useSaveRecord(collection, recordId, baseRecord?.version);
   const form = useForm<FormValues, unknown, ParsedValues>({
     defaultValues: baseValues,
     resolver: createFormResolver<FormValues, ParsedValues>(
@@ -70,7 +76,7 @@ export function RecordForm({ collection, record, reloadRecord }: RecordFormProps
   async function handleSaveError(error: unknown): Promise<void> {
     const { code, details } = describeApiError(error);
     if (code === 'stale_version') {
-      await reloadRecord?.();
+      await reloadRecord();
       setIsStale(true);
       return;
     }

@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection } from '@/api/editor';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
+import { useServices } from '@/runtime/hooks';
 import { Screen } from '@/ui/Screen';
 
 import { isEditorCollection } from '../collections/definitions';
@@ -15,26 +16,28 @@ import { RecordForm } from './RecordForm';
 export function RecordScreen(): ReactNode {
   const { collection, id } = useLocalSearchParams<{ collection: string; id: string }>();
   if (!isEditorCollection(collection)) return <NotFoundScreen />;
-  if (id === NEW_RECORD_ID) return <RecordForm collection={collection} />;
-  return <ExistingRecord collection={collection} id={id} />;
+  return <RecordLoader key={id} collection={collection} routeId={id} />;
 }
 
-function ExistingRecord({
-  collection,
-  id,
-}: {
+interface RecordLoaderProps {
   collection: EditorCollection;
-  id: string;
-}): ReactNode {
-  const { t } = useTranslation();
-  const query = useRecords(collection);
-  const record = query.data?.find((candidate) => candidate.id === id);
+  routeId: string;
+}
 
-  if (record) {
+function RecordLoader({ collection, routeId }: RecordLoaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const isNew = routeId === NEW_RECORD_ID;
+  // One id for the form's lifetime, so that a save after a lost response finds the same record.
+  const [recordId] = useState(() => (isNew ? createId() : routeId));
+  const query = useRecords(collection);
+  const record = query.data?.find((candidate) => candidate.id === recordId);
+
+  if (record || isNew) {
     return (
       <RecordForm
-        key={id}
         collection={collection}
+        recordId={recordId}
         record={record}
         reloadRecord={() => query.refetch({ throwOnError: true })}
       />

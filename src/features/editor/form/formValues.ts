@@ -5,6 +5,7 @@ import type { Formatter } from '@/lib/format';
 import type { ShelfLifeRule } from '@/lib/referenceData';
 
 import type { FieldSpec } from '../collections/types';
+import { mergeText } from './mergeText';
 
 export interface AwBandText {
   maxAw: string;
@@ -74,10 +75,16 @@ export function isSameValue(first?: FieldValue, second?: FieldValue): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
 
-/** Keeps each field that changed from `base` to `typed`, and takes the others from `latest`. */
+function mergeValue(base?: FieldValue, typed?: FieldValue, latest?: FieldValue): FieldValue {
+  if (typeof base === 'string' && typeof typed === 'string' && typeof latest === 'string') {
+    return mergeText(base, typed, latest);
+  }
+  return (isSameValue(typed, base) ? latest : typed) ?? null;
+}
+
+/** Keeps what changed from `base` to `typed`, and takes the rest from `latest`. */
 export function mergeValues(base: FormValues, typed: FormValues, latest: FormValues): FormValues {
-  const typedChanges = Object.entries(typed).filter(
-    ([name, value]) => !isSameValue(value, base[name]),
+  return Object.fromEntries(
+    Object.keys(latest).map((name) => [name, mergeValue(base[name], typed[name], latest[name])]),
   );
-  return { ...latest, ...Object.fromEntries(typedChanges) };
 }
