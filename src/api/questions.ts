@@ -47,6 +47,14 @@ export async function fetchQuestionQuota(api: AxiosInstance): Promise<QuestionQu
   return (await api.get<QuestionQuota>('/questions/quota')).data;
 }
 
+export async function fetchUnreadCount(api: AxiosInstance): Promise<number> {
+  return (await api.get<ApiSchemas['UnreadQuestions']>('/questions/unread')).data.unreadCount;
+}
+
+export async function markQuestionRead(api: AxiosInstance, id: string): Promise<void> {
+  await api.post(`/questions/${id}/read`);
+}
+
 /** Returns the JPEG in base64. The route needs the access token, so no image view can load it. */
 export async function fetchQuestionPhoto(api: AxiosInstance, photoUrl: string): Promise<string> {
   const config = { responseType: 'arraybuffer', timeout: PHOTO_TIMEOUT_MS } as const;

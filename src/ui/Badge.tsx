@@ -8,11 +8,12 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import type { StatusTone, Tone } from './tones';
 
-export type BadgeTone = StatusTone | 'neutral' | 'outlined';
+export type BadgeTone = StatusTone | 'neutral' | 'outlined' | 'primary';
 
 const TEXT_TONES: Record<BadgeTone, Tone> = {
   neutral: 'secondary',
   outlined: 'onSurface',
+  primary: 'onFill',
   info: 'info',
   success: 'success',
   warning: 'warning',
@@ -21,7 +22,7 @@ const TEXT_TONES: Record<BadgeTone, Tone> = {
 
 interface BadgeProps {
   label: string;
-  /** `outlined` is for badges on a saturated card. */
+  /** `outlined` is for badges on a saturated card; `primary` marks something new. */
   tone?: BadgeTone;
   icon?: IconComponent;
   testID?: string;
@@ -61,6 +62,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderWidth: OUTLINE_WIDTH,
     borderColor: colors.outline,
   },
+  primary: { backgroundColor: colors.primary },
   info: { backgroundColor: colors.infoSurface },
   success: { backgroundColor: colors.successSurface },
   warning: { backgroundColor: colors.warningSurface },

@@ -3,14 +3,16 @@ import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durationsMs, radii, spacing } from '@/theme';
+import { durationsMs, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
 import { createStyles } from './createStyles';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const INDICATOR_WIDTH = 50;
 const INDICATOR_HEIGHT = 32;
+const BADGE_SIZE = 24;
 
 /** Excludes the bottom safe area. */
 export const TAB_BAR_MIN_HEIGHT = 70;
@@ -19,6 +21,8 @@ export interface Tab<Key> {
   key: Key;
   label: string;
   icon: IconComponent;
+  /** A count on the icon. Screen readers announce `description` after the label. */
+  badge?: { text: string; description: string };
 }
 
 interface TabBarProps<Key> {
@@ -55,17 +59,29 @@ export function TabBar<Key extends string>({
           >
             <View style={styles.indicator} />
           </Animated.View>
-          {tabs.map(({ key, label, icon }) => (
+          {tabs.map(({ key, label, icon, badge }) => (
             <Touchable
               key={key}
               role="tab"
-              aria-label={label}
+              aria-label={badge ? `${label}, ${badge.description}` : label}
               aria-selected={key === activeKey}
               onPress={() => onSelect(key)}
               style={styles.tab}
             >
               <View style={styles.icon}>
                 <Icon icon={icon} tone={key === activeKey ? 'onFill' : 'tabIdle'} />
+                {badge && (
+                  <View style={styles.badge}>
+                    <Text
+                      variant="captionStrong"
+                      tone="onFill"
+                      numberOfLines={1}
+                      maxFontSizeMultiplier={1}
+                    >
+                      {badge.text}
+                    </Text>
+                  </View>
+                )}
               </View>
               <Text
                 variant="captionStrong"
@@ -95,10 +111,29 @@ const useStyles = createStyles(({ colors }) => ({
   },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs },
-  icon: { height: INDICATOR_HEIGHT, justifyContent: 'center' },
+  icon: {
+    width: INDICATOR_WIDTH,
+    height: INDICATOR_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  badge: {
+    position: 'absolute',
+    top: -6,
+    right: -4,
+    minWidth: BADGE_SIZE,
+    minHeight: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    backgroundColor: colors.primary,
+    borderRadius: radii.pill,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: colors.tabBar,
+  },
   indicatorSlot: { position: 'absolute', top: 0, left: 0, alignItems: 'center' },
   indicator: {
-    width: 50,
+    width: INDICATOR_WIDTH,
     height: INDICATOR_HEIGHT,
     backgroundColor: colors.accent,
     borderRadius: radii.pill,

@@ -28,6 +28,20 @@ test('acceptance 9: a question reaches review, and the approved answer shows as 
   await expect(page.getByTestId('answer')).toContainText('AI-assisted, educational');
 });
 
+test('a new answer is counted on the tab bar until it is opened', async ({ page, device, t }) => {
+  const { api } = await device.signIn({ path: '/more', role: 'editor' });
+  const text = 'Why is my crust so pale?';
+  const questionId = await createDraftedQuestion(api, { text });
+
+  await api.post(`/review/${questionId}/approve`, { data: { version: 2 } });
+  await page.getByRole('tab', { name: 'Q&A, New replies: 1' }).click();
+  await page.getByText(text).click();
+  await expect(page.getByTestId('answer')).toBeVisible();
+  await page.getByRole('button', { name: t('common.back') }).click();
+
+  await expect(page.getByRole('tab', { name: 'Q&A', exact: true })).toBeVisible();
+});
+
 test('a photo is resized before upload and reaches the editor', async ({
   page,
   device,

@@ -25,6 +25,12 @@ export function addQuestionRoutes(on) {
     remainingCount: DAILY_LIMIT - questions.size,
     resetAfterSeconds: 3600,
   }));
+  on('GET /questions/unread', () => ({
+    unreadCount: [...questions.values()].filter(({ isUnread }) => isUnread).length,
+  }));
+  on('POST /questions/:id/read', ({ params: { id } }) => {
+    questions.set(id, { ...questions.get(id), isUnread: false });
+  });
   on('POST /questions', ({ body: { id, topic, text, photo } }) => {
     const photoUrl = photo ? `/questions/${id}/photo` : null;
     questions.set(id, buildQuestion({ id, topic, text, photoUrl }));

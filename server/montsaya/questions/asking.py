@@ -9,6 +9,7 @@ from montsaya.clock import get_next_local_midnight, get_now
 from montsaya.errors import ApiError, RetryLaterError
 from montsaya.extensions import db
 from montsaya.images import process_image
+from montsaya.live_updates import notify_user
 from montsaya.questions.models import Question, QuestionPhoto, QuestionTopic
 from montsaya.questions.queries import commit_and_notify, count_questions
 from montsaya.questions.tasks import draft_answer
@@ -58,3 +59,10 @@ def submit_question(
     commit_and_notify(question)
     enqueue(draft_answer, str(question_id))
     return question
+
+
+def mark_read(question: Question) -> None:
+    if question.is_unread:
+        question.is_unread = False
+        db.session.commit()
+        notify_user(question.owner_id, "questions_changed")

@@ -2,7 +2,7 @@ import uuid
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, false
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -80,6 +80,8 @@ class Question(Base):
     last_digest_at: Mapped[datetime | None]
     decided_at: Mapped[datetime | None]
     rejection_reason: Mapped[str | None]
+    # True from an editor's decision until the asker opens it.
+    is_unread: Mapped[bool] = mapped_column(server_default=false())
 
     photo: Mapped[QuestionPhoto | None] = relationship(lazy="selectin")
     answer: Mapped[Answer | None] = relationship(lazy="selectin")

@@ -28,6 +28,7 @@ def approve_answer(
     question.status = QuestionStatus.ANSWERED
     question.decided_at = question.answer.published_at = get_now()
     question.answer.reviewed_by = editor_id
+    question.is_unread = True
     commit_and_notify(question)
     return question
 
@@ -37,6 +38,7 @@ def reject_question(question_id: uuid.UUID, base_version: int, reason: str) -> Q
     question.status = QuestionStatus.REJECTED
     question.decided_at = get_now()
     question.rejection_reason = reason
+    question.is_unread = True
     commit_and_notify(question)
     return question
 

@@ -15,6 +15,7 @@ from montsaya.questions.models import Question
 from montsaya.questions.queries import (
     IS_WAITING,
     QuestionPage,
+    count_questions,
     load_page,
     load_question,
     select_question,
@@ -66,6 +67,15 @@ def get_question_quota() -> dict[str, int]:
     }
 
 
+@blueprint.get("/questions/unread")
+@require_user
+@blueprint.response(200, schemas.UnreadQuestionsSchema)
+def count_unread_questions() -> dict[str, int]:
+    """Count the answers and rejections that the user has not opened."""
+    is_owned = Question.owner_id == get_current_user().id
+    return {"unread_count": count_questions(is_owned, Question.is_unread.is_(True))}
+
+
 @blueprint.get("/questions/<uuid:question_id>")
 @require_user
 @blueprint.response(200, schemas.QuestionSchema)
@@ -73,6 +83,15 @@ def get_question(question_id: uuid.UUID) -> Question:
     """Return one of the user's questions, with its answer once that is published."""
     is_owned = Question.owner_id == get_current_user().id
     return load_question(select_question(question_id).where(is_owned))
+
+
+@blueprint.post("/questions/<uuid:question_id>/read")
+@require_user
+@blueprint.response(204)
+def mark_question_read(question_id: uuid.UUID) -> None:
+    """Record that the user has opened the question's answer or rejection."""
+    is_owned = Question.owner_id == get_current_user().id
+    asking.mark_read(load_question(select_question(question_id).where(is_owned)))
 
 
 @blueprint.get("/questions/<uuid:question_id>/photo")

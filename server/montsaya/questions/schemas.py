@@ -41,6 +41,10 @@ class QuestionQuotaSchema(CamelCaseSchema):
     reset_after_seconds = fields.Integer(required=True)
 
 
+class UnreadQuestionsSchema(CamelCaseSchema):
+    unread_count = fields.Integer(required=True)
+
+
 class RelatedSectionSchema(CamelCaseSchema):
     chapter_id = fields.String(required=True)
     section_id = fields.String(required=True, allow_none=True)
@@ -64,6 +68,7 @@ class QuestionSummarySchema(CamelCaseSchema):
     created_at = fields.DateTime(required=True)
     decided_at = fields.DateTime(required=True, allow_none=True)
     rejection_reason = fields.String(required=True, allow_none=True)
+    is_unread = fields.Boolean(required=True)
 
 
 class QuestionPageSchema(CamelCaseSchema):

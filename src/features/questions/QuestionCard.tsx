@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import BellDot from 'lucide-react-native/icons/bell-dot';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuestionScope, QuestionSummary } from '@/api/questions';
 import { useDateTimeFormat } from '@/hooks/useDateTimeFormat';
+import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
@@ -33,6 +35,7 @@ export function QuestionCard({ question, scope }: QuestionCardProps): ReactNode 
         <Text flex variant="label" tone="secondary">
           {t(`questions.topics.${question.topic}`)}
         </Text>
+        {question.isUnread && <Badge tone="primary" icon={BellDot} label={t('questions.unread')} />}
         {question.photoUrl && (
           <Icon icon={ImageIcon} tone="secondary" label={t('questions.photo.label')} />
         )}

@@ -17,12 +17,14 @@ import { useQuestion } from './queries';
 import { QuestionContent } from './QuestionContent';
 import { RefreshErrorNotice } from './RefreshErrorNotice';
 import { StatusTimeline } from './StatusTimeline';
+import { useMarkRead } from './useMarkRead';
 
 export function QuestionScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useQuestion(id);
   const question = query.data;
+  useMarkRead(question);
 
   return (
     <Screen title={t('questions.detailTitle')}>

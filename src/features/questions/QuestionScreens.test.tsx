@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildAnswer, buildQuestion, QUESTION_TEXT } from '@test/fixtures/questions';
 import { pressButton, pressText } from '@test/interactions';
@@ -94,6 +94,36 @@ describe('list', () => {
     await advanceTime();
 
     expect(screen.getByText('An older one')).toBeOnTheScreen();
+  });
+});
+
+describe('a new answer', () => {
+  test('is counted on the tab bar while another tab is open', async () => {
+    await renderScreen('/more');
+
+    storeQuestion({ ...ANSWERED, isUnread: true });
+    await emitChange();
+
+    expect(screen.getByRole('tab', { name: 'Q&A, New replies: 1' })).toBeOnTheScreen();
+  });
+
+  test('is marked in the list', async () => {
+    storeQuestion({ ...ANSWERED, isUnread: true });
+    await renderScreen('/questions');
+
+    expect(within(screen.getByTestId('question-card')).getByText('New')).toBeOnTheScreen();
+  });
+
+  test('is no longer marked or counted after it was opened', async () => {
+    storeQuestion({ ...ANSWERED, isUnread: true });
+    await renderScreen('/questions');
+
+    await pressText(QUESTION_TEXT);
+    await screen.findByTestId('answer');
+    await pressButton('Back');
+
+    await waitFor(() => expect(screen.queryByText('New')).toBeNull());
+    expect(screen.getByRole('tab', { name: 'Q&A' })).toBeOnTheScreen();
   });
 });
 

@@ -12,6 +12,7 @@ import {
   fetchQuestionPhoto,
   fetchQuestionQuota,
   fetchReviewQuestion,
+  fetchUnreadCount,
   isDecided,
   type Question,
   type QuestionQuota,
@@ -81,6 +82,16 @@ export function useQuestionQuota(): QuestionQuota | undefined {
       data && !error ? data.resetAfterSeconds * 1000 : getOutageRefetchInterval(error),
   });
   return isError ? undefined : data;
+}
+
+/** Counts the answers and rejections that the user has not opened; 0 while it is unknown. */
+export function useUnreadCount(): number {
+  const { api } = useUserRuntime();
+  const query = useQuery({
+    queryKey: ['questions', 'unread'],
+    queryFn: () => fetchUnreadCount(api),
+  });
+  return query.data ?? 0;
 }
 
 export function useQuestionPhoto(photoUrl: string): UseQueryResult<string> {

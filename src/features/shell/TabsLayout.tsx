@@ -6,6 +6,8 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useUnreadCount } from '@/features/questions/queries';
+import { useFormatter } from '@/hooks/useFormatter';
 import { TabBar } from '@/ui/TabBar';
 import { useTheme } from '@/ui/ThemeProvider';
 
@@ -19,7 +21,15 @@ const TABS = [
 export function TabsLayout(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const tabs = TABS.map((tab) => ({ ...tab, label: t(`shell.tabs.${tab.key}`) }));
+  const { formatNumber } = useFormatter();
+  const unreadCount = useUnreadCount();
+  const number = formatNumber(unreadCount);
+  const unreadBadge = { text: number, description: t('questions.unreadCount', { number }) };
+  const tabs = TABS.map((tab) => ({
+    ...tab,
+    label: t(`shell.tabs.${tab.key}`),
+    badge: tab.key === 'questions' && unreadCount > 0 ? unreadBadge : undefined,
+  }));
 
   return (
     <Tabs
