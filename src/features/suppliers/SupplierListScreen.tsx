@@ -62,7 +62,7 @@ export function SupplierListScreen(): ReactNode {
             value={filter.query}
             onChangeText={(query) => setFilter({ ...filter, query })}
           />
-          <Row justify="space-between">
+          <Row wrap justify="space-between">
             <Chip
               testID="city-filter"
               icon={MapPin}
