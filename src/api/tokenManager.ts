@@ -6,6 +6,8 @@ import type { SecureStore } from '@/services/services';
 import { describeApiError } from './apiError';
 import type { Profile } from './types';
 
+const MAX_READ_FAILURE_COUNT = 5;
+
 export type SessionEndReason = 'expired' | 'account_deleted';
 
 export interface TokenPair {
@@ -28,6 +30,7 @@ interface TokenManagerOptions {
   publicClient: AxiosInstance;
   secureStore: SecureStore;
   now(): number;
+  isOnline(): boolean;
   onRole(role: Profile['role']): void;
   onSessionEnd(reason: SessionEndReason): void;
 }
@@ -40,6 +43,7 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
   let unsavedRefreshToken: string | null = null;
   let refreshInFlight: Promise<string> | null = null;
   let isCleared = false;
+  let readFailureCount = 0;
 
   function assertNotCleared(): void {
     if (isCleared) throw new Error(`The session of user ${options.userId} has ended.`);
@@ -60,8 +64,19 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
     options.onRole(role);
   }
 
+  /**
+   * Android's keystore can fail briefly or for good. After repeated failures the token counts as
+   * missing, so that a new sign-in restores sync. Offline, that would only lock the user out.
+   */
   async function getRefreshToken(): Promise<string | null> {
-    return (await secureStore.getItem(storageKey)) ?? unsavedRefreshToken;
+    try {
+      const refreshToken = await secureStore.getItem(storageKey);
+      readFailureCount = 0;
+      return refreshToken ?? unsavedRefreshToken;
+    } catch (error) {
+      if (++readFailureCount < MAX_READ_FAILURE_COUNT || !options.isOnline()) throw error;
+      return unsavedRefreshToken;
+    }
   }
 
   async function refreshTokens(): Promise<string> {
@@ -97,7 +112,7 @@ export function createTokenManager(options: TokenManagerOptions): TokenManager {
     },
     async clearTokens() {
       isCleared = true;
-      const refreshToken = await getRefreshToken();
+      const refreshToken = await getRefreshToken().catch(() => null);
       // If the disk refuses the deletion, the caller must still be able to revoke the token.
       await secureStore.deleteItem(storageKey).catch(() => undefined);
       return refreshToken;

@@ -60,6 +60,7 @@ export function createAppRuntime(services: Services): AppRuntime {
       publicClient: publicApi,
       secureStore: services.secureStore,
       now: services.now,
+      isOnline: services.network.isOnline,
       onRole: (role) => updateProfile({ role }),
       onSessionEnd: (reason) => void endSession(reason),
     });

@@ -1,7 +1,6 @@
 import { getAdapter } from 'axios';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { createMMKV } from 'react-native-mmkv';
 
 import type { Services } from '../services';
@@ -14,6 +13,7 @@ import { createNetworkMonitor } from './network';
 import { photoPicker } from './photoPicker';
 import { openSocket } from './openSocket';
 import { printing } from './printing';
+import { secureStore } from './secureStore';
 
 export function createDeviceServices(): Services {
   return {
@@ -23,9 +23,10 @@ export function createDeviceServices(): Services {
     openSocket,
     now: Date.now,
     createId: randomUUID,
-    openStorage: (id) => createMMKV({ id }),
+    // By default, MMKV discards the whole file after a checksum error, such as from a power loss.
+    openStorage: (id) => createMMKV({ id, recoveryStrategy: 'recover-on-error' }),
     files: deviceFileStore,
-    secureStore: { getItem: getItemAsync, setItem: setItemAsync, deleteItem: deleteItemAsync },
+    secureStore,
     photoPicker,
     network: createNetworkMonitor(),
     appState: appStateMonitor,

@@ -59,6 +59,17 @@ test('returns denied without opening the camera', async () => {
   expect(launchCameraAsync).not.toHaveBeenCalled();
 });
 
+test('returns denied when an old Android refuses storage access to the camera', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  launchCameraAsync.mockRejectedValue(
+    Object.assign(new Error('User rejected permissions'), {
+      code: 'ERR_USER_REJECTED_PERMISSIONS',
+    }),
+  );
+
+  expect(await photoPicker.pickPhoto('camera', 1280)).toEqual({ status: 'denied' });
+});
+
 test('returns cancelled when the camera closes without a photo', async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
   launchCameraAsync.mockResolvedValue({ canceled: true, assets: null });

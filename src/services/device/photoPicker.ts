@@ -7,13 +7,18 @@ import {
 } from 'expo-image-picker';
 
 import type { Photo, PhotoPicker, PhotoResult, PhotoSource } from '../photoPicker';
+import { hasErrorCode } from './errorCode';
 
 const JPEG_QUALITY = 0.75;
 
 export const photoPicker: PhotoPicker = {
-  pickPhoto: (source, maxEdgePx) =>
-    launchPicker(source, maxEdgePx).catch((): PhotoResult => ({ status: 'failed' })),
+  pickPhoto: (source, maxEdgePx) => launchPicker(source, maxEdgePx).catch(describeFailure),
 };
+
+function describeFailure(error: unknown): PhotoResult {
+  // Up to Android 9, launching the camera also asks for storage access, and rejects on a refusal.
+  return { status: hasErrorCode(error, 'ERR_USER_REJECTED_PERMISSIONS') ? 'denied' : 'failed' };
+}
 
 async function launchPicker(source: PhotoSource, maxEdgePx: number): Promise<PhotoResult> {
   // The system's library picker runs outside the app and needs no permission.

@@ -7,6 +7,7 @@ import { Share } from 'react-native';
 import { createFileName } from '@/lib/fileName';
 
 import { PAGE_MARGIN_PT, type Printing } from '../printing';
+import { hasErrorCode } from './errorCode';
 
 const A4_SIZE_PT = { width: 595, height: 842 };
 
@@ -26,11 +27,6 @@ async function renderPdf(html: string): Promise<File> {
   return new File(uri);
 }
 
-/** iOS rejects with this code when the user dismisses the print dialog. */
-function isDismissal(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
-}
-
 export const printing: Printing = {
   async readFontBase64(fontAsset) {
     const asset = await Asset.fromModule(fontAsset).downloadAsync();
@@ -42,7 +38,8 @@ export const printing: Printing = {
     try {
       await printAsync({ uri });
     } catch (error) {
-      if (!isDismissal(error)) throw error;
+      // iOS rejects with this code when the user dismisses the print dialog.
+      if (!hasErrorCode(error, 'ERR_PRINT_INCOMPLETE')) throw error;
     }
   },
 
