@@ -47,3 +47,20 @@ test('replaces the hint with the error', () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number');
   expect(screen.queryByText('In grams')).toBeNull();
 });
+
+test('stops selecting its text after the first keystroke', () => {
+  const input = renderWeightField();
+
+  fireEvent.changeText(input, '၁');
+
+  expect(input).toHaveProp('selectTextOnFocus', false);
+});
+
+test('selects its text again at the next focus', () => {
+  const input = renderWeightField();
+  fireEvent.changeText(input, '၁');
+
+  fireEvent(input, 'blur');
+
+  expect(input).toHaveProp('selectTextOnFocus', true);
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Field, type FieldProps } from './Field';
@@ -24,9 +24,12 @@ export function NumberField({
   flex,
   unit,
   compact,
+  onChangeText,
+  onBlur,
   ...inputProps
 }: NumberFieldProps): ReactNode {
   const { fontScale } = useWindowDimensions();
+  const [hasTyped, setHasTyped] = useState(false);
   const unitText = unit ? (
     <Text variant="caption" tone="secondary">
       {unit}
@@ -37,9 +40,19 @@ export function NumberField({
       accessibilityLabel={label}
       accessibilityHint={error || hint}
       keyboardType="decimal-pad"
-      selectTextOnFocus
+      // Android also selects the text at the next layout, such as the change of font for a Myanmar
+      // digit. The following keystroke would then replace the digits typed so far.
+      selectTextOnFocus={!hasTyped}
       autoCorrect={false}
       {...inputProps}
+      onChangeText={(text) => {
+        setHasTyped(true);
+        onChangeText(text);
+      }}
+      onBlur={(event) => {
+        setHasTyped(false);
+        onBlur?.(event);
+      }}
       font="number"
       compact={compact}
       hasError={Boolean(error)}
