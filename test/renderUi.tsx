@@ -12,13 +12,13 @@ const METRICS = {
 };
 
 /** Renders a component with the kit's providers, and without the app's routes and stores. */
-export function renderUi(element, { colorScheme = 'light', language = 'en' } = {}) {
+export function renderUi(element, { colorScheme = 'light', language = 'en', fontScale = 1 } = {}) {
   const i18n = createI18n(language);
   return render(element, {
     wrapper: ({ children }) => (
       <SafeAreaProvider initialMetrics={METRICS}>
         <I18nextProvider i18n={i18n}>
-          <ThemeProvider colorScheme={colorScheme}>
+          <ThemeProvider colorScheme={colorScheme} fontScale={fontScale}>
             <UiProvider>{children}</UiProvider>
           </ThemeProvider>
         </I18nextProvider>

@@ -7,6 +7,8 @@ import { createStyles } from './createStyles';
 import { Text } from './Text';
 import { getMyanmarLineHeight } from './typography';
 
+const MAX_FONT_SCALE = 1.2;
+
 interface StatTileProps {
   label: string;
   value: string;
@@ -19,9 +21,16 @@ export function StatTile({ label, value, unit, testID }: StatTileProps): ReactNo
   const styles = useStyles();
   return (
     <View accessible testID={testID} style={styles.tile}>
-      <Text variant="numberLarge" align="center" maxFontSizeMultiplier={1.2} style={styles.value}>
+      <Text
+        variant="numberLarge"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.value}
+      >
         {value}
-        {unit ? <Text variant="captionStrong"> {unit}</Text> : null}
+        {unit ? (
+          <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>{` ${unit}`}</Text>
+        ) : null}
       </Text>
       <Text variant="caption" tone="secondary" align="center">
         {label}

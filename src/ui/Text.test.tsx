@@ -65,3 +65,22 @@ test('stays dark on a yellow card in the dark theme', () => {
 
   expect(screen.getByText('525')).toHaveStyle({ color: '#26170F' });
 });
+
+test('the system font scale enlarges the font and its line equally', () => {
+  renderUi(<Text>ကိတ်</Text>, { fontScale: 1.5 });
+
+  expect(screen.getByText('ကိတ်')).toHaveStyle({ fontSize: 21, lineHeight: 40.5 });
+  expect(screen.getByText('ကိတ်')).toHaveProp('allowFontScaling', false);
+});
+
+test('maxFontSizeMultiplier also limits the line height', () => {
+  renderUi(<Text maxFontSizeMultiplier={1.5}>ကိတ်</Text>, { fontScale: 2 });
+
+  expect(screen.getByText('ကိတ်')).toHaveStyle({ fontSize: 21, lineHeight: 40.5 });
+});
+
+test('aria-live reaches the native text as a live region', () => {
+  renderUi(<Text aria-live="polite">Saved</Text>);
+
+  expect(screen.getByText('Saved')).toHaveProp('accessibilityLiveRegion', 'polite');
+});

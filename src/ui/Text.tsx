@@ -6,6 +6,7 @@ import { fontFamilies, typeScale, type TextVariant } from '@/theme';
 import { useTheme } from './ThemeProvider';
 import { TONE_COLORS, type Tone } from './tones';
 import { getFontStyle, hasMyanmarScript, splitScriptRuns } from './typography';
+import { useScaledText } from './useScaledText';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,22 +22,29 @@ export function Text({
   align,
   flex,
   style,
+  'aria-live': ariaLive,
   children,
   ...textProps
 }: TextProps): ReactNode {
   const { colors } = useTheme();
   const text = getTextContent(children);
   const isMixedNumber = typeScale[variant].font === 'number' && hasMyanmarScript(text);
+  const scalingProps = useScaledText({
+    ...textProps,
+    style: [
+      getFontStyle(variant, text),
+      { color: colors[TONE_COLORS[tone]], textAlign: align },
+      flex && { flex: 1 },
+      style,
+    ],
+  });
 
   return (
     <NativeText
       {...textProps}
-      style={[
-        getFontStyle(variant, text),
-        { color: colors[TONE_COLORS[tone]], textAlign: align },
-        flex && { flex: 1 },
-        style,
-      ]}
+      {...scalingProps}
+      // React Native translates `aria-live` for a View, but not for a Text.
+      accessibilityLiveRegion={ariaLive === 'off' ? 'none' : ariaLive}
     >
       {isMixedNumber ? Children.map(children, applyNumberFont) : children}
     </NativeText>

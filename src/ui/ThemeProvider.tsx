@@ -2,15 +2,26 @@ import { createContext, use, type ReactNode } from 'react';
 
 import { fillThemes, themes, type ColorScheme, type Fill, type Theme } from '@/theme';
 
+import { FontScaleContext } from './useScaledText';
+
 const ThemeContext = createContext(themes.light);
 
 interface ThemeProviderProps {
   colorScheme: ColorScheme;
+  fontScale?: number;
   children: ReactNode;
 }
 
-export function ThemeProvider({ colorScheme, children }: ThemeProviderProps): ReactNode {
-  return <ThemeContext value={themes[colorScheme]}>{children}</ThemeContext>;
+export function ThemeProvider({
+  colorScheme,
+  fontScale = 1,
+  children,
+}: ThemeProviderProps): ReactNode {
+  return (
+    <ThemeContext value={themes[colorScheme]}>
+      <FontScaleContext value={fontScale}>{children}</FontScaleContext>
+    </ThemeContext>
+  );
 }
 
 interface FillThemeProviderProps {

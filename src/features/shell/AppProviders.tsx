@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { AppRuntime } from '@/runtime/createAppRuntime';
@@ -15,11 +15,15 @@ interface AppProvidersProps {
 export function AppProviders({ runtime, children }: AppProvidersProps): ReactNode {
   const theme = useStore(runtime.settings, (settings) => settings.theme);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const { fontScale } = useWindowDimensions();
 
   return (
     <AppRuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
-        <ThemeProvider colorScheme={theme === 'system' ? systemScheme : theme}>
+        <ThemeProvider
+          colorScheme={theme === 'system' ? systemScheme : theme}
+          fontScale={fontScale}
+        >
           {children}
         </ThemeProvider>
       </I18nextProvider>

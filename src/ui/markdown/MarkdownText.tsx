@@ -4,6 +4,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 import { fontFamilies, MYANMAR_LINE_HEIGHT_RATIO } from '@/theme';
 
 import { useTheme } from '../ThemeProvider';
+import { useScaledText } from '../useScaledText';
 import { MarkdownContext } from './MarkdownContext';
 
 export const MARKDOWN_FONTS = {
@@ -34,5 +35,6 @@ export function MarkdownText({
     lineHeight: Math.ceil(fontSize * MYANMAR_LINE_HEIGHT_RATIO),
     color: colors[color],
   };
-  return <NativeText {...textProps} style={[font, style]} />;
+  const scalingProps = useScaledText({ style: [font, style] });
+  return <NativeText {...textProps} {...scalingProps} />;
 }

@@ -113,7 +113,8 @@ test('larger text applies to the chapter', async () => {
   await pressButton('Larger text');
 
   const paragraph = screen.getByText('Flour is milled wheat.', { includeHiddenElements: true });
-  expect(paragraph).toHaveStyle({ fontSize: 17 });
+  // Jest's presets report a system font scale of 2.
+  expect(paragraph).toHaveStyle({ fontSize: 2 * 17 });
 });
 
 test('the end of a chapter leads to the next one', async () => {
