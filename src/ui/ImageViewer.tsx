@@ -93,6 +93,8 @@ export function ImageViewer({ uri, aspectRatio, caption, onClose }: ImageViewerP
                 testID="enlarged-image"
                 source={{ uri }}
                 alt={caption}
+                // A question's photo must not outlive a sign-out in the disk cache.
+                cachePolicy="none"
                 allowDownscaling={false}
                 contentFit="contain"
                 style={StyleSheet.absoluteFill}

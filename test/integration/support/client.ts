@@ -46,6 +46,7 @@ export function createClient(services: ReturnType<typeof createClientServices>) 
   const tokens = createTokenManager({
     ...services,
     userId: 'user',
+    isOnline: () => true,
     publicClient: createPublicClient(services),
     onRole: () => undefined,
     onSessionEnd: () => undefined,
