@@ -47,6 +47,7 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
   const lines = useFieldArray({ control, name: 'lines', keyName: 'fieldKey' });
   const weightUnit = useWatch({ control, name: 'weightUnit' });
   const { errors } = useFormState({ control, name: 'lines', exact: true });
+  const [autoFocusLineId, setAutoFocusLineId] = useState<string>();
   const [optionsIndex, setOptionsIndex] = useState<number | null>(null);
   const { entryUnit, setEntryUnit, setBasis } = useEntryUnit(form, lines.replace);
   const isPercentView = entryUnit === 'percent';
@@ -55,15 +56,15 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
   const mountedFields = useProgressiveList(fields, INITIAL_ROW_COUNT);
 
   function addLines(ingredients: PickedIngredient[]): void {
-    lines.append(
-      ingredients.map((ingredient) => ({
-        ...ingredient,
-        id: createId(),
-        weightText: '',
-        [textName]: '',
-      })),
-      { focusName: `lines.${fields.length}.${textName}` },
-    );
+    const addedLines = ingredients.map((ingredient) => ({
+      ...ingredient,
+      id: createId(),
+      weightText: '',
+      [textName]: '',
+    }));
+    // Android runs a focus command before it attaches the new input, and then shows no keyboard.
+    lines.append(addedLines, { shouldFocus: false });
+    setAutoFocusLineId(addedLines[0]?.id);
   }
 
   function removeLine(index: number): void {
@@ -134,6 +135,8 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
                 index={index}
                 weightUnit={weightUnit}
                 textName={textName}
+                autoFocus={line.id === autoFocusLineId}
+                onFocus={() => setAutoFocusLineId(undefined)}
                 onNext={
                   index < fields.length - 1
                     ? () => setFocus(`lines.${index + 1}.${textName}`)

@@ -31,6 +31,8 @@ interface LineRowProps {
   weightUnit: WeightUnit;
   /** The line's field that the open view edits. */
   textName: 'weightText' | 'percentText';
+  autoFocus: boolean;
+  onFocus: () => void;
   onNext?: () => void;
   onPressOptions: () => void;
 }
@@ -41,6 +43,8 @@ export function LineRow({
   index,
   weightUnit,
   textName,
+  autoFocus,
+  onFocus,
   onNext,
   onPressOptions,
 }: LineRowProps): ReactNode {
@@ -89,6 +93,8 @@ export function LineRow({
               })}
               // A longer label would leave no room for the digits; the unit chips show it.
               unit={unitLabel.length <= 2 ? unitLabel : undefined}
+              autoFocus={autoFocus}
+              onFocus={onFocus}
               onNext={onNext}
             />
             <IconButton
