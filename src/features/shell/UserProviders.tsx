@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { createQueryClient } from '@/api/queryClient';
 import type { UserRuntime } from '@/runtime/createUserRuntime';
 import { useAppRuntime, UserRuntimeContext } from '@/runtime/hooks';
+import { DeferredContent } from '@/ui/DeferredContent';
 
 interface UserProvidersProps {
   user: UserRuntime | null;
@@ -11,17 +12,21 @@ interface UserProvidersProps {
 }
 
 export function UserProviders({ user, children }: UserProvidersProps): ReactNode {
-  const runtime = useAppRuntime();
   const [signedOutQueryClient] = useState(createQueryClient);
-
-  // Background work starts in an effect, so that it never delays the first screen.
-  useEffect(() => (user ? runtime.startUser(user) : undefined), [runtime, user]);
 
   return (
     <UserRuntimeContext value={user}>
       <QueryClientProvider client={user?.queryClient ?? signedOutQueryClient}>
         {children}
+        <DeferredContent>{user && <BackgroundWork user={user} />}</DeferredContent>
       </QueryClientProvider>
     </UserRuntimeContext>
   );
+}
+
+/** Mounted after the first screen has rendered, so that sync and downloads do not delay it. */
+function BackgroundWork({ user }: { user: UserRuntime }): null {
+  const runtime = useAppRuntime();
+  useEffect(() => runtime.startUser(user), [runtime, user]);
+  return null;
 }
