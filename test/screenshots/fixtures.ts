@@ -7,6 +7,11 @@ export { expect, type Device } from '../e2e/fixtures';
 
 const MAX_FRAME_COUNT = 10;
 
+export interface ScreenshotOptions {
+  /** Multiplies every font size and line height. Chromium applies it only with `isMobile`. */
+  textScale: number;
+}
+
 interface CaptureOptions {
   /** Captures with a taller viewport, to show a screen that scrolls in one picture. */
   height?: number;
@@ -17,7 +22,19 @@ interface ScreenshotFixtures {
   capture(name: string, options?: CaptureOptions): Promise<void>;
 }
 
-export const test = base.extend<ScreenshotFixtures>({
+export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
+  textScale: [1, { option: true }],
+  context: async ({ context, textScale }, provide) => {
+    await context.addInitScript(
+      (percentage) => {
+        addEventListener('DOMContentLoaded', () => {
+          document.body.style.setProperty('text-size-adjust', percentage);
+        });
+      },
+      `${textScale * 100}%`,
+    );
+    await provide(context);
+  },
   capture: async ({ page, viewport }, provide, { project }) => {
     /** Overwrites `file` until two frames in a row are equal, which ends transitions. */
     async function saveStableFrame(file: string) {

@@ -30,6 +30,9 @@ test('disclaimer, More and settings', async ({ page, t, device, capture }) => {
   await capture('settings');
   await page.getByText(t('settings.signOut')).click();
   await capture('settings-sign-out');
+  await page.goto('/disclaimer');
+  await page.getByRole('heading', { name: t('auth.disclaimer.title') }).waitFor();
+  await capture('settings-disclaimer');
   await page.goto('/no-such-page');
   await page.getByText(t('shell.notFound.title')).waitFor();
   await capture('not-found');
