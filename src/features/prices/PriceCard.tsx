@@ -8,7 +8,7 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-import { PACK_AMOUNT_DECIMALS } from './priceTexts';
+import { describePack } from './priceTexts';
 import { useUnitPrice } from './useUnitPrice';
 
 interface PriceCardProps {
@@ -19,13 +19,8 @@ interface PriceCardProps {
 
 export function PriceCard({ name, price, onPress }: PriceCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatKyat, formatNumber } = useFormatter();
+  const formatter = useFormatter();
   const { unitLabel, formatUnitPrice } = useUnitPrice();
-  const packText = t('prices.pack', {
-    amount: formatNumber(price.packAmount, PACK_AMOUNT_DECIMALS),
-    unit: t(`common.unit.${price.packUnit}`),
-    price: formatKyat(price.packPriceMmk),
-  });
 
   return (
     <Card testID="price-card" onPress={onPress}>
@@ -33,7 +28,7 @@ export function PriceCard({ name, price, onPress }: PriceCardProps): ReactNode {
         <Stack flex gap="none">
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" tone="secondary">
-            {packText}
+            {describePack(price, t, formatter)}
           </Text>
         </Stack>
         <Stack gap="none" align="flex-end">

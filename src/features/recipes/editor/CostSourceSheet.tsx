@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatMoney } from '@/features/prices/priceTexts';
+import { describePack } from '@/features/prices/priceTexts';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePrices } from '@/hooks/usePrices';
-import type { PackPrice } from '@/lib/cost';
 import { getIngredientKey, parseIngredientKey } from '@/lib/ingredientKey';
+import type { IngredientPrice } from '@/lib/price';
 import { createSearchMatcher, joinSearchKeys } from '@/lib/search';
 import type { LineFormValues } from '@/state/recipeDraftStore';
 import { Icon } from '@/ui/Icon';
@@ -47,9 +47,8 @@ export function CostSourceSheet({ line, onChange, onClose }: CostSourceSheetProp
     });
   const matchesQuery = createSearchMatcher(query);
 
-  function describePrice(price: PackPrice | undefined): string {
-    if (!price) return t('recipes.detail.priceMissing');
-    return `${formatMoney(price.packPriceMmk, t, formatter)} / ${formatter.formatWeight(price.packG)}`;
+  function describePrice(price: IngredientPrice | undefined): string {
+    return price ? describePack(price, t, formatter) : t('recipes.detail.priceMissing');
   }
 
   return (

@@ -75,6 +75,17 @@ test('a line can take its cost from another price', async () => {
   expect(screen.getByTestId('batch-cost')).toHaveTextContent(/3,000/);
 });
 
+test('a cost source shows its pack as the price list does', async () => {
+  await openEditor(buildRecipe(), {
+    prepare: ({ prices }) => prices.savePrice(buildPriceContent()),
+  });
+  await pressButton('Options for Bread flour');
+
+  await pressButton(/^Cost source/);
+
+  expect(screen.getByText('3,000 MMK for 1 kg')).toBeOnTheScreen();
+});
+
 test('changing the ingredient keeps only the id and the weight', async () => {
   const line = { ...customLine, waterPct: 80, priceKey: 'ref:water' };
   const { getRecipe } = await openEditor(buildRecipe({ lines: [line] }));
