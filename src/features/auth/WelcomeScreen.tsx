@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -20,6 +20,10 @@ import { FillThemeProvider } from '@/ui/ThemeProvider';
 
 import { PhoneForm } from './PhoneForm';
 
+const MASCOT_MAX_SIZE = 184;
+/** The mascot's share of the window's height, which leaves room for the tagline above the form. */
+const MASCOT_HEIGHT_RATIO = 0.22;
+
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { settings, session } = useAppRuntime();
@@ -28,6 +32,8 @@ export function WelcomeScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const mascotSize = Math.min(MASCOT_MAX_SIZE, (height * MASCOT_HEIGHT_RATIO) / fontScale);
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -45,7 +51,7 @@ export function WelcomeScreen(): ReactNode {
             />
           </Stack>
           <Stack align="center" justify="center" gap="sm" style={styles.brand}>
-            <Mascot size={184} />
+            <Mascot size={mascotSize} />
             <Text role="heading" variant="display" align="center">
               {t('common.appName')}
             </Text>
