@@ -53,10 +53,12 @@ export function BookDownloads({ chapters }: { chapters: BookChapter[] }): ReactN
               size: formatBytes(sumBytes(stored)),
             })}
       </Text>
-      <ProgressBar
-        progress={1 - pendingBytes / sumBytes(chapters)}
-        label={t('learn.downloads.progress')}
-      />
+      {(stored.length > 0 || activeIds.length > 0) && (
+        <ProgressBar
+          progress={1 - pendingBytes / sumBytes(chapters)}
+          label={t('learn.downloads.progress')}
+        />
+      )}
       {pending.some(({ id }) => !activeIds.includes(id)) && (
         <Button
           icon={Download}

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -59,7 +60,7 @@ export function QuestionListScreen(): ReactNode {
             expression="thinking"
             title={t('questions.empty.title')}
             message={t('questions.empty.message')}
-            action={{ label: t('questions.ask.title'), onPress: openAskScreen }}
+            action={{ label: t('questions.ask.title'), icon: Plus, onPress: openAskScreen }}
           />
         }
       />

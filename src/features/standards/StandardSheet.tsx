@@ -18,12 +18,13 @@ interface StandardSheetProps {
 
 export function StandardSheet({ entry, onClose }: StandardSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { category, insNumbers, maxUse, maxUsePpm, basis, note } = useEntryTexts(entry);
+  const { category, insNumbers, maxUse, maxUseGPerKg, maxUsePpm, basis, note } =
+    useEntryTexts(entry);
 
   return (
     <Sheet visible title={entry.additive} subtitle={insNumbers} onClose={onClose}>
       {entry.status === 'limit' && (
-        <ResultCard label={t('standards.maxUse')} value={maxUse}>
+        <ResultCard label={t('standards.maxUse')} value={maxUseGPerKg} unit="g/kg">
           <Text variant="note">{[maxUsePpm, basis].filter(Boolean).join(' · ')}</Text>
         </ResultCard>
       )}

@@ -8,6 +8,8 @@ import { useSettings } from '@/runtime/hooks';
 export interface EntryTexts {
   category: string;
   insNumbers: string | undefined;
+  /** The limit without its unit. */
+  maxUseGPerKg: string;
   /** The limit in g/kg, or the status if the entry has no limit. */
   maxUse: string;
   maxUsePpm: string | undefined;
@@ -22,14 +24,14 @@ export function useEntryTexts(entry: StandardEntry): EntryTexts {
   const { language } = useSettings();
   const isBurmese = language === 'my';
   const limitPpm = getLimitPpm(entry);
+  const maxUseGPerKg = formatNumber(entry.maxUseGPerKg ?? 0, 4);
 
   return {
     category: getCategoryName(entry, language),
     insNumbers: entry.insNumbers.length > 0 ? `INS ${entry.insNumbers.join(', ')}` : undefined,
+    maxUseGPerKg,
     maxUse:
-      entry.status === 'limit'
-        ? `${formatNumber(entry.maxUseGPerKg ?? 0, 4)} g/kg`
-        : t(`standards.status.${entry.status}`),
+      entry.status === 'limit' ? `${maxUseGPerKg} g/kg` : t(`standards.status.${entry.status}`),
     maxUsePpm: limitPpm === null ? undefined : `${formatNumber(limitPpm, 1)} ppm`,
     basis: (isBurmese && entry.basisMy) || entry.basis,
     note: (isBurmese && entry.noteMy) || entry.note,

@@ -13,7 +13,6 @@ import { List } from '@/ui/List';
 import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
-import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { BookDownloads } from '../BookDownloads';
@@ -76,10 +75,10 @@ export function BookSearchScreen(): ReactNode {
         ListEmptyComponent={<>{renderEmptyState()}</>}
         ListFooterComponent={
           hasMissingChapters ? (
-            <Stack padding="md">
+            <Card gap="xs">
               <Text variant="bodyStrong">{t('learn.search.scope')}</Text>
               <BookDownloads chapters={chapters} />
-            </Stack>
+            </Card>
           ) : null
         }
       />
