@@ -69,7 +69,7 @@ export function PracticeScreen(): ReactNode {
       title={t('practice.title')}
       actions={
         outcomes.length > 0 && (
-          <Text variant="chip" tone="secondary">
+          <Text variant="chip" tone="secondary" maxFontSizeMultiplier={1.2}>
             {score}
           </Text>
         )
