@@ -1,3 +1,5 @@
+import { seedRecords } from '../e2e/support/records';
+import { createReferenceRecipe, POUND_CAKE_G } from '../fixtures/referenceRecipe';
 import { test } from './fixtures';
 import { signInWithSampleRecords } from './sampleRecords';
 
@@ -57,6 +59,33 @@ test('production plan', async ({ page, t, device, language, capture }) => {
   await capture('plan-batches', { height: 1200 });
   await page.getByRole('radio', { name: t('plan.tab.shopping') }).click();
   await capture('plan-shopping', { height: 1200 });
+});
+
+test('plan warnings and printout', async ({ page, t, device, language, capture }, { project }) => {
+  const names = language === 'my' ? ['ထောပတ်ကိတ်', 'မင်္ဂလာဆောင် ကိတ်'] : ['Butter cake', 'Wedding cake'];
+  const dose = { preservativeId: 'potassium_sorbate', preservativePpm: 1500 };
+  const cakes = [
+    { name: names[0], yieldCount: 4, ...dose },
+    { name: names[1], yieldCount: 1 },
+  ].map((fields) => createReferenceRecipe(POUND_CAKE_G, { productType: 'butter_cake', ...fields }));
+  const { profile } = await device.signIn({ path: null });
+  await seedRecords(page, profile.id, { recipes: cakes });
+  await page.goto('/plan');
+  for (const [index, pieceCount] of ['1', '5'].entries()) {
+    await pressButton(page, t('plan.addRecipe'));
+    await page.getByTestId('plan-recipe-choice').nth(index).click();
+    await submitNumber(page, t, t('plan.pieceCount'), pieceCount);
+  }
+  await page.getByTestId('mixer-capacity').click();
+  await submitNumber(page, t, t('plan.capacity.label'), '0.9');
+  await capture('plan-warnings', { height: 1500 });
+
+  await pressButton(page, t('print.title'));
+  const popupEvent = page.waitForEvent('popup');
+  await page.getByText(t('print.sharePdf')).click();
+  const printout = await popupEvent;
+  await printout.waitForLoadState();
+  await printout.pdf({ path: `screenshots/${project.name}/plan.pdf`, preferCSSPageSize: true });
 });
 
 test('reformulate', async ({ page, t, device, language, capture }) => {
