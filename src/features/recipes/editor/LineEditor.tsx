@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { useProgressiveList } from '@/hooks/useProgressiveList';
+import { useIngredients } from '@/hooks/useReferenceData';
 import { RECIPE_LIMITS } from '@/lib/recipe';
 import { SYSTEM_UNITS } from '@/lib/units';
 import { useServices, useSettings } from '@/runtime/hooks';
@@ -24,7 +25,8 @@ import { LineOptionsSheet } from './LineOptionsSheet';
 import { LineRow } from './LineRow';
 import { FlourWeightProvider } from './LiveFigures';
 import { FlourPercentNotice, PercentBaseFields } from './PercentBaseFields';
-import { convertLines, type RecipeForm } from './recipeForm';
+import { convertRemovedLine } from './percentView';
+import type { RecipeForm } from './recipeForm';
 import { type EntryUnit, useEntryUnit } from './useEntryUnit';
 
 /** Fills a tall phone's screen. */
@@ -42,6 +44,7 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
   const { createId } = useServices();
   const { small, large } = SYSTEM_UNITS[useSettings().unitSystem];
   const formatter = useFormatter();
+  const { byId } = useIngredients();
   const getNames = useIngredientNames();
   const showToast = useToast();
   const lines = useFieldArray({ control, name: 'lines', keyName: 'fieldKey' });
@@ -69,22 +72,15 @@ export function LineEditor({ form, isPickerOpen, onChangePickerOpen }: LineEdito
 
   function removeLine(index: number): void {
     const line = getValues(`lines.${index}`);
-    const unit = weightUnit;
     lines.remove(index);
+    const remainingValues = getValues();
     setOptionsIndex(null);
 
     function restoreLine(): void {
       const values = getValues();
       if (values.lines.length >= RECIPE_LIMITS.lineCount) return;
-      // The amount is valid only in the view in which it was typed.
-      const isSameView = isPercentView === (values.percentBasis !== undefined);
-      const restoredLine = isSameView ? line : { ...line, weightText: '', percentText: '' };
-      const restoredLines = convertLines(
-        { lines: [restoredLine], weightUnit: unit },
-        values.weightUnit,
-        formatter,
-      );
-      lines.insert(index, restoredLines, { shouldFocus: false });
+      const restoredLine = convertRemovedLine(line, remainingValues, values, formatter, byId);
+      lines.insert(index, restoredLine, { shouldFocus: false });
     }
 
     showToast({

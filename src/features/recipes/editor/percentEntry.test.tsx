@@ -153,3 +153,43 @@ test('a draft reopens in the percent view', async () => {
 
   expect(getPercentField('Water')).toHaveDisplayValue('65');
 });
+
+describe('Undo after switching the view', () => {
+  async function removeWater() {
+    await pressButton('Options for Water');
+    await pressButton('Remove');
+  }
+
+  test('gives a line removed as a weight its percentage', async () => {
+    await openEditor();
+    await removeWater();
+    await pressControl('radio', '%');
+
+    await pressButton('Undo');
+
+    expect(getPercentField('Water')).toHaveDisplayValue('60');
+  });
+
+  test('gives a line removed as a percentage its weight', async () => {
+    await openPercentView();
+    await typePercent('Water', '65');
+    await removeWater();
+    await pressControl('radio', 'kg');
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Weight of Water')).toHaveDisplayValue('0.65');
+  });
+
+  test('keeps the ratio when the other lines grew to fill the dough weight', async () => {
+    const { getWeights } = await openPercentView();
+    await pressControl('radio', 'Dough weight');
+    await removeWater();
+    await pressControl('radio', 'g');
+
+    await pressButton('Undo');
+    await pressButton('Save');
+
+    expect(getWeights()).toEqual([1600, 960]);
+  });
+});

@@ -17,7 +17,13 @@ import { roundLineWeight, roundWeight } from '@/lib/scaling';
 import { convertFromGrams, convertToGrams, type WeightUnit } from '@/lib/units';
 import type { LineFormValues, RecipeFormValues } from '@/state/recipeDraftStore';
 
-import { createFormSchema, createWeightValues, readLines, readLineWeight } from './recipeForm';
+import {
+  convertLines,
+  createFormSchema,
+  createWeightValues,
+  readLines,
+  readLineWeight,
+} from './recipeForm';
 
 // In the percent view a line's `weightText` keeps the weight that it had before the view opened.
 // A line whose percentage still yields that weight keeps it unrounded, so switching causes no drift.
@@ -88,6 +94,17 @@ function createBaseValues(
   return { percentBasis, baseText: text, exactBase: { text, weightG } };
 }
 
+function createPercentValues(
+  weightG: number,
+  hundredPercentG: number,
+  formatter: Formatter,
+): Pick<LineFormValues, 'percentText' | 'exactPercent'> {
+  const percent = calculateBakersPercent(weightG, hundredPercentG);
+  const decimals = Math.max(PERCENT_DECIMALS, countDecimalsForTwoDigits(percent));
+  const text = formatter.formatNumberInput(roundHalfUp(percent, decimals));
+  return { percentText: text, exactPercent: { text, percent } };
+}
+
 /** Without a flour weight, only the first flour line gets a percentage: 100. */
 export function convertToPercentView(values: FormulaValues, formatter: Formatter): FormulaValues {
   const { weightUnit } = values;
@@ -104,10 +121,7 @@ export function convertToPercentView(values: FormulaValues, formatter: Formatter
   const lines = values.lines.map((line) => {
     const weightG = readLineWeight(line, weightUnit);
     if (weightG === null) return { ...line, percentText: '' };
-    const percent = calculateBakersPercent(weightG, flourG);
-    const decimals = Math.max(PERCENT_DECIMALS, countDecimalsForTwoDigits(percent));
-    const text = formatter.formatNumberInput(roundHalfUp(percent, decimals));
-    return { ...line, percentText: text, exactPercent: { text, percent } };
+    return { ...line, ...createPercentValues(weightG, flourG, formatter) };
   });
   return { weightUnit, lines, ...createBaseValues('flour', flourG, weightUnit, formatter) };
 }
@@ -127,6 +141,40 @@ export function convertToWeightView(
     return { ...line, ...createWeightValues(weightG, weightUnit, formatter) };
   });
   return { weightUnit, lines };
+}
+
+/**
+ * Rewrites `line`, which was removed from `remainingValues`, for the view and unit of `values`.
+ * Between two views it keeps the line's ratio to the remaining lines.
+ */
+export function convertRemovedLine(
+  line: LineFormValues,
+  remainingValues: FormulaValues,
+  values: FormulaValues,
+  formatter: Formatter,
+  ingredientsById: IngredientsById,
+): LineFormValues {
+  const { weightUnit } = remainingValues;
+  if (Boolean(remainingValues.percentBasis) === Boolean(values.percentBasis)) {
+    return convertLines({ lines: [line], weightUnit }, values.weightUnit, formatter)[0] ?? line;
+  }
+
+  const weightG = remainingValues.percentBasis
+    ? calculateLineWeight(
+        line,
+        readHundredPercentWeight(remainingValues),
+        weightUnit,
+        ingredientsById,
+      )
+    : readLineWeight(line, weightUnit);
+  if (weightG === null) return { ...line, weightText: '', percentText: '' };
+
+  const { percentText: _percentText, exactPercent: _exactPercent, ...identity } = line;
+  const weightLine = { ...identity, ...createWeightValues(weightG, values.weightUnit, formatter) };
+  if (!values.percentBasis) return weightLine;
+  const hundredPercentG = readHundredPercentWeight(values);
+  if (hundredPercentG === null) return { ...weightLine, percentText: '' };
+  return { ...weightLine, ...createPercentValues(weightG, hundredPercentG, formatter) };
 }
 
 /** A typed base weight stays as typed. A derived one is converted, so that no line changes. */
