@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,11 +23,17 @@ function shortenName(name: string): string {
 
 interface CostChangeBarProps {
   changes: readonly CostChange[];
+  /** Without it the listed recipes cannot be pressed. */
+  onPressRecipe?: (recipeId: string) => void;
   onDismiss: () => void;
 }
 
-/** A footer row that names the largest cost changes, and opens the list of all of them. */
-export function CostChangeBar({ changes, onDismiss }: CostChangeBarProps): ReactNode {
+/** A row that names the largest cost changes, and opens the list of all of them. */
+export function CostChangeBar({
+  changes,
+  onPressRecipe,
+  onDismiss,
+}: CostChangeBarProps): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatKyat, formatNumber } = formatter;
@@ -52,7 +57,7 @@ export function CostChangeBar({ changes, onDismiss }: CostChangeBarProps): React
 
   function openRecipe(recipeId: string): void {
     setIsSheetOpen(false);
-    router.push(`/recipes/${recipeId}`);
+    onPressRecipe?.(recipeId);
   }
 
   const summary = changes
@@ -89,7 +94,7 @@ export function CostChangeBar({ changes, onDismiss }: CostChangeBarProps): React
                 subtitle={describeChange(item)}
                 value={formatChange(getUnitCostChange(item))}
                 valueTone={item.batchChangeMmk > 0 ? 'warning' : 'success'}
-                onPress={() => openRecipe(item.recipeId)}
+                onPress={onPressRecipe && (() => openRecipe(item.recipeId))}
               />
             )}
           />

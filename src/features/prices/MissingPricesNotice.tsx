@@ -5,10 +5,13 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { usePrices } from '@/hooks/usePrices';
 import type { IngredientIdentity } from '@/lib/ingredientKey';
 import type { RecipeLine } from '@/lib/recipe';
+import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 
+import { CostChangeBar } from './CostChangeBar';
 import { findUnpricedLines, getPricedIngredient } from './pricedIngredients';
 import { PriceSheet } from './PriceSheet';
+import { useCostChanges } from './useCostChanges';
 
 interface MissingPricesNoticeProps {
   lines: readonly RecipeLine[];
@@ -16,12 +19,13 @@ interface MissingPricesNoticeProps {
   message: string;
 }
 
-/** Shown while a line has no price; its action asks for each missing price. */
+/** Shown while a line has no price; its action asks for each missing price. The cost changes follow. */
 export function MissingPricesNotice({ lines, message }: MissingPricesNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const prices = usePrices();
   const [ingredients, setIngredients] = useState<IngredientIdentity[]>([]);
+  const { changes, comparePrices, dismissChanges } = useCostChanges();
   const unpricedLines = findUnpricedLines(lines, prices);
 
   function openSheet(): void {
@@ -41,8 +45,17 @@ export function MissingPricesNotice({ lines, message }: MissingPricesNoticeProps
           action={{ label: t('prices.addMissing'), onPress: openSheet }}
         />
       )}
+      {changes.length > 0 && (
+        <Card padding="md">
+          <CostChangeBar changes={changes} onDismiss={dismissChanges} />
+        </Card>
+      )}
       {ingredients.length > 0 && (
-        <PriceSheet ingredients={ingredients} onClose={() => setIngredients([])} />
+        <PriceSheet
+          ingredients={ingredients}
+          onSaved={comparePrices}
+          onClose={() => setIngredients([])}
+        />
       )}
     </>
   );

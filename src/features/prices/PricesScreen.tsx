@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -48,7 +49,15 @@ export function PricesScreen(): ReactNode {
           <SearchField placeholder={t('common.search')} value={query} onChangeText={setQuery} />
         )
       }
-      footer={changes.length > 0 && <CostChangeBar changes={changes} onDismiss={dismissChanges} />}
+      footer={
+        changes.length > 0 && (
+          <CostChangeBar
+            changes={changes}
+            onPressRecipe={(recipeId) => router.push(`/recipes/${recipeId}`)}
+            onDismiss={dismissChanges}
+          />
+        )
+      }
       fab={hasPrices && <Fab label={addAction.label} onPress={addAction.onPress} />}
     >
       <List

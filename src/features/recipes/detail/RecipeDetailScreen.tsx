@@ -51,7 +51,13 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
       title={recipe.name}
       footer={
         <Stack gap="xs">
-          {changes.length > 0 && <CostChangeBar changes={changes} onDismiss={dismissChanges} />}
+          {changes.length > 0 && (
+            <CostChangeBar
+              changes={changes}
+              onPressRecipe={(recipeId) => router.push(`/recipes/${recipeId}`)}
+              onDismiss={dismissChanges}
+            />
+          )}
           <Row>
             <ScaleButton recipe={recipe} />
             <PrintRecipeButton recipe={recipe} />
