@@ -1,5 +1,4 @@
 import { estimateRecipe } from '@/lib/estimates';
-import { calculateUnitWeight } from '@/lib/scaling';
 import { REFERENCE_DATA } from '@test/fixtures/referenceData';
 
 import { RECIPE_TEMPLATES } from './catalog/templates';
@@ -30,9 +29,7 @@ describe.each(RECIPE_TEMPLATES)('$id', (template) => {
     expect(template.my.steps.map(listNumbers)).toEqual(template.en.steps.map(listNumbers));
   });
 
-  test('divides into pieces within 3% of the unit weight', () => {
-    const pieceG = Number(/(\d+) g /.exec(recipe.method)[1]);
-
-    expect(Math.abs(pieceG / calculateUnitWeight(recipe) - 1)).toBeLessThan(0.03);
+  test('has a method without weights, which scaling would make wrong', () => {
+    expect(recipe.method).not.toMatch(/\d k?g\b/);
   });
 });

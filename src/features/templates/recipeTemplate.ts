@@ -5,7 +5,7 @@ import type { ProductType, RecipeContent } from '@/lib/recipe';
 interface TemplateText {
   name: string;
   summary: string;
-  /** The steps name no batch weight, so they stay true when the recipe is scaled. */
+  /** The steps name no weight, so they stay true when the recipe is scaled. */
   steps: string[];
 }
 

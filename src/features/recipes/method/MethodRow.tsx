@@ -9,11 +9,13 @@ import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
 import { Sheet } from '@/ui/Sheet';
 
+import { RecipeTiles } from '../detail/RecipeTiles';
 import { MethodSteps } from './MethodSteps';
 
 /** Opens the recipe's method, or the editor's method field while there is none. */
-export function MethodRow({ recipe: { id, name, method } }: { recipe: Recipe }): ReactNode {
+export function MethodRow({ recipe }: { recipe: Recipe }): ReactNode {
   const { t } = useTranslation();
+  const { id, name, method } = recipe;
   const [isOpen, setIsOpen] = useState(false);
 
   function editMethod(): void {
@@ -45,6 +47,7 @@ export function MethodRow({ recipe: { id, name, method } }: { recipe: Recipe }):
             />
           }
         >
+          <RecipeTiles recipe={recipe} />
           <MethodSteps method={method} />
         </Sheet>
       )}
