@@ -42,6 +42,16 @@ test('a preservative line rounds down to 0.01 g', () => {
   expect(getWeights(scaleBy('factor', 0.5, { lines }))).toEqual([0.25]);
 });
 
+test('the heaviest line rounds up when rounding down would raise a preservative’s ppm', () => {
+  const lines = [
+    buildLine('bread_flour', 2000),
+    buildLine('water', 997),
+    buildLine('potassium_sorbate', 3),
+  ];
+
+  expect(getWeights(scaleBy('factor', 0.02, { lines }))).toEqual([40.1, 19.9, 0.06]);
+});
+
 test.each([
   [0.0099, 'factor_too_small'],
   [0.01, 'ok'],

@@ -2,7 +2,13 @@ import type { IngredientsById } from './ingredient';
 import { getIngredientKey, type IngredientIdentity } from './ingredientKey';
 import { isPreservativeLine } from './preservativeLine';
 import { calculateTotalWeight, RECIPE_LIMITS, type RecipeContent, type RecipeLine } from './recipe';
-import { countDecimalsForTwoDigits, removeBinaryError, roundDown, roundHalfUp } from './rounding';
+import {
+  countDecimalsForTwoDigits,
+  removeBinaryError,
+  roundDown,
+  roundHalfUp,
+  roundUp,
+} from './rounding';
 
 export const SCALE_FACTOR_LIMITS = { min: 0.01, max: 100 } as const;
 /** For display only: a factor is never rounded in a calculation. */
@@ -47,6 +53,10 @@ export function scaleWeight(weightG: number, factor: number): number {
   return roundWeight(weightG * factor);
 }
 
+export function scaleYieldCount(yieldCount: number, factor: number): number {
+  return Math.max(1, roundHalfUp(yieldCount * factor));
+}
+
 export function calculateUnitWeight(recipe: Pick<RecipeContent, 'lines' | 'yieldCount'>): number {
   return roundWeight(calculateTotalWeight(recipe.lines) / recipe.yieldCount);
 }
@@ -82,15 +92,38 @@ export function roundLineWeight(
   return round(weightG);
 }
 
+/** Adds what `lines` lack of `minTotalG`, in steps of 0.1 g, to the heaviest non-preservative. */
+function raiseTotalWeight(
+  lines: RecipeLine[],
+  minTotalG: number,
+  ingredientsById: IngredientsById,
+): RecipeLine[] {
+  const shortfallG = removeBinaryError(minTotalG) - removeBinaryError(calculateTotalWeight(lines));
+  if (shortfallG <= 0) return lines;
+  const [heaviestLine] = lines
+    .filter((line) => !isPreservativeLine(line, ingredientsById))
+    .sort((first, second) => second.weightG - first.weightG);
+  return lines.map((line) =>
+    line === heaviestLine ? { ...line, weightG: roundUp(line.weightG + shortfallG, 1) } : line,
+  );
+}
+
 export function scaleLines(
   lines: readonly RecipeLine[],
   factor: number,
   ingredientsById: IngredientsById,
 ): RecipeLine[] {
-  return lines.map((line) => ({
+  const scaledLines = lines.map((line) => ({
     ...line,
     weightG: roundLineWeight(line, line.weightG * factor, ingredientsById),
   }));
+
+  // Rounding the other lines down would raise a preservative's ppm, possibly over its limit.
+  const preservativeFactors = lines
+    .filter((line) => isPreservativeLine(line, ingredientsById))
+    .map(({ weightG }) => roundPreservativeWeight(weightG * factor) / weightG);
+  const minTotalG = Math.max(0, ...preservativeFactors) * calculateTotalWeight(lines);
+  return raiseTotalWeight(scaledLines, minTotalG, ingredientsById);
 }
 
 function findExceededBound(recipe: RecipeContent): RecipeBound | null {
@@ -119,9 +152,7 @@ export function scaleRecipe(
   if (removeBinaryError(factor) > SCALE_FACTOR_LIMITS.max) return { status: 'factor_too_large' };
 
   const yieldCount =
-    target.mode === 'baked'
-      ? target.pieceCount
-      : Math.max(1, roundHalfUp(recipe.yieldCount * factor));
+    target.mode === 'baked' ? target.pieceCount : scaleYieldCount(recipe.yieldCount, factor);
   const scaledRecipe = {
     ...recipe,
     yieldCount,
