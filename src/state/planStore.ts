@@ -15,6 +15,8 @@ export interface PlanState extends PlanInput {
 /** Every action throws SaveError on a full disk, and then has changed nothing. */
 export interface PlanStore {
   state: StoreApi<PlanState>;
+  /** Appends `entry` with no batch weighed, even if an earlier entry had the same recipe. */
+  addEntry(entry: PlanEntry): void;
   /** Replaces the entry with the same `recipeId`, or appends `entry`. */
   saveEntry(entry: PlanEntry): void;
   removeEntry(recipeId: string): void;
@@ -24,6 +26,16 @@ export interface PlanStore {
   restart(): void;
   /** Removes every entry and keeps `capacityG`. */
   clear(): void;
+}
+
+/** The key includes `pieceCount`, so that a resized batch counts as not weighed. */
+export function createBatchKey(
+  runNumber: number,
+  recipeId: string,
+  index: number,
+  pieceCount: number,
+): string {
+  return `${runNumber}_${recipeId}_${index}_${pieceCount}`;
 }
 
 export function createPlanStore(storage: KeyValueStorage): PlanStore {
@@ -58,6 +70,11 @@ export function createPlanStore(storage: KeyValueStorage): PlanStore {
 
   return {
     state,
+    addEntry: (entry) =>
+      update(({ entries, weighedBatchKeys }) => ({
+        entries: [...entries.filter(({ recipeId }) => recipeId !== entry.recipeId), entry],
+        weighedBatchKeys: weighedBatchKeys.filter((key) => !key.includes(`_${entry.recipeId}_`)),
+      })),
     saveEntry: (entry) =>
       updatePlan(({ entries }) => {
         const isSameRecipe = (other: PlanEntry): boolean => other.recipeId === entry.recipeId;

@@ -9,6 +9,8 @@ const MAX_STORED_BATCHES = 50;
 export interface WeighingBatch {
   recipeId: string;
   factor: number;
+  /** Defaults to the yield times `factor`; scaling to a baked weight gives another count. */
+  pieceCount?: number;
   /** Distinguishes batches that have the same `recipeId` and `factor`. */
   batchKey?: string;
 }
@@ -30,11 +32,12 @@ export interface WeighingStore {
   saveProgress(batch: WeighingBatch, checkedItemKeys: string[]): boolean;
 }
 
+/** A batch with a `batchKey` keeps its identity when an edited yield changes its `factor`. */
 export function isSameBatch(first: WeighingBatch, second: WeighingBatch): boolean {
   return (
     first.recipeId === second.recipeId &&
-    first.factor === second.factor &&
-    first.batchKey === second.batchKey
+    first.batchKey === second.batchKey &&
+    (first.batchKey !== undefined || first.factor === second.factor)
   );
 }
 

@@ -59,6 +59,13 @@ test('production plan', async ({ page, t, device, language, capture }) => {
   await capture('plan-batches', { height: 1200 });
   await page.getByRole('radio', { name: t('plan.tab.shopping') }).click();
   await capture('plan-shopping', { height: 1200 });
+  await pressButton(page, t('prices.addMissing'));
+  await page.getByLabel(t('prices.packPrice')).fill('1500');
+  await pressButton(page, t('prices.saveAndNext'));
+  await page.getByLabel(t('prices.packPrice')).fill('9000');
+  await pressButton(page, t('common.save'));
+  await page.getByTestId('cost-changes').waitFor();
+  await capture('plan-cost-changes');
 });
 
 test('plan warnings and printout', async ({ page, t, device, language, capture }, { project }) => {

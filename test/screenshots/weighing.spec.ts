@@ -18,7 +18,7 @@ test('templates, method and weighing', async ({ page, t, device, capture }) => {
   const lines = page.getByTestId('weighing-line');
   await lines.nth(0).click();
   await lines.nth(1).click();
-  await capture('weighing');
+  await capture('weighing', { height: 1700 });
   for (const line of (await lines.all()).slice(2)) await line.click();
   await page.reload();
   await page.getByTestId('weighing-done').waitFor();

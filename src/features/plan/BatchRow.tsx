@@ -11,6 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useReferenceData } from '@/hooks/useReferenceData';
 import type { BatchGroup } from '@/lib/batchSplit';
 import { useUserRuntime } from '@/runtime/hooks';
+import { createBatchKey } from '@/state/planStore';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
 
@@ -37,8 +38,7 @@ export function BatchRow({ recipeId, batch, index, onOpen }: BatchRowProps): Rea
   const { runNumber, weighedBatchKeys } = usePlanState();
   const dose = useEstimateTexts().describeDose(batch.recipe, useReferenceData().data);
   const pieceCount = batch.recipe.yieldCount;
-  // The key includes the size, so that a resized batch counts as not weighed.
-  const batchKey = `${runNumber}_${recipeId}_${index}_${pieceCount}`;
+  const batchKey = createBatchKey(runNumber, recipeId, index, pieceCount);
   const isStarted = useStore(useUserRuntime().weighing.state, ({ batches }) =>
     batches.some((progress) => progress.batchKey === batchKey),
   );
@@ -56,7 +56,7 @@ export function BatchRow({ recipeId, batch, index, onOpen }: BatchRowProps): Rea
       valueTone="primary"
       onPress={() => {
         onOpen?.();
-        openWeighing(recipeId, batch.factor, batchKey);
+        openWeighing({ recipeId, factor: batch.factor, batchKey });
       }}
     />
   );

@@ -40,7 +40,8 @@ export function PieceCountSheet({ recipeId, onSaved, onClose }: PieceCountSheetP
       const message = t('plan.full', { recipeCount: formatNumber(PLAN_LIMITS.entryCount) });
       return showToast({ tone: 'danger', message });
     }
-    if (!trySave(() => plan.saveEntry({ recipeId, name, pieceCount }))) return;
+    const newEntry = { recipeId, name, pieceCount };
+    if (!trySave(() => (entry ? plan.saveEntry(newEntry) : plan.addEntry(newEntry)))) return;
     onClose();
     onSaved?.();
   }

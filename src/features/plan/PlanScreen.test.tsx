@@ -4,6 +4,7 @@ import { buildKilogramPrice, buildRecipe } from '@test/fixtures/recipes';
 import { pressButton, pressControl, pressText, typeText } from '@test/interactions';
 import { openRecipe } from '@test/openRecipe';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { weighItems } from '@test/weighingSteps';
 
 const OVER_LIMIT_DOSE = { preservativeId: 'sorbic_acid', preservativePpm: 1500 };
 
@@ -95,8 +96,7 @@ test('a batch opens its weighing view', async () => {
 test('finishing the weighing marks only that batch as weighed', async () => {
   await renderPlan();
   await pressText('Batch 2');
-  await pressButton('Weighed: Bread flour');
-  await pressButton('Weighed: Water');
+  await weighItems('Bread flour', 'Water');
 
   await pressButton('Finish');
 
@@ -105,6 +105,66 @@ test('finishing the weighing marks only that batch as weighed', async () => {
     '40 pcs · weighed',
     '40 pcs · to weigh',
   ]);
+});
+
+describe('a weighed batch', () => {
+  async function weighFirstBatch() {
+    await renderPlan();
+    await pressText('Batch 1');
+    await weighItems('Bread flour', 'Water');
+    await pressButton('Finish');
+  }
+
+  test('says so when it is opened again', async () => {
+    await weighFirstBatch();
+
+    await pressText('Batch 1');
+
+    expect(screen.getByText('This batch has already been weighed.')).toBeOnTheScreen();
+  });
+
+  test('is not weighed after its recipe is removed and planned again', async () => {
+    await weighFirstBatch();
+    await pressButton('Change Milk bread, 120 pcs');
+    await pressButton('Remove from the plan');
+    await pressButton('Add a recipe');
+    await pressButton(/Milk bread/);
+
+    await submitNumber('Pieces to make', '120');
+
+    expect(screen.getAllByText('40 pcs · to weigh')).toHaveLength(3);
+  });
+});
+
+test('a started batch reports a changed yield', async () => {
+  const { user, recipeId } = await renderPlan({ capacityG: null });
+  await pressText('Batch 1');
+  await weighItems('Bread flour');
+  await pressButton('Back');
+  await act(async () => user.recipes.updateRecipe(recipeId, { yieldCount: 12 }));
+
+  await pressText('Batch 1');
+
+  expect(screen.getByText(/^The recipe changed after you weighed/)).toBeOnTheScreen();
+});
+
+test('a price entered from the shopping list names the changed recipes', async () => {
+  await renderPlan();
+  await pressControl('radio', 'Shopping list');
+  await pressButton('Add the prices');
+  await typeText('Pack price', '500');
+
+  await pressButton('Save');
+  await advanceTime(500);
+
+  expect(screen.getByText('MMK per piece: Milk bread +30')).toBeOnTheScreen();
+});
+
+test('the printout has the dough weight per piece', async () => {
+  const { services } = await renderPlan();
+  await pressButton('Print or share');
+
+  expect(await shareText(services)).toContain('Per piece: 160 g');
 });
 
 test('the shopping list gives the packs to buy', async () => {

@@ -13,6 +13,7 @@ import { resolveIngredientNames } from '@/lib/ingredientName';
 import { checkPreservatives } from '@/lib/preservativeCheck';
 import type { PlannedRecipe, PlanTotals, ProductionPlan } from '@/lib/productionPlan';
 import type { RecipeLine } from '@/lib/recipe';
+import { calculateUnitWeight } from '@/lib/scaling';
 
 import { describePacks, formatPieces } from './planTexts';
 
@@ -66,7 +67,15 @@ function createBatchSection(
   const { t, formatter, referenceData } = context;
   const dose = createEstimateTexts(t, formatter).describeDose(recipe, referenceData);
   const pieces = formatPieces(recipe.yieldCount, t, formatter);
-  const doseLabel = `${t('print.dose')}: ${dose?.name}`;
+  const facts: PrintFact[] = [
+    { label: t('print.unitWeight'), value: formatter.formatWeight(calculateUnitWeight(recipe)) },
+  ];
+  if (dose) {
+    facts.unshift({
+      label: `${t('print.dose')}: ${dose.name}`,
+      value: `${dose.weight} · ${dose.ppm}`,
+    });
+  }
 
   return {
     heading: `${recipe.name} · ${formatter.formatNumber(batchCount)} × ${pieces}`,
@@ -75,7 +84,7 @@ function createBatchSection(
       rows: recipe.lines.map((line) => createLineRow(line, context)),
       total: { name: t('plan.weightPerBatch'), values: [formatter.formatWeight(weightG)] },
     },
-    facts: dose ? [{ label: doseLabel, value: `${dose.weight} · ${dose.ppm}` }] : undefined,
+    facts,
   };
 }
 

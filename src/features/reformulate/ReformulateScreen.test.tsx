@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { buildPrices } from '@test/fixtures/recipes';
 import { createReferenceRecipe, LEAN_BREAD_G, POUND_CAKE_G } from '@test/fixtures/referenceRecipe';
@@ -112,4 +112,17 @@ test('the disclaimer is shown', async () => {
   await openReformulation();
 
   expect(screen.getByText(/^Estimates are for education and planning only/)).toBeOnTheScreen();
+});
+
+test('a double tap on Save as new makes one copy', async () => {
+  const { user } = await openReformulation();
+  await pressButton('More White sugar');
+  const saveButton = screen.getByRole('button', { name: 'Save as new' });
+
+  await act(async () => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(user.recipes.getSummaries()).toHaveLength(2);
 });

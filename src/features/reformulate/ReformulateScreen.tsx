@@ -12,6 +12,7 @@ import { MissingPricesNotice } from '@/features/prices/MissingPricesNotice';
 import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
 import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe, useRecipeActions } from '@/hooks/useRecipes';
@@ -60,6 +61,7 @@ function Reformulation({ recipe, data }: { recipe: Recipe; data: ReferenceData }
   const reformulation = useReformulation(recipe);
   const { adjustedRecipe, hasChanges } = reformulation;
   const allowLeave = useDiscardGuard(hasChanges);
+  const runUnlessDoubleTap = useDoubleTapGuard();
   const [isStorageOpen, setIsStorageOpen] = useState(false);
 
   function calculateFigures(content: RecipeContent): RecipeFigures {
@@ -110,7 +112,11 @@ function Reformulation({ recipe, data }: { recipe: Recipe; data: ReferenceData }
               message={t('reformulate.outOfRange', { measures })}
             />
           )}
-          <Button label={t('scale.saveAsNew')} disabled={!hasChanges} onPress={saveAsNew} />
+          <Button
+            label={t('scale.saveAsNew')}
+            disabled={!hasChanges}
+            onPress={() => runUnlessDoubleTap(saveAsNew)}
+          />
         </Stack>
       }
     >

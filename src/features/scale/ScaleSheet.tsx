@@ -70,7 +70,11 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
   const weighBatch = form.handleSubmit(() => {
     if (!batch) return;
     onClose();
-    openWeighing(recipe.id, batch.factor);
+    openWeighing({
+      recipeId: recipe.id,
+      factor: batch.factor,
+      pieceCount: batch.recipe.yieldCount,
+    });
   });
 
   return (

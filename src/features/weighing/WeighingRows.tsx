@@ -16,27 +16,28 @@ export function WeighingRows({ recipeId }: { recipeId: string }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { batches } = useStore(useUserRuntime().weighing.state);
-  const startedFactors = batches
-    .filter((batch) => batch.recipeId === recipeId && batch.batchKey === undefined)
-    .map((batch) => batch.factor);
-  const scaledFactors = startedFactors.filter((factor) => factor !== 1);
+  const startedBatches = batches.filter(
+    (batch) => batch.recipeId === recipeId && batch.batchKey === undefined,
+  );
+  const isUnscaledStarted = startedBatches.some(({ factor }) => factor === 1);
+  const scaledBatches = startedBatches.filter(({ factor }) => factor !== 1);
 
   return (
     <>
       <ListRow
         icon={ListChecks}
         title={t('weighing.title')}
-        subtitle={t(startedFactors.includes(1) ? 'weighing.resume' : 'weighing.summary')}
-        onPress={() => openWeighing(recipeId, 1)}
+        subtitle={t(isUnscaledStarted ? 'weighing.resume' : 'weighing.summary')}
+        onPress={() => openWeighing({ recipeId, factor: 1 })}
       />
-      {scaledFactors.map((factor) => (
+      {scaledBatches.map(({ factor, pieceCount }) => (
         <Fragment key={factor}>
           <Divider />
           <ListRow
             icon={ListChecks}
             title={t('weighing.scaledTitle', { factor: formatNumber(factor, FACTOR_DECIMALS) })}
             subtitle={t('weighing.resume')}
-            onPress={() => openWeighing(recipeId, factor)}
+            onPress={() => openWeighing({ recipeId, factor, pieceCount })}
           />
         </Fragment>
       ))}

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildLine, buildRecipe } from '@test/fixtures/recipes';
 import { pressButton, pressControl, pressText, typeText } from '@test/interactions';
 import { advanceTime, renderApp } from '@test/renderApp';
+import { weighItems } from '@test/weighingSteps';
 
 import { openWeighing } from './openWeighing';
 
@@ -13,7 +14,7 @@ async function openBatch({ overrides, factor = 1, batchKey, settings } = {}) {
     prepare: ({ recipes }) => (recipeId = recipes.createRecipe(buildRecipe(overrides))),
   });
   await pressText('Milk bread');
-  act(() => openWeighing(recipeId, factor, batchKey));
+  act(() => openWeighing({ recipeId, factor, batchKey }));
   await advanceTime();
   return { ...app, recipeId };
 }
@@ -84,7 +85,7 @@ test('batches with different keys have separate progress', async () => {
   await pressControl('checkbox', /^Water/);
   await pressButton('Back');
 
-  act(() => openWeighing(recipeId, 1, 'second'));
+  act(() => openWeighing({ recipeId, factor: 1, batchKey: 'second' }));
   await advanceTime();
 
   expect(screen.getByText('0 of 2 weighed')).toBeOnTheScreen();
@@ -92,8 +93,7 @@ test('batches with different keys have separate progress', async () => {
 
 test('an edited weight unchecks only its own line', async () => {
   const { user, recipeId } = await openBatch();
-  await pressButton('Weighed: Bread flour');
-  await pressButton('Weighed: Water');
+  await weighItems('Bread flour', 'Water');
 
   const lines = [buildLine('bread_flour', 1000), buildLine('water', 650)];
   act(() => user.recipes.updateRecipe(recipeId, { lines }));
@@ -102,10 +102,41 @@ test('an edited weight unchecks only its own line', async () => {
   expect(listLabels({ checked: true })).toEqual(['Bread flour, 1,000 g']);
 });
 
-test('Finish clears the progress for the next batch', async () => {
+test('an edit to a checked line is reported', async () => {
+  const { user, recipeId } = await openBatch();
+  await weighItems('Bread flour');
+
+  act(() => user.recipes.updateRecipe(recipeId, { lines: [buildLine('bread_flour', 1100)] }));
+  await advanceTime();
+
+  expect(screen.getByText(/^The recipe changed after you weighed/)).toBeOnTheScreen();
+});
+
+test('a double tap on the footer button checks one item', async () => {
   await openBatch();
+
   await pressButton('Weighed: Bread flour');
   await pressButton('Weighed: Water');
+
+  expect(screen.getByText('1 of 2 weighed')).toBeOnTheScreen();
+});
+
+test('a batch scaled to a baked weight shows its own dough weight per piece', async () => {
+  const recipe = buildRecipe({ bakingLossPct: 10 });
+  await renderApp({ prepare: ({ recipes }) => recipes.createRecipe(recipe) });
+  await pressText('Milk bread');
+  await pressButton('Scale');
+  await pressControl('radio', 'Baked weight');
+  await typeText('Each, after baking', '45');
+
+  await pressButton('Weigh this batch');
+
+  expect(screen.getByTestId('unit-weight')).toHaveTextContent(/50\s?g/);
+});
+
+test('Finish clears the progress for the next batch', async () => {
+  await openBatch();
+  await weighItems('Bread flour', 'Water');
 
   await pressButton('Finish');
   await pressText('Weigh');

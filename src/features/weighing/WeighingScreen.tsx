@@ -1,10 +1,11 @@
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { type ReactNode, useCallback } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PreservativeWarning } from '@/features/estimates/preservative/PreservativeWarning';
+import { RecipeTiles } from '@/features/recipes/detail/RecipeTiles';
 import { MethodSteps } from '@/features/recipes/method/MethodSteps';
 import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
 import { useDateTimeFormat } from '@/hooks/useDateTimeFormat';
@@ -12,8 +13,9 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipe } from '@/hooks/useRecipes';
 import { useIngredients } from '@/hooks/useReferenceData';
 import { useTrySave } from '@/hooks/useTrySave';
+import { parseValidNumber } from '@/lib/numberInput';
 import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';
-import { FACTOR_DECIMALS, scaleLines } from '@/lib/scaling';
+import { FACTOR_DECIMALS, scaleLines, scaleYieldCount } from '@/lib/scaling';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
 import type { WeighingBatch } from '@/state/weighingStore';
 import { Button } from '@/ui/Button';
@@ -27,12 +29,20 @@ import { Text } from '@/ui/Text';
 import { useConfirm } from '@/ui/useConfirm';
 
 import { NextItemCard } from './NextItemCard';
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useWeighingItems } from './useWeighingItems';
 import { useWeighingProgress } from './useWeighingProgress';
 import { WeighingLine } from './WeighingLine';
 
+const PIECE_COUNT_RULES = { max: Infinity, isInteger: true };
+
 export function WeighingScreen(): ReactNode {
-  const params = useLocalSearchParams<{ id: string; factor?: string; batch?: string }>();
+  const params = useLocalSearchParams<{
+    id: string;
+    factor?: string;
+    pieces?: string;
+    batch?: string;
+  }>();
   const recipe = useRecipe(params.id);
   const { byId } = useIngredients();
   const factor = Number(params.factor ?? 1);
@@ -40,10 +50,12 @@ export function WeighingScreen(): ReactNode {
 
   // Scaling rounds to 0.1 g, which would change the saved weights of an unscaled batch.
   const lines = factor === 1 ? recipe.lines : scaleLines(recipe.lines, factor, byId);
+  const pieceCount = parseValidNumber(params.pieces ?? '', PIECE_COUNT_RULES) ?? undefined;
+  const yieldCount = pieceCount ?? scaleYieldCount(recipe.yieldCount, factor);
   return (
     <Weighing
-      recipe={{ ...recipe, lines }}
-      batch={{ recipeId: recipe.id, factor, batchKey: params.batch }}
+      recipe={{ ...recipe, lines, yieldCount }}
+      batch={{ recipeId: recipe.id, factor, pieceCount, batchKey: params.batch }}
     />
   );
 }
@@ -57,7 +69,14 @@ function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBat
   const trySave = useTrySave();
   const confirm = useConfirm();
   const items = useWeighingItems(recipe);
-  const { checkedKeys, resumedFrom, toggleItem, clearProgress } = useWeighingProgress(batch, items);
+  const { checkedKeys, hasOutdatedItems, resumedFrom, toggleItem, clearProgress } =
+    useWeighingProgress(batch, items);
+  // Read once, so that the notice does not appear while Finish closes the screen.
+  const [isAlreadyWeighed] = useState(() =>
+    plan.state.getState().weighedBatchKeys.some((key) => key === batch.batchKey),
+  );
+  // The footer button moves on to the next item, so a double tap would check an unweighed one.
+  const runUnlessDoubleTap = useDoubleTapGuard();
   useFocusEffect(useCallback(() => keepAwake.acquire(), [keepAwake]));
 
   const nextItem = items.find((item) => !checkedKeys.includes(item.key));
@@ -91,7 +110,7 @@ function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBat
       }
       title={recipe.name}
       actions={
-        checkedKeys.length > 0 && (
+        (checkedKeys.length > 0 || hasOutdatedItems) && (
           <IconButton icon={RotateCcw} label={t('weighing.restart')} onPress={confirmRestart} />
         )
       }
@@ -111,13 +130,19 @@ function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBat
           <Button
             icon={Check}
             label={t('weighing.check', { name: nextItem.name })}
-            onPress={() => toggleItem(nextItem.key)}
+            onPress={() => runUnlessDoubleTap(() => toggleItem(nextItem.key))}
           />
         ) : (
-          <Button variant="ink" label={t('weighing.finish')} onPress={finishWeighing} />
+          <Button
+            variant="ink"
+            label={t('weighing.finish')}
+            onPress={() => runUnlessDoubleTap(finishWeighing)}
+          />
         )
       }
     >
+      {isAlreadyWeighed && <Notice tone="warning" message={t('weighing.alreadyWeighed')} />}
+      {hasOutdatedItems && <Notice tone="warning" message={t('weighing.recipeChanged')} />}
       {resumedFrom !== undefined && (
         <Notice message={t('weighing.resumed', { time: formatDateTime(resumedFrom) })} />
       )}
@@ -133,6 +158,7 @@ function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBat
           />
         ))}
       </ListGroup>
+      <RecipeTiles recipe={recipe} />
       {recipe.method && <MethodSteps title={t('method.title')} method={recipe.method} />}
     </Screen>
   );

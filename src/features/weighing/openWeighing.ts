@@ -1,7 +1,11 @@
 import { router } from 'expo-router';
 
-/** Pass a `batchKey` to keep separate progress for batches with the same `factor`. */
-export function openWeighing(recipeId: string, factor: number, batchKey?: string): void {
+import type { WeighingBatch } from '@/state/weighingStore';
+
+export function openWeighing({ recipeId, factor, pieceCount, batchKey }: WeighingBatch): void {
+  const piecesQuery = pieceCount === undefined ? '' : `&pieces=${pieceCount}`;
   const batchQuery = batchKey === undefined ? '' : `&batch=${encodeURIComponent(batchKey)}`;
-  router.push(`/recipes/${recipeId}/weigh?factor=${encodeURIComponent(factor)}${batchQuery}`);
+  router.push(
+    `/recipes/${recipeId}/weigh?factor=${encodeURIComponent(factor)}${piecesQuery}${batchQuery}`,
+  );
 }

@@ -12,6 +12,8 @@ interface WeighingProgress {
   checkedKeys: string[];
   /** The time of the last change, while the progress is as it was when the screen opened. */
   resumedFrom: number | undefined;
+  /** An edit to the recipe has changed or removed a checked item. The next toggle resets it. */
+  hasOutdatedItems: boolean;
   toggleItem: (itemKey: string) => void;
   clearProgress: () => void;
 }
@@ -42,6 +44,7 @@ export function useWeighingProgress(batch: WeighingBatch, items: WeighingItem[])
   const isResumed = progress === initialProgress && checkedKeys.length > 0;
   return {
     checkedKeys,
+    hasOutdatedItems: checkedKeys.length < (progress?.checkedItemKeys.length ?? 0),
     resumedFrom: isResumed ? progress?.updatedAt : undefined,
     toggleItem,
     clearProgress: () => saveCheckedKeys([]),
