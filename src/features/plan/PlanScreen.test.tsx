@@ -68,6 +68,12 @@ test('the mixer capacity splits a recipe into batches', async () => {
   expect(screen.getAllByText('6,400 g')).toHaveLength(3);
 });
 
+test('one piece is named in the singular', async () => {
+  await renderPlan({ pieceCount: 1 });
+
+  expect(screen.getByText('1 pc · to weigh')).toBeOnTheScreen();
+});
+
 test('a fractional piece count is refused', async () => {
   const { user } = await renderPlan();
   await pressButton('Change Milk bread, 120 pcs');

@@ -79,6 +79,8 @@ function createBatchSection(
 
   return {
     heading: `${recipe.name} · ${formatter.formatNumber(batchCount)} × ${pieces}`,
+    // Half a table reads as a whole formula.
+    avoidsPageBreak: true,
     table: {
       columns: [t('print.ingredient'), t('plan.weightPerBatch')],
       rows: recipe.lines.map((line) => createLineRow(line, context)),

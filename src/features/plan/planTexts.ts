@@ -20,5 +20,5 @@ export function formatPieces(
   t: TFunction,
   { formatNumber }: Formatter,
 ): string {
-  return `${formatNumber(pieceCount)} ${t('common.unit.piece')}`;
+  return t('plan.pieces', { count: pieceCount, number: formatNumber(pieceCount) });
 }

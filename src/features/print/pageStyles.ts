@@ -46,7 +46,7 @@ dt { font-size: 9pt; }
 .warning { margin-top: 4pt; padding: 4pt 10pt; border: 2pt solid ${colors.danger};
   border-left-width: 10pt; border-radius: 9pt; color: ${colors.dangerText}; font-weight: 700; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
-tr { page-break-inside: avoid; }
+tr, .no-page-break { page-break-inside: avoid; }
 th, td { padding: 1pt 0; text-align: right; border-bottom: 0.5pt solid ${colors.fieldBorder}; }
 th { width: 88pt; font-size: 9pt; border-bottom: 1.5pt solid ${colors.outline}; }
 th:first-child, td:first-child { width: auto; text-align: left; }

@@ -25,6 +25,8 @@ export interface PrintTable {
 
 export interface PrintSection {
   heading: string;
+  /** Moves the section to the next page rather than splitting it, if it fits one page. */
+  avoidsPageBreak?: boolean;
   /** Each row gets a box to tick on paper. */
   table?: PrintTable;
   facts?: PrintFact[];

@@ -42,8 +42,8 @@ ${total ? `<tr class="total">${renderCells(total)}</tr>` : ''}
 </table>`;
 }
 
-function renderSection({ heading, table, facts, text }: PrintSection): string {
-  return `<section>
+function renderSection({ heading, avoidsPageBreak, table, facts, text }: PrintSection): string {
+  return `<section${avoidsPageBreak ? ' class="no-page-break"' : ''}>
 ${renderElement('h2', heading)}
 ${table ? renderTable(table) : ''}
 ${facts ? renderFacts(facts, 'facts') : ''}
