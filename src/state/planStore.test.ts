@@ -1,7 +1,7 @@
 import { limitWrites } from '@test/services/faultyStorage';
 import { createMemoryStorage } from '@test/services/memoryStorage';
 
-import { createPlanStore } from './planStore';
+import { createBatchKey, createPlanStore } from './planStore';
 import { SaveError } from './records/errors';
 
 const BREAD = { recipeId: 'bread', name: 'Milk bread', pieceCount: 120 };
@@ -37,4 +37,14 @@ test('a write to a full disk throws SaveError and changes nothing', () => {
 
   expect(() => plan.saveEntry(BREAD)).toThrow(SaveError);
   expect(plan.state.getState().entries).toEqual([]);
+});
+
+test('adding a recipe clears only its own weighed batches', () => {
+  const plan = createPlanStore(createMemoryStorage());
+  plan.markWeighed(createBatchKey(1, 'bread', 0, 120));
+  plan.markWeighed(createBatchKey(1, 'cake', 0, 8));
+
+  plan.addEntry(BREAD);
+
+  expect(plan.state.getState().weighedBatchKeys).toEqual(['1_cake_0_8']);
 });

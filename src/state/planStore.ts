@@ -71,7 +71,7 @@ export function createPlanStore(storage: KeyValueStorage): PlanStore {
   return {
     state,
     addEntry: (entry) =>
-      update(({ entries, weighedBatchKeys }) => ({
+      updatePlan(({ entries, weighedBatchKeys }) => ({
         entries: [...entries.filter(({ recipeId }) => recipeId !== entry.recipeId), entry],
         weighedBatchKeys: weighedBatchKeys.filter((key) => !key.includes(`_${entry.recipeId}_`)),
       })),
