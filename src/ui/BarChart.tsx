@@ -19,20 +19,16 @@ export interface Bar {
 
 interface BarChartProps {
   bars: readonly Bar[];
-  /** The value of a full-width bar; the largest value by default. */
-  maxValue?: number;
 }
 
-export function BarChart({
-  bars,
-  maxValue = Math.max(...bars.map((bar) => bar.value)),
-}: BarChartProps): ReactNode {
+export function BarChart({ bars }: BarChartProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const maxValue = Math.max(...bars.map((bar) => bar.value));
   return (
     <Stack>
       {bars.map(({ label, value, valueLabel, fill = 'primary' }, index) => {
-        const percent = maxValue > 0 ? Math.min(100, (100 * value) / maxValue) : 0;
+        const percent = maxValue > 0 ? (100 * value) / maxValue : 0;
         return (
           <Stack key={index} gap="xs" accessible>
             <Row>

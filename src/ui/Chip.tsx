@@ -17,7 +17,6 @@ export interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   /** Shares a row's width with its siblings. */
   flex?: boolean;
-  disabled?: boolean;
   onLayout?: TouchableProps['onLayout'];
   testID?: string;
 }
@@ -30,7 +29,6 @@ export function Chip({
   variant = 'accent',
   role = 'button',
   flex,
-  disabled,
   onLayout,
   testID,
 }: ChipProps): ReactNode {
@@ -43,7 +41,6 @@ export function Chip({
       role={role}
       aria-label={label}
       {...(role === 'button' ? { 'aria-selected': selected } : { 'aria-checked': selected })}
-      disabled={disabled}
       onLayout={onLayout}
       testID={testID}
       onPress={onPress}

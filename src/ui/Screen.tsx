@@ -22,8 +22,6 @@ interface ScreenProps extends PageBodyProps {
   eyebrow?: ReactNode;
   /** IconButtons at the end of the header. */
   actions?: ReactNode;
-  /** Replaces the default, which goes back, or home after a deep link. */
-  onBack?: () => void;
   /** Content between the header and the body that does not scroll, such as a search field. */
   toolbar?: ReactNode;
   testID?: string;
@@ -34,7 +32,6 @@ export function Screen({
   title,
   eyebrow,
   actions,
-  onBack = navigateBack,
   toolbar,
   testID,
   ...bodyProps
@@ -51,7 +48,9 @@ export function Screen({
     >
       {header !== 'none' && (
         <Row gap="md" style={styles.header}>
-          {!isTab && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack} />}
+          {!isTab && (
+            <IconButton icon={ArrowLeft} label={t('common.back')} onPress={navigateBack} />
+          )}
           <Stack flex gap="none">
             {typeof eyebrow === 'string' ? (
               <Text variant="label" tone="secondary">
