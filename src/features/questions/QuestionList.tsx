@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuestionScope } from '@/api/questions';
-import { RequestErrorState } from '@/features/reference/RequestErrorState';
+import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { spacing } from '@/theme';
 import { List } from '@/ui/List';
 import { ListSkeleton } from '@/ui/ListSkeleton';
@@ -38,9 +38,8 @@ export function QuestionList(props: QuestionListProps): ReactNode {
   }
 
   function renderPlaceholder(): ReactElement {
-    if (query.isPending) return <ListSkeleton />;
     if (query.isSuccess) return emptyState;
-    return <RequestErrorState query={query} offlineMessage={t('questions.needsConnection')} />;
+    return <QueryPlaceholder query={query} offlineMessage={t('questions.needsConnection')} />;
   }
 
   return (

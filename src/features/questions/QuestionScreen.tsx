@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuestionStatus } from '@/api/questions';
-import { RequestErrorState } from '@/features/reference/RequestErrorState';
+import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { Card } from '@/ui/Card';
-import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Mascot } from '@/ui/Mascot';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
@@ -28,9 +27,8 @@ export function QuestionScreen(): ReactNode {
 
   return (
     <Screen title={t('questions.detailTitle')}>
-      {query.isPending && <ListSkeleton />}
-      {query.isLoadingError && (
-        <RequestErrorState query={query} offlineMessage={t('questions.needsConnection')} />
+      {!question && (
+        <QueryPlaceholder query={query} offlineMessage={t('questions.needsConnection')} />
       )}
       {question && (
         <>

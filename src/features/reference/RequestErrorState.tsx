@@ -6,7 +6,7 @@ import { describeApiError } from '@/api/apiError';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { ErrorState } from '@/ui/ErrorState';
 
-interface RequestErrorStateProps {
+export interface RequestErrorStateProps {
   query: Pick<UseQueryResult, 'error' | 'isFetching' | 'refetch'>;
   /** Says why this screen needs a connection. */
   offlineMessage?: string;

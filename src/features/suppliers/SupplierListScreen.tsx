@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorState } from '@/features/reference/RequestErrorState';
+import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { useFormatter } from '@/hooks/useFormatter';
 import { SUPPLIER_CATEGORIES } from '@/lib/content';
 import { useProfile } from '@/runtime/hooks';
@@ -11,7 +11,6 @@ import { Chip } from '@/ui/Chip';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
-import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
@@ -35,11 +34,11 @@ export function SupplierListScreen(): ReactNode {
   if (!suppliers?.length) {
     return (
       <Screen title={t('suppliers.title')}>
-        {suppliers && <EmptyDirectory />}
-        {!suppliers && suppliersQuery.isError && (
-          <RequestErrorState query={suppliersQuery} offlineMessage={t('suppliers.offline')} />
+        {suppliers ? (
+          <EmptyDirectory />
+        ) : (
+          <QueryPlaceholder query={suppliersQuery} offlineMessage={t('suppliers.offline')} />
         )}
-        {suppliersQuery.isPending && <ListSkeleton />}
       </Screen>
     );
   }

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection } from '@/api/editor';
+import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { useServices } from '@/runtime/hooks';
 import { Screen } from '@/ui/Screen';
 
 import { isEditorCollection } from '../collections/definitions';
 import { NEW_RECORD_ID } from '../collections/types';
-import { RecordsPlaceholder } from '../RecordsPlaceholder';
 import { useRecords } from '../useRecords';
 import { RecordForm } from './RecordForm';
 
@@ -46,7 +46,7 @@ function RecordLoader({ collection, routeId }: RecordLoaderProps): ReactNode {
   if (query.isSuccess && !query.isFetching) return <NotFoundScreen />;
   return (
     <Screen title={t(`editor.collections.${collection}.title`)}>
-      <RecordsPlaceholder query={query} />
+      <QueryPlaceholder query={query} />
     </Screen>
   );
 }

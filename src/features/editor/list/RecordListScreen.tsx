@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection } from '@/api/editor';
+import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { useFormatter } from '@/hooks/useFormatter';
 import { createSearchMatcher, joinSearchKeys } from '@/lib/search';
@@ -18,7 +19,6 @@ import { SearchField } from '@/ui/SearchField';
 
 import { getDefinition, isEditorCollection } from '../collections/definitions';
 import { NEW_RECORD_ID } from '../collections/types';
-import { RecordsPlaceholder } from '../RecordsPlaceholder';
 import { useRecords } from '../useRecords';
 import { useSummarize } from '../useSummarize';
 import { RecordCard } from './RecordCard';
@@ -48,7 +48,7 @@ function RecordList({ collection }: { collection: EditorCollection }): ReactNode
   if (!query.data) {
     return (
       <Screen title={title}>
-        <RecordsPlaceholder query={query} />
+        <QueryPlaceholder query={query} />
       </Screen>
     );
   }

@@ -4,14 +4,13 @@ import ListIcon from 'lucide-react-native/icons/list';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorState } from '@/features/reference/RequestErrorState';
+import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { useFormatter } from '@/hooks/useFormatter';
 import { splitSections, type MarkdownSection } from '@/lib/markdown';
 import type { ReadingAnchor } from '@/lib/readingAnchor';
 import { useUserRuntime } from '@/runtime/hooks';
 import type { ReadingPosition } from '@/state/readingStore';
 import { IconButton } from '@/ui/IconButton';
-import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Screen } from '@/ui/Screen';
 
 import { ReadingProgressBar } from '../ReadingProgressBar';
@@ -58,11 +57,7 @@ function Reader({ id, section, block }: ReaderParams): ReactNode {
   if (!content) {
     return (
       <Screen title={title}>
-        {query.isError ? (
-          <RequestErrorState query={query} offlineMessage={t('learn.reader.notDownloaded')} />
-        ) : (
-          <ListSkeleton />
-        )}
+        <QueryPlaceholder query={query} offlineMessage={t('learn.reader.notDownloaded')} />
       </Screen>
     );
   }

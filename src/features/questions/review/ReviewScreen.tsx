@@ -2,8 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorState } from '@/features/reference/RequestErrorState';
-import { ListSkeleton } from '@/ui/ListSkeleton';
+import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { Screen } from '@/ui/Screen';
 
 import { useReviewQuestion } from '../queries';
@@ -17,11 +16,7 @@ export function ReviewScreen(): ReactNode {
   if (query.data) return <ReviewForm key={id} question={query.data} />;
   return (
     <Screen title={t('review.detailTitle')}>
-      {query.isPending ? (
-        <ListSkeleton />
-      ) : (
-        <RequestErrorState query={query} offlineMessage={t('questions.needsConnection')} />
-      )}
+      <QueryPlaceholder query={query} offlineMessage={t('questions.needsConnection')} />
     </Screen>
   );
 }
