@@ -1,3 +1,5 @@
+import dayjs, { type ConfigType } from 'dayjs';
+
 import type { DigitScript, UnitSystem } from './preferences';
 import { countDecimalsForTwoDigits, roundHalfUp } from './rounding';
 import { toMyanmarDigits } from './text';
@@ -18,8 +20,12 @@ export interface Formatter {
   /** The unit of weight fields: g, oz or kyattha. */
   inputUnit: WeightUnit;
   unitLabels: Record<WeightUnit, string>;
-  /** Converts the digits of any text, such as a date. */
+  /** Converts the digits of any text, such as a phone number. */
   formatDigits: (text: string) => string;
+  /** "31/1/2027", in the phone's time zone. */
+  formatDate: (time: ConfigType) => string;
+  /** "31/1/2027 · 14:05", in the phone's time zone. */
+  formatDateTime: (time: ConfigType) => string;
   /** Grouped, without trailing zeros: "1,500.5". */
   formatNumber: (value: number, maxDecimals?: number) => string;
   /** Grouped, with exactly `decimals` decimals: "0.90". */
@@ -83,6 +89,14 @@ export function createFormatter({ digits, unitSystem, unitLabels }: FormatterOpt
     return digits === 'myanmar' ? toMyanmarDigits(text) : text;
   }
 
+  function formatDate(time: ConfigType): string {
+    return formatDigits(dayjs(time).format('D/M/YYYY'));
+  }
+
+  function formatDateTime(time: ConfigType): string {
+    return formatDigits(dayjs(time).format('D/M/YYYY · HH:mm'));
+  }
+
   function formatNumber(value: number, maxDecimals = 0): string {
     return formatDigits(groupThousands(toTrimmedText(value, maxDecimals)));
   }
@@ -125,6 +139,8 @@ export function createFormatter({ digits, unitSystem, unitLabels }: FormatterOpt
     inputUnit,
     unitLabels,
     formatDigits,
+    formatDate,
+    formatDateTime,
     formatNumber,
     formatFixed,
     formatKyat,

@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,9 +10,8 @@ import { DisclaimerText } from './DisclaimerText';
 
 export function DisclaimerScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDigits } = useFormatter();
-  const acceptedAt = useProfile()?.disclaimerAcceptedAt;
-  const date = formatDigits(dayjs(acceptedAt).format('D/M/YYYY'));
+  const { formatDate } = useFormatter();
+  const date = formatDate(useProfile()?.disclaimerAcceptedAt);
 
   return (
     <Screen title={t('auth.disclaimer.title')}>

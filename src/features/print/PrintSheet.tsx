@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import dayjs from 'dayjs';
 import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Printer from 'lucide-react-native/icons/printer';
@@ -48,7 +47,7 @@ export function PrintSheet({ subtitle, createDocument, onClose }: PrintSheetProp
     const page = {
       language,
       appName: t('common.appName'),
-      date: formatter.formatDigits(dayjs(now()).format('D/M/YYYY')),
+      date: formatter.formatDate(now()),
       disclaimer: `${t('common.disclaimerLine')} ${t('print.disclaimer')}`,
     };
     if (output === 'shareText') return printing.shareText(renderText(document, page));

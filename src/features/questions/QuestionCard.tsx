@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { QuestionScope, QuestionSummary } from '@/api/questions';
-import { useDateTimeFormat } from '@/hooks/useDateTimeFormat';
+import { useFormatter } from '@/hooks/useFormatter';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -23,7 +23,7 @@ interface QuestionCardProps {
 
 export function QuestionCard({ question, scope }: QuestionCardProps): ReactNode {
   const { t } = useTranslation();
-  const formatDateTime = useDateTimeFormat();
+  const { formatDateTime } = useFormatter();
   return (
     <Card
       testID="question-card"

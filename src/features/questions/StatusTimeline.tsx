@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Question } from '@/api/questions';
-import { useDateTimeFormat } from '@/hooks/useDateTimeFormat';
+import { useFormatter } from '@/hooks/useFormatter';
 import { OUTLINE_WIDTH, radii, spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { createStyles } from '@/ui/createStyles';
@@ -36,7 +36,7 @@ export function StatusTimeline({ question }: { question: Question }): ReactNode 
 
 function StepRow({ step, isLast }: { step: TimelineStep; isLast: boolean }): ReactNode {
   const { t } = useTranslation();
-  const formatDateTime = useDateTimeFormat();
+  const { formatDateTime } = useFormatter();
   const styles = useStyles();
   const { status, state, reachedAt } = step;
   const doneIcon = status === 'rejected' ? X : Check;

@@ -8,7 +8,6 @@ import { PreservativeWarning } from '@/features/estimates/preservative/Preservat
 import { RecipeTiles } from '@/features/recipes/detail/RecipeTiles';
 import { MethodSteps } from '@/features/recipes/method/MethodSteps';
 import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
-import { useDateTimeFormat } from '@/hooks/useDateTimeFormat';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipe } from '@/hooks/useRecipes';
 import { useIngredients } from '@/hooks/useReferenceData';
@@ -62,8 +61,7 @@ export function WeighingScreen(): ReactNode {
 
 function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBatch }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber, formatWeight } = useFormatter();
-  const formatDateTime = useDateTimeFormat();
+  const { formatDateTime, formatNumber, formatWeight } = useFormatter();
   const { keepAwake } = useServices();
   const { plan } = useUserRuntime();
   const trySave = useTrySave();

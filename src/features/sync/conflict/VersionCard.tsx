@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDateTimeFormat } from '@/hooks/useDateTimeFormat';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { RecipeVersion } from '@/state/recipeConflicts';
 import { Badge } from '@/ui/Badge';
@@ -32,8 +31,7 @@ export function VersionCard({
   children,
 }: VersionCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
-  const formatDateTime = useDateTimeFormat();
+  const { formatDateTime, formatNumber } = useFormatter();
   const isDeleted = version.content === null;
 
   return (
