@@ -6,6 +6,8 @@ import { describeApiError } from './apiError';
 import type { TokenManager } from './tokenManager';
 
 const REQUEST_TIMEOUT_MS = 30_000;
+/** A photo of 300 kB takes over a minute on a 2G connection. */
+export const PHOTO_TIMEOUT_MS = 120_000;
 
 type HttpServices = Pick<Services, 'apiBaseUrl' | 'httpAdapter'>;
 

@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
+import { PHOTO_TIMEOUT_MS } from './client';
 import type { ApiSchemas } from './types';
 
 /** The record type of each editable collection, by its path under `/editor`. */
@@ -13,8 +14,6 @@ export interface EditorRecords {
 }
 export type EditorCollection = keyof EditorRecords;
 export type EditorRecord = EditorRecords[EditorCollection];
-
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 export async function fetchRecords(
   api: AxiosInstance,
@@ -67,7 +66,7 @@ export async function uploadChapterImage(
   const response = await api.post<ApiSchemas['ChapterImage']>(
     '/editor/images',
     { data: base64 },
-    { timeout: UPLOAD_TIMEOUT_MS },
+    { timeout: PHOTO_TIMEOUT_MS },
   );
   return response.data;
 }

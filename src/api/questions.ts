@@ -1,5 +1,6 @@
 import type { AxiosInstance } from 'axios';
 
+import { PHOTO_TIMEOUT_MS } from './client';
 import type { ApiSchemas } from './types';
 
 export type Question = ApiSchemas['Question'];
@@ -23,9 +24,6 @@ export type QuestionScope = 'questions' | 'review';
 export const QUESTION_LENGTH = { minLength: 10, maxLength: 1000 } as const;
 export const MAX_ANSWER_LENGTH = 8000;
 export const MAX_REASON_LENGTH = 500;
-
-// A photo of 300 kB takes over a minute on a 2G connection.
-const PHOTO_TIMEOUT_MS = 120_000;
 
 export function isDecided({ status }: QuestionSummary): boolean {
   return status === 'answered' || status === 'rejected';
