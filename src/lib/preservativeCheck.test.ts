@@ -11,13 +11,13 @@ function createDosedRecipe(preservativeId, doseG, overrides = {}, weightsG = TWO
   return { ...recipe, preservativeId, preservativePpm };
 }
 
-function check(recipe, data = REFERENCE_DATA) {
+function checkRecipe(recipe, data = REFERENCE_DATA) {
   return checkPreservatives(recipe, data);
 }
 
 describe('checkPreservatives', () => {
   test('3 g of sorbate in 2,000 g of bread is over the limit', () => {
-    expect(check(createDosedRecipe('potassium_sorbate', 3))).toMatchObject({
+    expect(checkRecipe(createDosedRecipe('potassium_sorbate', 3))).toMatchObject({
       status: 'over_limit',
       groups: [{ ppm: 1500, limitPpm: 1000 }],
     });
@@ -26,47 +26,49 @@ describe('checkPreservatives', () => {
   test('a dose exactly at the limit is within it despite binary error', () => {
     const weightsG = { bread_flour: 1000, water: 550.1, salt: 17.3, instant_yeast: 12.3 };
 
-    const { status, groups } = check(createDosedRecipe('sorbic_acid', 1.5797, {}, weightsG));
+    const { status, groups } = checkRecipe(createDosedRecipe('sorbic_acid', 1.5797, {}, weightsG));
 
     expect(status).toBe('within_limit');
     expect(roundAgainstLimit(groups[0].ppm, 1000)).toBe(1000);
   });
 
   test('a dose at the limit is over it once baking loss concentrates the acid', () => {
-    const { status, groups } = check(createDosedRecipe('sorbic_acid', 2, { bakingLossPct: 12 }));
+    const { status, groups } = checkRecipe(
+      createDosedRecipe('sorbic_acid', 2, { bakingLossPct: 12 }),
+    );
 
     expect(status).toBe('over_limit');
     expect([groups[0].ppm, roundAgainstLimit(groups[0].acidPpm, 1000)]).toEqual([1000, 1136]);
   });
 
   test('a dose over the limit by weight is over it although its acid is not', () => {
-    expect(check(createDosedRecipe('potassium_sorbate', 2.2)).status).toBe('over_limit');
+    expect(checkRecipe(createDosedRecipe('potassium_sorbate', 2.2)).status).toBe('over_limit');
   });
 
   test.each(['sorbic_acid', 'calcium_propionate'])('%s is not permitted in a cookie', (id) => {
-    expect(check(createDosedRecipe(id, 0.1, { productType: 'cookie' })).status).toBe(
+    expect(checkRecipe(createDosedRecipe(id, 0.1, { productType: 'cookie' })).status).toBe(
       'not_permitted',
     );
   });
 
   test('the product type "other" has no reference value', () => {
-    expect(check(createDosedRecipe('sorbic_acid', 1, { productType: 'other' })).status).toBe(
+    expect(checkRecipe(createDosedRecipe('sorbic_acid', 1, { productType: 'other' })).status).toBe(
       'no_reference',
     );
   });
 
   test('a dose of an unknown preservative has no reference value', () => {
-    expect(check(createDosedRecipe('unknown', 1)).status).toBe('no_reference');
+    expect(checkRecipe(createDosedRecipe('unknown', 1)).status).toBe('no_reference');
   });
 
   test('a dose of 0 is no dose', () => {
-    expect(check(createDosedRecipe('sorbic_acid', 0)).status).toBe('none');
+    expect(checkRecipe(createDosedRecipe('sorbic_acid', 0)).status).toBe('none');
   });
 
   test('a preservative line adds to the dose of its group', () => {
     const weightsG = { bread_flour: 1250, water: 749, potassium_sorbate: 1 };
 
-    expect(check(createDosedRecipe('sorbic_acid', 1.5, {}, weightsG))).toMatchObject({
+    expect(checkRecipe(createDosedRecipe('sorbic_acid', 1.5, {}, weightsG))).toMatchObject({
       status: 'over_limit',
       groups: [{ ppm: 1250 }],
     });
@@ -78,7 +80,7 @@ describe('checkPreservatives', () => {
   ])('half the propionate limit with %p g of sorbate is %s', (sorbateG, expected) => {
     const weightsG = { bread_flour: 1250, water: 747.5, calcium_propionate: 2.5 };
 
-    expect(check(createDosedRecipe('potassium_sorbate', sorbateG, {}, weightsG)).status).toBe(
+    expect(checkRecipe(createDosedRecipe('potassium_sorbate', sorbateG, {}, weightsG)).status).toBe(
       expected,
     );
   });
@@ -86,7 +88,10 @@ describe('checkPreservatives', () => {
   test('the strictest of two entries for one category applies', () => {
     const standards = [...STANDARDS, { ...STANDARDS[0], id: 'stricter', maxUseGPerKg: 0.4 }];
 
-    const { groups } = check(createDosedRecipe('sorbic_acid', 1), { ...REFERENCE_DATA, standards });
+    const { groups } = checkRecipe(createDosedRecipe('sorbic_acid', 1), {
+      ...REFERENCE_DATA,
+      standards,
+    });
 
     expect(groups[0].limitPpm).toBe(400);
   });
@@ -135,11 +140,14 @@ describe('with a preservative typed as a custom line', () => {
   }
 
   test('a dose below the limit is not reported as within it', () => {
-    expect(check(createRecipe(1))).toMatchObject({ status: 'incomplete', uncheckedLines: [line] });
+    expect(checkRecipe(createRecipe(1))).toMatchObject({
+      status: 'incomplete',
+      uncheckedLines: [line],
+    });
   });
 
   test('a dose above the limit is still over it', () => {
-    expect(check(createRecipe(3)).status).toBe('over_limit');
+    expect(checkRecipe(createRecipe(3)).status).toBe('over_limit');
   });
 
   test('no maximum dose is offered', () => {
@@ -148,7 +156,7 @@ describe('with a preservative typed as a custom line', () => {
 });
 
 test('a sorbic acid line is checked against the limit', () => {
-  expect(check(createReferenceRecipe({ ...TWO_KG_DOUGH_G, sorbic_acid: 3 })).status).toBe(
+  expect(checkRecipe(createReferenceRecipe({ ...TWO_KG_DOUGH_G, sorbic_acid: 3 })).status).toBe(
     'over_limit',
   );
 });

@@ -55,7 +55,7 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
   const failure = verifyCode.error && describeApiError(verifyCode.error);
   const isLocked = failure?.code === 'code_locked';
 
-  function submit(): void {
+  function submitCode(): void {
     const code = normalizeSignInCode(text);
     setIsMalformed(code === null);
     if (code && !verifyCode.isPending) verifyCode.mutate(code);
@@ -70,7 +70,7 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
     if (code && code !== normalizeSignInCode(text)) verifyCode.mutate(code);
   }
 
-  function resend(): void {
+  function resendCode(): void {
     sendCode.mutate(phone, {
       onSuccess(nextResendAt) {
         setResendAt(nextResendAt);
@@ -95,7 +95,7 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
       resendAt={resendAt}
       variant={isLocked ? 'primary' : 'ghost'}
       loading={sendCode.isPending}
-      onPress={resend}
+      onPress={resendCode}
     />
   );
   const resendError = sendCode.error && (
@@ -119,7 +119,7 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
     <Screen
       title={t('auth.code.title')}
       footer={
-        <Button label={t('auth.code.verify')} loading={verifyCode.isPending} onPress={submit} />
+        <Button label={t('auth.code.verify')} loading={verifyCode.isPending} onPress={submitCode} />
       }
     >
       <Card fill="accent" padding="lg">
@@ -137,7 +137,7 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
         error={getFieldError()}
         value={text}
         onChangeText={changeText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitCode}
         placeholder="– – – – – –"
         font="number"
         keyboardType="number-pad"
