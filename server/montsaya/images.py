@@ -19,6 +19,7 @@ MAX_IMAGE_BYTES = 10 * 1024 * 1024
 # Base64 adds a third; the rest leaves room for the body's other fields.
 MAX_IMAGE_BODY_BYTES = 14 * 1024 * 1024
 MAX_PIXEL_COUNT = 50_000_000
+MAX_IMAGE_EDGE_PX = 1280
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 82
 

@@ -14,8 +14,6 @@ from montsaya.errors import ApiError
 from montsaya.extensions import db
 from montsaya.images import EncodedImage
 
-MAX_IMAGE_EDGE_PX = 1280
-
 
 def store_image(image: EncodedImage) -> ChapterImage:
     """Add `image` unless the same bytes are already stored. The caller commits."""

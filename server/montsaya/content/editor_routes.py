@@ -11,7 +11,7 @@ from montsaya.caching import revalidate_by_etag
 from montsaya.content import chapters, models, records, schemas
 from montsaya.content.models import ChapterImage, ContentRecord
 from montsaya.extensions import db
-from montsaya.images import allow_image_body, process_image
+from montsaya.images import MAX_IMAGE_EDGE_PX, allow_image_body, process_image
 from montsaya.schemas import CamelCaseSchema
 
 blueprint = Blueprint("editor", __name__, url_prefix="/editor")
@@ -139,6 +139,6 @@ for editable_collection in COLLECTIONS:
 @blueprint.response(201, schemas.ChapterImageSchema)
 def upload_image(body: dict[str, bytes]) -> ChapterImage:
     """Store an image for use in a chapter's Markdown."""
-    image = chapters.store_image(process_image(body["data"], chapters.MAX_IMAGE_EDGE_PX))
+    image = chapters.store_image(process_image(body["data"], MAX_IMAGE_EDGE_PX))
     db.session.commit()
     return image

@@ -8,14 +8,13 @@ from montsaya.background import enqueue
 from montsaya.clock import get_next_local_midnight, get_now
 from montsaya.errors import ApiError, RetryLaterError
 from montsaya.extensions import db
-from montsaya.images import process_image
+from montsaya.images import MAX_IMAGE_EDGE_PX, process_image
 from montsaya.live_updates import notify_user
 from montsaya.questions.models import Question, QuestionPhoto, QuestionTopic
 from montsaya.questions.queries import commit_and_notify, count_questions
 from montsaya.questions.tasks import draft_answer
 
 DAILY_QUESTION_LIMIT = 5
-MAX_PHOTO_EDGE_PX = 1280
 
 
 def count_remaining_questions(owner_id: uuid.UUID, now: datetime) -> int:
@@ -32,7 +31,7 @@ def submit_question(
     photo_data: bytes | None,
 ) -> Question:
     """Store a question and queue its draft. A repeated `question_id` returns the stored one."""
-    image = None if photo_data is None else process_image(photo_data, MAX_PHOTO_EDGE_PX)
+    image = None if photo_data is None else process_image(photo_data, MAX_IMAGE_EDGE_PX)
 
     # The lock on the owner's row makes the count and the insert one step.
     db.session.execute(select(User.id).where(User.id == owner_id).with_for_update(key_share=True))
