@@ -49,7 +49,7 @@ describe('from a recipe', () => {
     const press = jest.spyOn(fireEvent, 'press');
 
     await pressText('Prices missing: 8');
-    for (const _ of EIGHT_INGREDIENTS) {
+    for (let index = 0; index < EIGHT_INGREDIENTS.length; index++) {
       await typeText('Pack price', '1000');
       await pressButton(/^Save/);
     }
