@@ -1,7 +1,6 @@
-import { calculateRoundedPercents } from '@test/fixtures/percents';
 import { buildLine } from '@test/fixtures/recipes';
 
-import { calculateExactBakersPercents } from './bakersPercent';
+import { calculateBakersPercents } from './bakersPercent';
 
 test('percentages are relative to the sum of the flour lines', () => {
   const lines = [
@@ -10,21 +9,21 @@ test('percentages are relative to the sum of the flour lines', () => {
     buildLine('water', 650),
   ];
 
-  expect(calculateExactBakersPercents(lines)).toEqual([80, 20, 65]);
+  expect(calculateBakersPercents(lines)).toEqual([80, 20, 65]);
 });
 
 test('a percentage rounds half up to one decimal', () => {
   const lines = [buildLine('bread_flour', 1000), buildLine('salt', 14.5)];
 
-  expect(calculateRoundedPercents(lines)).toEqual([100, 1.5]);
+  expect(calculateBakersPercents(lines)).toEqual([100, 1.5]);
 });
 
 test('a custom line with isFlour counts as flour', () => {
   const lines = [{ customName: 'ရွှေဂျုံ', weightG: 500, isFlour: true }, buildLine('water', 300)];
 
-  expect(calculateExactBakersPercents(lines)).toEqual([100, 60]);
+  expect(calculateBakersPercents(lines)).toEqual([100, 60]);
 });
 
 test('the result is null without a flour line', () => {
-  expect(calculateExactBakersPercents([buildLine('water', 600)])).toBeNull();
+  expect(calculateBakersPercents([buildLine('water', 600)])).toBeNull();
 });

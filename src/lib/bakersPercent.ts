@@ -1,4 +1,5 @@
 import { calculateTotalWeight } from './recipe';
+import { roundHalfUp } from './rounding';
 
 interface WeighedLine {
   weightG: number;
@@ -20,4 +21,9 @@ export function calculateBakersPercent(weightG: number, flourG: number): number 
 export function calculateExactBakersPercents(lines: readonly WeighedLine[]): number[] | null {
   const flourG = calculateFlourWeight(lines);
   return flourG === 0 ? null : lines.map((line) => calculateBakersPercent(line.weightG, flourG));
+}
+
+/** Returns each line's percentage of the flour weight to one decimal, or null without flour. */
+export function calculateBakersPercents(lines: readonly WeighedLine[]): number[] | null {
+  return calculateExactBakersPercents(lines)?.map((percent) => roundHalfUp(percent, 1)) ?? null;
 }

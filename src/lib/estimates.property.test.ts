@@ -1,8 +1,8 @@
-import { calculateRoundedPercents } from '@test/fixtures/percents';
 import { INGREDIENTS, PRESERVATIVES, REFERENCE_DATA } from '@test/fixtures/referenceData';
 import { createReferenceLines } from '@test/fixtures/referenceRecipe';
 import fc from 'fast-check';
 
+import { calculateBakersPercents } from './bakersPercent';
 import { estimateRecipe } from './estimates';
 import { calculateMaxDoseG, checkPreservatives, roundAgainstLimit } from './preservativeCheck';
 import { calculatePpm } from './preservativeDose';
@@ -58,7 +58,7 @@ function getDays(recipe) {
 function getScaleInvariants(recipe) {
   const { waterActivity, ph, preservatives } = estimateRecipe(recipe, REFERENCE_DATA);
   return {
-    percents: calculateRoundedPercents(recipe.lines),
+    percents: calculateBakersPercents(recipe.lines),
     aw: waterActivity.aw,
     ph,
     ppms: preservatives.groups.map(({ ppm, limitPpm }) => roundAgainstLimit(ppm, limitPpm)),

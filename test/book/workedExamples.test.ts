@@ -1,6 +1,6 @@
 // The book states figures that the calculators and the seeded reference data produce. A failure
 // here means that one of the two changed, and the named chapter needs the new figure.
-import { calculateFlourWeight } from '@/lib/bakersPercent';
+import { calculateBakersPercents, calculateFlourWeight } from '@/lib/bakersPercent';
 import { calculateBakingLoss } from '@/lib/bakingLoss';
 import { resolveComposition } from '@/lib/composition';
 import { calculateRecipeCost } from '@/lib/cost';
@@ -11,7 +11,6 @@ import { calculateTotalWeight } from '@/lib/recipe';
 import { removeBinaryError } from '@/lib/rounding';
 import { scaleRecipe } from '@/lib/scaling';
 import { calculateMeasureWeights } from '@/lib/usualRanges';
-import { calculateRoundedPercents } from '@test/fixtures/percents';
 import { buildLine, buildRecipe } from '@test/fixtures/recipes';
 import { REFERENCE_DATA } from '@test/fixtures/referenceData';
 
@@ -42,7 +41,7 @@ describe('01-flour', () => {
     ];
     const example = readSection('01-flour', 'worked-example');
 
-    for (const [index, percent] of calculateRoundedPercents(lines).entries()) {
+    for (const [index, percent] of calculateBakersPercents(lines).entries()) {
       expect(example).toContain(`| ${lines[index].weightG} g | ${formatFigure(percent, 1)}% |`);
     }
   });
