@@ -7,6 +7,9 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** A Burmese word cannot wrap, so a larger label would overflow its share of the row. */
+const SEGMENT_MAX_FONT_SCALE = 1.2;
+
 export interface ChipProps {
   label: string;
   onPress: () => void;
@@ -52,7 +55,13 @@ export function Chip({
       ]}
     >
       {icon && <Icon icon={icon} size="small" tone={tone} />}
-      <Text variant="chip" tone={tone} align="center" style={styles.label}>
+      <Text
+        variant="chip"
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={flex ? SEGMENT_MAX_FONT_SCALE : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

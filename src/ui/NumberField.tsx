@@ -31,7 +31,7 @@ export function NumberField({
   const { fontScale } = useWindowDimensions();
   const [hasTyped, setHasTyped] = useState(false);
   const unitText = unit ? (
-    <Text variant="caption" tone="secondary">
+    <Text variant="caption" tone="secondary" maxFontSizeMultiplier={1.2}>
       {unit}
     </Text>
   ) : null;

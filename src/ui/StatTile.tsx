@@ -32,7 +32,12 @@ export function StatTile({ label, value, unit, testID }: StatTileProps): ReactNo
           <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>{` ${unit}`}</Text>
         ) : null}
       </Text>
-      <Text variant="caption" tone="secondary" align="center">
+      <Text
+        variant="caption"
+        tone="secondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {label}
       </Text>
     </View>

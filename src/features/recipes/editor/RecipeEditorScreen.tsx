@@ -3,6 +3,7 @@ import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useUserRuntime } from '@/runtime/hooks';
 import { NEW_RECIPE_KEY } from '@/state/recipeDraftStore';
@@ -37,6 +38,7 @@ export function RecipeEditorScreen(): ReactNode {
 
 function RecipeEditor({ source }: { source: EditorSource }): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const productTypeOptions = useProductTypeOptions();
   const { form, submitForm } = useRecipeEditor(source);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -71,7 +73,7 @@ function RecipeEditor({ source }: { source: EditorSource }): ReactNode {
           onNext={() => setFocus('yieldCount')}
         />
         <FormNumberField
-          flex
+          flex={fontScale}
           control={control}
           name="yieldCount"
           label={t('recipes.yieldCount')}
