@@ -6,6 +6,11 @@ import { test as base } from '../e2e/fixtures';
 export { expect, type Device } from '../e2e/fixtures';
 
 const MAX_FRAME_COUNT = 10;
+/**
+ * With reduced motion a sheet jumps into the window, and Chromium can leave parts of it unpainted.
+ * A new compositor layer makes it paint them.
+ */
+const REPAINT_STYLE = '[role="dialog"] [style*="transform"] { will-change: transform; }';
 
 export interface ScreenshotOptions {
   /** Multiplies every font size and line height. Chromium applies it only with `isMobile`. */
@@ -40,7 +45,11 @@ export const test = base.extend<ScreenshotOptions & ScreenshotFixtures>({
     async function saveStableFrame(file: string) {
       let previousFrame: Buffer | undefined;
       for (let frameCount = 0; frameCount < MAX_FRAME_COUNT; frameCount += 1) {
-        const frame = await page.screenshot({ path: file, animations: 'disabled' });
+        const frame = await page.screenshot({
+          path: file,
+          animations: 'disabled',
+          style: REPAINT_STYLE,
+        });
         if (previousFrame?.equals(frame)) return;
         previousFrame = frame;
       }
