@@ -35,6 +35,12 @@ test('a card shows the total weight and marks a cost with unpriced lines', async
   expect(screen.getByTestId('recipe-card')).toHaveTextContent(/1,600g10pcs300\+MMK each/);
 });
 
+test('the disclaimer follows the cards, which show an aW estimate', async () => {
+  await renderApp({ prepare: createTwoRecipes });
+
+  expect(screen.getByText(/^Estimates are for education and planning only/)).toBeOnTheScreen();
+});
+
 test.each([
   ['MILK', /Milk bread/],
   ['ေထာပတ္', /ထောပတ်ကိတ်/],

@@ -6,6 +6,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DisclaimerLine } from '@/features/estimates/DisclaimerLine';
 import { DownloadProgress } from '@/features/sync/DownloadProgress';
 import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 import { useIsAwaitingFirstPull } from '@/features/sync/useIsAwaitingFirstPull';
@@ -13,6 +14,7 @@ import { useManualSync } from '@/features/sync/useManualSync';
 import { useRecipeSummaries } from '@/hooks/useRecipes';
 import type { ProductType } from '@/lib/recipe';
 import type { RecipeSummary } from '@/state/recipeSummaries';
+import { spacing } from '@/theme';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { EmptyState } from '@/ui/EmptyState';
 import { Fab } from '@/ui/Fab';
@@ -120,6 +122,8 @@ export function RecipeListScreen(): ReactNode {
           </>
         }
         ListEmptyComponent={isLoading ? <ListSkeleton /> : emptyState}
+        ListFooterComponent={hasMatches ? <DisclaimerLine /> : null}
+        ListFooterComponentStyle={{ marginTop: spacing.md }}
         {...refreshProps}
       />
     </Screen>
