@@ -21,7 +21,7 @@ import { Stack } from './Stack';
 import { useConfirmDiscard } from './useConfirm';
 
 /** The screen's header stays visible above a sheet, except in a short window. */
-const SCREEN_HEADER_HEIGHT = 64;
+const SCREEN_HEADER_HEIGHT = 76;
 const SHORT_WINDOW_HEIGHT = 740;
 const FULL_SNAP_POINTS = ['100%'];
 const SPRING = { damping: 40, stiffness: 420, mass: 1, overshootClamping: true };

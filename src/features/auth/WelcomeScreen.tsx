@@ -20,9 +20,8 @@ import { FillThemeProvider } from '@/ui/ThemeProvider';
 
 import { PhoneForm } from './PhoneForm';
 
-const MASCOT_MAX_SIZE = 184;
-/** The mascot's share of the window's height, which leaves room for the tagline above the form. */
-const MASCOT_HEIGHT_RATIO = 0.22;
+/** In a shorter window, the form would cover the tagline below the large mascot. */
+const LARGE_MASCOT_MIN_WINDOW_HEIGHT = 700;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +32,7 @@ export function WelcomeScreen(): ReactNode {
   const isFocused = useIsFocused();
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
-  const mascotSize = Math.min(MASCOT_MAX_SIZE, (height * MASCOT_HEIGHT_RATIO) / fontScale);
+  const mascotSize = height / fontScale >= LARGE_MASCOT_MIN_WINDOW_HEIGHT ? 184 : 96;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>

@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { useFormatter } from '@/hooks/useFormatter';
 import { isBlank } from '@/lib/text';
 import { useUserRuntime } from '@/runtime/hooks';
+import { spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
@@ -73,6 +74,7 @@ export function BookSearchScreen(): ReactNode {
           />
         )}
         ListEmptyComponent={<>{renderEmptyState()}</>}
+        ListFooterComponentStyle={{ marginTop: spacing.md }}
         ListFooterComponent={
           hasMissingChapters ? (
             <Card gap="xs">
