@@ -48,7 +48,7 @@ export function SettingsScreen(): ReactNode {
         <ChipGroup
           label={t('settings.units')}
           hint={t('settings.unitsExample', { weight: formatWeight(EXAMPLE_WEIGHT_G) })}
-          layout="segmented"
+          layout="wrap"
           options={UNIT_SYSTEMS.map((value) => ({
             value,
             label: t(`settings.unitSystem.${value}`),
