@@ -1,3 +1,5 @@
+import './coveredScreens.css';
+
 import { registerApp } from '@/registerApp';
 
 import { createPreviewServices } from './createPreviewServices';
