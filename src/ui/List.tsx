@@ -17,7 +17,11 @@ interface ListProps<Item> extends FlashListProps<Item> {
 
 const SEPARATORS = { gap: Gap, divider: Divider, none: undefined };
 
-/** A virtualised list inside the gutter, for a Screen or Sheet with `body="list"`. */
+/**
+ * A virtualised list inside the gutter, for a Screen or Sheet with `body="list"`. Do not derive
+ * `data` from a deferred value: FlashList throws if a row is laid out during an interrupted render
+ * that shortens it.
+ */
 export function List<Item>({
   separator = 'gap',
   hasFab,

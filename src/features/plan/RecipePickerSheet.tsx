@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { filterRecipes } from '@/features/recipes/list/filterRecipes';
@@ -25,7 +25,6 @@ export function RecipePickerSheet({ onPick, onClose }: RecipePickerSheetProps): 
   const summaries = useRecipeSummaries();
   const { entries } = usePlanState();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
 
   return (
     <Sheet
@@ -38,9 +37,9 @@ export function RecipePickerSheet({ onPick, onClose }: RecipePickerSheetProps): 
       onClose={onClose}
     >
       <List
-        key={deferredQuery}
+        key={query}
         separator="divider"
-        data={filterRecipes(summaries, deferredQuery, null)}
+        data={filterRecipes(summaries, query, null)}
         keyExtractor={(summary) => summary.id}
         renderItem={({ item }) => {
           const entry = entries.find(({ recipeId }) => recipeId === item.id);

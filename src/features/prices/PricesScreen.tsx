@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IngredientPicker } from '@/features/recipes/picker/IngredientPicker';
@@ -25,7 +25,7 @@ export function PricesScreen(): ReactNode {
   const [query, setQuery] = useState('');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [editedIngredient, setEditedIngredient] = useState<IngredientIdentity | null>(null);
-  const matchesQuery = createSearchMatcher(useDeferredValue(query));
+  const matchesQuery = createSearchMatcher(query);
   const hasPrices = items.length > 0;
   const addAction = { label: t('prices.add'), icon: Plus, onPress: () => setIsPickerOpen(true) };
 

@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -40,8 +40,7 @@ export function BookSearchScreen(): ReactNode {
   const { t } = useTranslation();
   const { chapters } = useBook();
   const entries = useSearchEntries(chapters);
-  const [typedQuery, setTypedQuery] = useState('');
-  const query = useDeferredValue(typedQuery);
+  const [query, setQuery] = useState('');
   const hasMissingChapters = chapters.some(({ downloadStatus }) => downloadStatus === 'missing');
 
   function renderEmptyState(): ReactNode {
@@ -60,7 +59,7 @@ export function BookSearchScreen(): ReactNode {
     <Screen
       body="list"
       title={t('learn.search.title')}
-      toolbar={<SearchField autoFocus value={typedQuery} onChangeText={setTypedQuery} />}
+      toolbar={<SearchField autoFocus value={query} onChangeText={setQuery} />}
     >
       <List
         key={query}

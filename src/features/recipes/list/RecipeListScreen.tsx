@@ -39,8 +39,6 @@ export function RecipeListScreen(): ReactNode {
   const productTypeOptions = useProductTypeOptions();
   const [query, setQuery] = useState('');
   const [productType, setProductType] = useState<ProductType | null>(null);
-  // The query is not deferred: FlashList throws if a row is laid out during an interrupted render
-  // that shortens its data.
   const matchingSummaries = filterRecipes(summaries, query, productType);
   const hasRecipes = summaries.length > 0;
   const hasMatches = matchingSummaries.length > 0;
