@@ -33,6 +33,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each screen suite leaves its module registry in memory, so a worker restarts past this size.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     {
       displayName: 'node',
