@@ -1,10 +1,10 @@
-import { joiResolver } from '@hookform/resolvers/joi';
 import { router } from 'expo-router';
 import Joi from 'joi';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createFieldError, createFormResolver } from '@/hooks/fieldSchemas';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { normalizePhoneNumber } from '@/lib/phoneNumber';
 import { Button } from '@/ui/Button';
@@ -16,7 +16,7 @@ import { useSendCode } from './useSendCode';
 function createPhoneSchema(message: string): Joi.ObjectSchema {
   return Joi.object({
     phone: Joi.any().custom(
-      (text: string, helpers) => normalizePhoneNumber(text) ?? helpers.message({ custom: message }),
+      (text: string, helpers) => normalizePhoneNumber(text) ?? createFieldError(helpers, message),
     ),
   });
 }
@@ -25,9 +25,9 @@ export function PhoneForm(): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const sendCode = useSendCode();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<{ phone: string }>({
     defaultValues: { phone: '' },
-    resolver: joiResolver(createPhoneSchema(t('errors.invalid_phone'))),
+    resolver: createFormResolver(createPhoneSchema(t('errors.invalid_phone'))),
   });
 
   const submitForm = handleSubmit(({ phone }) => {
