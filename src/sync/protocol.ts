@@ -5,6 +5,8 @@ import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { RecordStore } from '@/state/records/recordStore';
 import { RECORD_SCHEMA_VERSION, type StoredRecord } from '@/state/records/storedRecord';
 
+import type { LinkMonitor } from './linkMonitor';
+
 /** The properties of a push or pull body that hold records. */
 export const COLLECTION_NAMES = ['recipes', 'prices'] as const;
 export type CollectionName = (typeof COLLECTION_NAMES)[number];
@@ -18,6 +20,7 @@ export interface SyncContext {
   api: AxiosInstance;
   storage: KeyValueStorage;
   stores: Record<CollectionName, SyncedStore>;
+  link: LinkMonitor;
   /** Aborted at sign-out. axios then rejects, so no response is written to wiped storage. */
   signal: AbortSignal;
 }

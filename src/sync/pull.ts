@@ -25,13 +25,15 @@ export async function pullChanges(
   context: SyncContext,
   onProgress: (progress: PullProgress) => void,
 ): Promise<number> {
-  const { api, storage, stores, signal } = context;
+  const { api, storage, stores, link, signal } = context;
   let checkpoint = getStartCheckpoint(context);
   let receivedCount = 0;
 
   for (;;) {
-    const config = { params: { since: checkpoint.cursor }, signal };
-    const { data: page } = await api.get<ApiSchemas['PullResponse']>('/sync/pull', config);
+    const params = { since: checkpoint.cursor };
+    const { data: page } = await link.runRequest((timeout) =>
+      api.get<ApiSchemas['PullResponse']>('/sync/pull', { params, signal, timeout }),
+    );
     for (const name of COLLECTION_NAMES) {
       storeRecords(stores[name], page[name]);
       receivedCount += page[name].length;

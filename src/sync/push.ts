@@ -11,8 +11,6 @@ import {
 } from './protocol';
 
 const BATCH_CHANGE_COUNT = 200;
-/** Uploads within the request timeout on a 2G connection. A larger change goes alone. */
-const BATCH_BYTE_COUNT = 96 * 1024;
 
 interface QueuedChange {
   key: string;
@@ -23,9 +21,10 @@ type PushResult = ApiSchemas['PushResponse'][CollectionName][number];
 
 /** Sends every pending record. A rejected one is sent again only with `includeRejected`. */
 export async function pushChanges(context: SyncContext, includeRejected: boolean): Promise<void> {
+  const { batchByteCount } = context.link.getLimits();
   for (const name of COLLECTION_NAMES) {
     const store = context.stores[name];
-    for (const batch of splitIntoBatches(readQueue(store, includeRejected))) {
+    for (const batch of splitIntoBatches(readQueue(store, includeRejected), batchByteCount)) {
       storeResults(store, batch, await sendBatch(context, name, batch));
     }
   }
@@ -48,13 +47,15 @@ function* readQueue(store: SyncedStore, includeRejected: boolean): Generator<Que
   }
 }
 
-function* splitIntoBatches(changes: Iterable<QueuedChange>): Generator<QueuedChange[]> {
+function* splitIntoBatches(
+  changes: Iterable<QueuedChange>,
+  maxByteCount: number,
+): Generator<QueuedChange[]> {
   let batch: QueuedChange[] = [];
   let batchByteCount = 0;
   for (const change of changes) {
     const byteCount = new TextEncoder().encode(JSON.stringify(change)).length;
-    const isFull =
-      batch.length === BATCH_CHANGE_COUNT || batchByteCount + byteCount > BATCH_BYTE_COUNT;
+    const isFull = batch.length === BATCH_CHANGE_COUNT || batchByteCount + byteCount > maxByteCount;
     if (isFull && batch.length > 0) {
       yield batch;
       batch = [];
@@ -67,7 +68,7 @@ function* splitIntoBatches(changes: Iterable<QueuedChange>): Generator<QueuedCha
 }
 
 async function sendBatch(
-  { api, signal }: SyncContext,
+  { api, link, signal }: SyncContext,
   name: CollectionName,
   batch: QueuedChange[],
 ): Promise<PushResult[]> {
@@ -79,7 +80,9 @@ async function sendBatch(
   }));
   try {
     const body = { [name]: changes };
-    const { data } = await api.post<ApiSchemas['PushResponse']>('/sync/push', body, { signal });
+    const { data } = await link.runRequest((timeout) =>
+      api.post<ApiSchemas['PushResponse']>('/sync/push', body, { signal, timeout }),
+    );
     return data[name];
   } catch (error) {
     // One oversized record must not block the rest of the queue.

@@ -8,6 +8,7 @@ import { subscribeToResume } from '@/services/subscribeToResume';
 import { SaveError } from '@/state/records/errors';
 
 import { readCheckpoint } from './checkpoint';
+import { createLinkMonitor } from './linkMonitor';
 import type { SyncContext } from './protocol';
 import { pullChanges, type PullProgress } from './pull';
 import { pushChanges } from './push';
@@ -32,8 +33,8 @@ export interface SyncEngine {
   syncNow(): Promise<void>;
 }
 
-interface SyncEngineOptions extends Omit<SyncContext, 'signal'> {
-  services: Pick<Services, 'network' | 'appState'>;
+interface SyncEngineOptions extends Omit<SyncContext, 'link' | 'signal'> {
+  services: Pick<Services, 'network' | 'appState' | 'now'>;
   liveUpdates: Pick<LiveUpdates, 'subscribe'>;
 }
 
@@ -50,6 +51,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     progress: null,
     hasCompletedPull: readCheckpoint(storage).completedEpoch !== undefined,
   }));
+  const link = createLinkMonitor(services.now);
   let controller = new AbortController();
   let currentRun: Promise<void> | null = null;
   let isRoundRequested = false;
@@ -58,7 +60,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function runRound(signal: AbortSignal): Promise<void> {
-    const context = { api, storage, stores, signal };
+    const context = { api, storage, stores, link, signal };
     const includeRejected = shouldRetryRejected;
     shouldRetryRejected = false;
     try {
@@ -66,6 +68,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       const queuedCount = await pullChanges(context, (progress) => activity.setState({ progress }));
       if (queuedCount > 0) isRoundRequested = true;
       failureCount = 0;
+      link.reset();
       activity.setState({ failure: null, progress: null, hasCompletedPull: true });
     } catch (error) {
       if (signal.aborted) return;
