@@ -33,6 +33,8 @@ export function createPreviewServices(): Services {
     createId: randomUUID,
     openStorage: (id) => globalThis.MONTSAYA_STORAGES?.[id] ?? createMMKV({ id }),
     files: cacheFileStore,
+    // A browser holds picked photos and printouts as blobs, which end with the tab.
+    deleteTemporaryFiles: async () => undefined,
     secureStore: localSecureStore,
     photoPicker,
     network: createNetworkMonitor(),

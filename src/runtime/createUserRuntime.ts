@@ -119,6 +119,8 @@ export function createUserRuntime(
     wipe() {
       chapterDownloads.wipe();
       storage.wipe();
+      // After a failure the files stay until the next wipe, or until the system clears the cache.
+      services.deleteTemporaryFiles().catch(() => undefined);
     },
   };
 }

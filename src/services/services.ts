@@ -38,6 +38,8 @@ export interface Services {
   createId(): string;
   openStorage(storageId: string): KeyValueStorage;
   files: FileStore;
+  /** Deletes the photos and PDFs that `photoPicker` and `printing` have left in the cache. */
+  deleteTemporaryFiles(): Promise<void>;
   secureStore: SecureStore;
   photoPicker: PhotoPicker;
   network: NetworkMonitor;

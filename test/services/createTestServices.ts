@@ -34,6 +34,7 @@ export function createTestServices() {
       return storages.get(storageId);
     },
     files: createMemoryFileStore(),
+    deleteTemporaryFiles: jest.fn(async () => {}),
     secureStore: {
       getItem: async (key) => secrets.get(key) ?? null,
       setItem: async (key, value) => void secrets.set(key, value),

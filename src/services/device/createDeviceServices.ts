@@ -14,6 +14,7 @@ import { photoPicker } from './photoPicker';
 import { openSocket } from './openSocket';
 import { printing } from './printing';
 import { secureStore } from './secureStore';
+import { deleteTemporaryFiles } from './temporaryFiles';
 
 export function createDeviceServices(): Services {
   return {
@@ -26,6 +27,7 @@ export function createDeviceServices(): Services {
     // By default, MMKV discards the whole file after a checksum error, such as from a power loss.
     openStorage: (id) => createMMKV({ id, recoveryStrategy: 'recover-on-error' }),
     files: deviceFileStore,
+    deleteTemporaryFiles,
     secureStore,
     photoPicker,
     network: createNetworkMonitor(),
