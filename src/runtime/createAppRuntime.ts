@@ -9,7 +9,7 @@ import { createI18n } from '@/i18n/createI18n';
 import type { Services, Unsubscribe } from '@/services/services';
 import { createLocalAccountStore, type LocalAccountStore } from '@/state/localAccountStore';
 import { createSessionStore, type Session } from '@/state/sessionStore';
-import { createSettingsStore, type Settings } from '@/state/settingsStore';
+import { createSettingsStore, type SettingsStore } from '@/state/settingsStore';
 
 import { createUserRuntime, type UserRuntime } from './createUserRuntime';
 import { startProfileSync } from './profileSync';
@@ -21,7 +21,7 @@ export interface AppRuntime {
   services: Services;
   i18n: i18n;
   publicApi: AxiosInstance;
-  settings: StoreApi<Settings>;
+  settings: SettingsStore;
   session: StoreApi<Session>;
   localAccounts: LocalAccountStore;
   currentUser: StoreApi<UserRuntime | null>;

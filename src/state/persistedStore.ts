@@ -31,6 +31,7 @@ export function createBestEffortStore<State extends object>(
   storage: KeyValueStorage,
   key: string,
   initialState: State,
+  onWriteError?: () => void,
 ): StoreApi<State> {
   const lenientStorage: PersistedStorage = {
     getString: (name) => storage.getString(name),
@@ -40,6 +41,7 @@ export function createBestEffortStore<State extends object>(
         storage.set(name, value);
       } catch {
         // The next change writes the whole state again.
+        onWriteError?.();
       }
     },
   };

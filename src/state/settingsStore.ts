@@ -14,11 +14,32 @@ export interface Settings {
   theme: (typeof THEME_PREFERENCES)[number];
 }
 
-export function createSettingsStore(deviceStorage: KeyValueStorage): StoreApi<Settings> {
-  return createBestEffortStore<Settings>(deviceStorage, 'settings', {
-    language: 'my',
-    unitSystem: 'metric',
-    digits: 'latin',
-    theme: 'system',
+type UpdateResult = 'stored' | 'storage_full';
+
+export interface SettingsStore extends StoreApi<Settings> {
+  /** After `storage_full`, `changes` still apply until the app closes. */
+  update(changes: Partial<Settings>): UpdateResult;
+}
+
+const DEFAULT_SETTINGS: Settings = {
+  language: 'my',
+  unitSystem: 'metric',
+  digits: 'latin',
+  theme: 'system',
+};
+
+export function createSettingsStore(deviceStorage: KeyValueStorage): SettingsStore {
+  let result: UpdateResult;
+  const state = createBestEffortStore(deviceStorage, 'settings', DEFAULT_SETTINGS, () => {
+    result = 'storage_full';
   });
+
+  return {
+    ...state,
+    update(changes) {
+      result = 'stored';
+      state.setState(changes);
+      return result;
+    },
+  };
 }

@@ -4,6 +4,7 @@ import { buildRecipe } from '@test/fixtures/recipes';
 import { pressButton, pressText } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import { createTestServices } from '@test/services/createTestServices';
+import { refuseDeviceWrites } from '@test/services/faultyStorage';
 
 test('the unit system changes the example weight', async () => {
   await renderApp({ url: '/settings' });
@@ -29,6 +30,38 @@ test('the theme survives a restart', async () => {
   const { runtime } = await renderApp({ services });
 
   expect(runtime.settings.getState().theme).toBe('dark');
+});
+
+describe('on a full disk', () => {
+  async function renderOnFullDisk() {
+    const app = await renderApp({ url: '/settings' });
+    refuseDeviceWrites(app.services);
+    return app;
+  }
+
+  test('a changed setting is reported as not stored', async () => {
+    await renderOnFullDisk();
+
+    await pressText('Dark');
+
+    expect(screen.getByText(/^The phone is full, so this setting/)).toBeOnTheScreen();
+  });
+
+  test('a changed language is reported in that language', async () => {
+    await renderOnFullDisk();
+
+    await pressText('မြန်မာ');
+
+    expect(screen.getByText(/^ဖုန်းတွင် နေရာလွတ် မရှိသဖြင့်/)).toBeOnTheScreen();
+  });
+});
+
+test('a stored setting shows no warning', async () => {
+  await renderApp({ url: '/settings' });
+
+  await pressText('Dark');
+
+  expect(screen.queryByText(/^The phone is full/)).toBeNull();
 });
 
 test('the language is saved on the profile', async () => {

@@ -10,7 +10,7 @@ import { DeleteAccountRow } from '@/features/sync/DeleteAccountRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { formatPhoneNumber } from '@/lib/phoneNumber';
 import { UNIT_SYSTEMS } from '@/lib/preferences';
-import { useAppRuntime, useProfile, useSettings } from '@/runtime/hooks';
+import { useProfile, useSettings } from '@/runtime/hooks';
 import { THEME_PREFERENCES } from '@/state/settingsStore';
 import { Card } from '@/ui/Card';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -19,6 +19,7 @@ import { ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 
 import { LANGUAGE_OPTIONS } from './languageOptions';
+import { useUpdateSettings } from './useUpdateSettings';
 
 const DIGIT_OPTIONS = [
   { value: 'latin', label: '1 2 3' },
@@ -29,7 +30,7 @@ const EXAMPLE_WEIGHT_G = 2500;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { setState: updateSettings } = useAppRuntime().settings;
+  const updateSettings = useUpdateSettings();
   const settings = useSettings();
   const profile = useProfile();
   const { formatWeight } = useFormatter();
