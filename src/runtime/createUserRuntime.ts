@@ -14,6 +14,7 @@ import {
   createChapterDownloadStore,
   type ChapterDownloadStore,
 } from '@/state/chapterDownloadStore';
+import { createEditorDraftStore, type EditorDraftStore } from '@/state/editorDraftStore';
 import { createPlanStore, type PlanStore } from '@/state/planStore';
 import { createPriceStore, type PriceStore } from '@/state/priceStore';
 import { createReadingStore, type ReadingStore } from '@/state/readingStore';
@@ -44,6 +45,7 @@ export interface UserRuntime {
   weighing: WeighingStore;
   plan: PlanStore;
   recipeDrafts: RecipeDraftStore;
+  editorDrafts: EditorDraftStore;
   /** Starts the background work, and returns the function that stops it. */
   start(): Unsubscribe;
   /** Deletes everything that this phone holds for the user. */
@@ -98,6 +100,7 @@ export function createUserRuntime(
     weighing: createWeighingStore(storage, services.now),
     plan: createPlanStore(storage),
     recipeDrafts: createRecipeDraftStore(storage),
+    editorDrafts: createEditorDraftStore(storage),
     start() {
       void reference.refresh();
       void chapterDownloads.deleteUnusedFiles();

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { describeApiError } from '@/api/apiError';
 import type { EditorCollection, EditorRecord } from '@/api/editor';
 import { createFormResolver } from '@/hooks/fieldSchemas';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -18,17 +17,20 @@ import { useToast } from '@/ui/useToast';
 
 import { getDefinition } from '../collections/definitions';
 import type { FieldSpec } from '../collections/types';
+import { useDraftGuard } from '../useDraftGuard';
 import { useSaveRecord } from '../useRecords';
 import { useSummarize } from '../useSummarize';
 import { ArchiveButton } from './ArchiveButton';
 import { createFormSchema } from './formSchema';
 import {
+  isSameValue,
   mergeValues,
   toFormValues,
   toRequestBody,
   type FormValues,
   type ParsedValues,
 } from './formValues';
+import type { RecordDraft } from './recordDraft';
 import { RecordField } from './RecordField';
 import { StaleEditSheet } from './StaleEditSheet';
 
@@ -39,6 +41,8 @@ interface RecordFormProps {
   recordId: string;
   /** The latest known version; absent for a new record. A change to it never resets the form. */
   record?: EditorRecord;
+  draftKey: string;
+  restoredDraft?: RecordDraft;
   reloadRecord: () => Promise<unknown>;
 }
 
@@ -46,6 +50,8 @@ export function RecordForm({
   collection,
   recordId,
   record,
+  draftKey,
+  restoredDraft,
   reloadRecord,
 }: RecordFormProps): ReactNode {
   const { t } = useTranslation();
@@ -57,19 +63,22 @@ export function RecordForm({
   const { fieldGroups } = getDefinition(collection);
   const fields = fieldGroups.flat();
 
-  const [baseRecord, setBaseRecord] = useState(record);
+  const [baseRecord, setBaseRecord] = useState(restoredDraft ? restoredDraft.baseRecord : record);
   const [isStale, setIsStale] = useState(false);
   const baseValues = toFormValues(fields, baseRecord, formatter);
   const latestValues = toFormValues(fields, record, formatter);
   const saveRecord = useSaveRecord(collection, recordId, baseRecord?.version);
   const form = useForm<FormValues, unknown, ParsedValues>({
-    defaultValues: baseValues,
+    defaultValues: { ...baseValues, ...restoredDraft?.values },
     resolver: createFormResolver<FormValues, ParsedValues>(
       createFormSchema(fields, t, fieldSchemas),
     ),
   });
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const allowLeave = useDiscardGuard(isDirty);
+  const { isSubmitting } = useFormState({ control: form.control });
+  const typedValues = useWatch({ control: form.control }) as FormValues;
+  const hasChanges = fields.some(({ name }) => !isSameValue(typedValues[name], baseValues[name]));
+  const draft: RecordDraft = { recordId, baseRecord, values: typedValues };
+  const allowLeave = useDraftGuard(draftKey, hasChanges ? draft : undefined);
 
   const showError = (message: string): void => showToast({ message, tone: 'danger' });
 
@@ -106,8 +115,7 @@ export function RecordForm({
   function continueFromLatest(values: FormValues): void {
     setBaseRecord(record);
     setIsStale(false);
-    form.reset(latestValues);
-    form.reset(values, { keepDefaultValues: true });
+    form.reset(values);
   }
 
   function createNextHandler(field: FieldSpec): (() => void) | undefined {
@@ -123,6 +131,7 @@ export function RecordForm({
       actions={record && <ArchiveButton collection={collection} record={record} />}
       footer={<Button flex label={t('common.save')} loading={isSubmitting} onPress={submitForm} />}
     >
+      {restoredDraft && hasChanges && <Notice message={t('editor.form.draftRestored')} />}
       {record?.archivedAt ? <Notice tone="warning" message={t('editor.archive.notice')} /> : null}
       {fieldGroups.map((group) => (
         <Card key={group[0]?.name} gap="md">

@@ -5,12 +5,13 @@ import { useTranslation } from 'react-i18next';
 import type { EditorCollection } from '@/api/editor';
 import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
-import { useServices } from '@/runtime/hooks';
+import { useServices, useUserRuntime } from '@/runtime/hooks';
 import { Screen } from '@/ui/Screen';
 
 import { isEditorCollection } from '../collections/definitions';
 import { NEW_RECORD_ID } from '../collections/types';
 import { useRecords } from '../useRecords';
+import { getRecordDraftKey, type RecordDraft } from './recordDraft';
 import { RecordForm } from './RecordForm';
 
 export function RecordScreen(): ReactNode {
@@ -27,9 +28,12 @@ interface RecordLoaderProps {
 function RecordLoader({ collection, routeId }: RecordLoaderProps): ReactNode {
   const { t } = useTranslation();
   const { createId } = useServices();
+  const { editorDrafts } = useUserRuntime();
+  const draftKey = getRecordDraftKey(collection, routeId);
+  const [draft] = useState(() => editorDrafts.getDraft<RecordDraft>(draftKey));
   const isNew = routeId === NEW_RECORD_ID;
   // One id for the form's lifetime, so that a save after a lost response finds the same record.
-  const [recordId] = useState(() => (isNew ? createId() : routeId));
+  const [recordId] = useState(() => draft?.recordId ?? (isNew ? createId() : routeId));
   const query = useRecords(collection);
   const record = query.data?.find((candidate) => candidate.id === recordId);
 
@@ -39,6 +43,8 @@ function RecordLoader({ collection, routeId }: RecordLoaderProps): ReactNode {
         collection={collection}
         recordId={recordId}
         record={record}
+        draftKey={draftKey}
+        restoredDraft={draft}
         reloadRecord={() => query.refetch({ throwOnError: true })}
       />
     );

@@ -65,7 +65,8 @@ function AnswerEditor({ question: { answer }, form }: ReviewPartProps): ReactNod
           />
         </Card>
       )}
-      {!answer && <Notice message={t('review.noDraft')} />}
+      {form.isRestored && <Notice message={t('editor.form.draftRestored')} />}
+      {!answer && !form.isRestored && <Notice message={t('review.noDraft')} />}
       <FormTextField
         control={form.control}
         name="body"

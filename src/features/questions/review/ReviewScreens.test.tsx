@@ -188,3 +188,39 @@ test('leaving with changed text asks first', async () => {
 
   expect(screen.getByTestId('confirm-dialog')).toBeOnTheScreen();
 });
+
+describe('after a restart', () => {
+  async function typeOwnText() {
+    const view = await renderAsEditor();
+    await typeText('AI draft', OWN_TEXT);
+    await advanceTime(500);
+    return view;
+  }
+
+  test('the typed answer is restored', async () => {
+    (await typeOwnText()).unmount();
+
+    await renderAsEditor();
+
+    expect(screen.getByLabelText('AI draft')).toHaveDisplayValue(OWN_TEXT);
+    expect(screen.getByText('Your unsaved changes are back.')).toBeOnTheScreen();
+  });
+
+  test("a colleague's later edit is offered beside the typed answer", async () => {
+    (await typeOwnText()).unmount();
+    storeColleagueEdit();
+
+    await renderAsEditor();
+
+    expect(within(screen.getByTestId('newer-draft')).getByText(COLLEAGUE_TEXT)).toBeOnTheScreen();
+  });
+
+  test('an approved answer has left no draft', async () => {
+    const { user } = await typeOwnText();
+
+    await approveAnswer();
+    await advanceTime(500);
+
+    expect(user.editorDrafts.getDraft('review/question-1')).toBeUndefined();
+  });
+});

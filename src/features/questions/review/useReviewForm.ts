@@ -12,8 +12,8 @@ import {
   type ReviewAction,
   type ReviewQuestion,
 } from '@/api/questions';
+import { useDraftGuard } from '@/features/editor/useDraftGuard';
 import { createFormResolver } from '@/hooks/fieldSchemas';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useUserRuntime } from '@/runtime/hooks';
 import { useConfirm } from '@/ui/useConfirm';
@@ -25,10 +25,17 @@ interface AnswerValues {
   body: string;
 }
 
+interface ReviewDraft extends AnswerValues {
+  /** The question as it was when `body` was typed. */
+  seenQuestion: ReviewQuestion;
+}
+
 export interface ReviewFormState {
   control: Control<AnswerValues, unknown, AnswerValues>;
   body: string;
   hasChanges: boolean;
+  /** The form opened with text that was typed before the app closed. */
+  isRestored: boolean;
   /** The server has a draft that this editor has not yet accepted or dismissed. */
   hasNewerDraft: boolean;
   pendingAction?: ReviewAction['type'];
@@ -43,23 +50,26 @@ export interface ReviewFormState {
 /** Actions name the version that the editor has seen, not the latest `question` received. */
 export function useReviewForm(question: ReviewQuestion): ReviewFormState {
   const { t } = useTranslation();
-  const { api, queryClient } = useUserRuntime();
+  const { api, queryClient, editorDrafts } = useUserRuntime();
   const { createTextSchema } = useFieldSchemas();
   const confirm = useConfirm();
   const showToast = useToast();
-  const [seenQuestion, setSeenQuestion] = useState(question);
+  const draftKey = `review/${question.id}`;
+  const [restoredDraft] = useState(() => editorDrafts.getDraft<ReviewDraft>(draftKey));
+  const [seenQuestion, setSeenQuestion] = useState(restoredDraft?.seenQuestion ?? question);
   const { version } = seenQuestion;
   const seenBody = seenQuestion.answer?.body ?? '';
 
   const { control, handleSubmit, reset } = useForm({
-    defaultValues: { body: seenBody },
+    defaultValues: { body: restoredDraft?.body ?? seenBody },
     resolver: createFormResolver<AnswerValues, AnswerValues>(
       Joi.object({ body: createTextSchema({ maxLength: MAX_ANSWER_LENGTH }) }),
     ),
   });
   const body = useWatch({ control, name: 'body' });
   const hasChanges = body.trim() !== seenBody.trim();
-  const allowLeave = useDiscardGuard(hasChanges);
+  const draft: ReviewDraft = { seenQuestion, body };
+  const allowLeave = useDraftGuard(draftKey, hasChanges ? draft : undefined);
 
   const mutation = useMutation({
     mutationFn: (action: ReviewAction) => postReviewAction(api, question.id, action),
@@ -99,6 +109,7 @@ export function useReviewForm(question: ReviewQuestion): ReviewFormState {
     control,
     body,
     hasChanges,
+    isRestored: hasChanges && seenQuestion === restoredDraft?.seenQuestion,
     hasNewerDraft: !isDecided(question) && question.version > version && !mutation.isPending,
     pendingAction: mutation.isPending ? mutation.variables.type : undefined,
     failure: mutation.isError
