@@ -175,3 +175,38 @@ test.each([
 
   expect(Object.keys(getSentBodies()[0])).toEqual(['topic', 'text', 'id']);
 });
+
+describe('a question typed in Zawgyi', () => {
+  const ZAWGYI_TEXT = 'ကိတ္ မဖုတ္ခင္ ဘာလုပ္ရမလဲ';
+  const UNICODE_TEXT = 'ကိတ် မဖုတ်ခင် ဘာလုပ်ရမလဲ';
+
+  test('is previewed in Unicode', async () => {
+    await typeQuestion(ZAWGYI_TEXT);
+
+    expect(screen.getByText(UNICODE_TEXT)).toBeOnTheScreen();
+  });
+
+  test('is sent in Unicode', async () => {
+    await typeQuestion(ZAWGYI_TEXT);
+
+    await pressButton('Send question');
+
+    expect(getSentBodies()).toMatchObject([{ text: UNICODE_TEXT }]);
+  });
+
+  test('is refused when it exceeds the length limit after conversion', async () => {
+    await typeQuestion('ကိတ္ ပစၥည္း '.repeat(80));
+
+    await pressButton('Send question');
+
+    expect(getSentBodies()).toEqual([]);
+  });
+});
+
+test('a question typed in Unicode is sent as typed', async () => {
+  await typeQuestion('ကြက်ဥ ဘယ်နှလုံး ထည့်ရမလဲ');
+
+  await pressButton('Send question');
+
+  expect(getSentBodies()).toMatchObject([{ text: 'ကြက်ဥ ဘယ်နှလုံး ထည့်ရမလဲ' }]);
+});

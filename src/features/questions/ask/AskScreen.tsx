@@ -9,6 +9,7 @@ import { QUESTION_LENGTH, type QuestionTopic } from '@/api/questions';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatter } from '@/hooks/useFormatter';
 import { countCodePoints } from '@/lib/text';
+import { convertZawgyi } from '@/lib/zawgyi';
 import { useUserRuntime } from '@/runtime/hooks';
 import { Button } from '@/ui/Button';
 import { FormChipGroup } from '@/ui/FormChipGroup';
@@ -39,6 +40,7 @@ export function AskScreen(): ReactNode {
   const sendQuestion = useSendQuestion();
   const { control, handleSubmit } = useQuestionForm();
   const [topic, text] = useWatch({ control, name: ['topic', 'text'] });
+  const unicodeText = convertZawgyi(text);
 
   const submitForm = handleSubmit((values) =>
     sendQuestion.mutate(values, { onSuccess: ({ id }) => router.replace(`/questions/${id}`) }),
@@ -96,8 +98,9 @@ export function AskScreen(): ReactNode {
         label={t('questions.ask.text')}
         placeholder={t(`questions.ask.examples.${topic}`)}
         hint={t('questions.ask.hint')}
-        counter={`${formatNumber(countCodePoints(text.trim()))} / ${formatNumber(QUESTION_LENGTH.maxLength)}`}
+        counter={`${formatNumber(countCodePoints(unicodeText.trim()))} / ${formatNumber(QUESTION_LENGTH.maxLength)}`}
       />
+      {unicodeText !== text && <Notice title={t('questions.ask.zawgyi')} message={unicodeText} />}
       <PhotoField disabled={sendQuestion.isPending} />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { QUESTION_LENGTH } from '@/api/questions';
 import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { convertZawgyi } from '@/lib/zawgyi';
 import { useUserRuntime } from '@/runtime/hooks';
 import type { QuestionValues } from '@/state/questionDraftStore';
 
@@ -12,10 +13,12 @@ import type { QuestionValues } from '@/state/questionDraftStore';
 export function useQuestionForm(): UseFormReturn<QuestionValues, unknown, QuestionValues> {
   const { createTextSchema } = useFieldSchemas();
   const { questionDraft } = useUserRuntime();
+  // Conversion can lengthen the text, so it precedes the length check.
+  const textSchema = Joi.any().custom(convertZawgyi).concat(createTextSchema(QUESTION_LENGTH));
   const form = useForm({
     defaultValues: questionDraft.fields.getState().values,
     resolver: createFormResolver<QuestionValues, QuestionValues>(
-      Joi.object({ topic: Joi.string(), text: createTextSchema(QUESTION_LENGTH) }),
+      Joi.object({ topic: Joi.string(), text: textSchema }),
     ),
   });
   const { getValues, reset, subscribe } = form;
