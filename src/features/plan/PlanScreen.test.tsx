@@ -219,3 +219,51 @@ test('the printout has the dose of each batch and its warning', async () => {
 
   expect(await shareText(services)).toMatch(/⚠ Milk bread: [^]*Sorbic acid: 9.6 g · 1,500 ppm/);
 });
+
+describe.each([
+  [
+    'a preservative typed as a custom line',
+    {
+      lines: [...buildRecipe().lines, { id: 'x', customName: 'E282', weightG: 3, isFlour: false }],
+    },
+    'Not checked against the limit: E282.',
+  ],
+  [
+    'a dose in a product type without a limit',
+    { productType: 'other', ...OVER_LIMIT_DOSE },
+    'The preservative was not checked',
+  ],
+])('%s', (_name, fields, expectedText) => {
+  test('is flagged on the screen', async () => {
+    await renderPlan({ fields });
+
+    expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
+  });
+
+  test('is flagged on the printout', async () => {
+    const { services } = await renderPlan({ fields });
+    await pressButton('Print or share');
+
+    expect(await shareText(services)).toContain(`⚠ Milk bread: ${expectedText}`);
+  });
+});
+
+describe('the printed method', () => {
+  async function printPlan(pieceCount) {
+    const { services } = await renderPlan({ fields: { method: 'Knead well.' }, pieceCount });
+    await pressButton('Print or share');
+    return shareText(services);
+  }
+
+  test('appears once for two batch sizes', async () => {
+    expect((await printPlan(101)).match(/Knead well\./g)).toHaveLength(1);
+  });
+
+  test('of a scaled batch says that its amounts are not scaled', async () => {
+    expect(await printPlan(120)).toContain('Weigh from the table.)\nKnead well.');
+  });
+
+  test('of a batch with the saved yield has no note', async () => {
+    expect(await printPlan(10)).toContain('Milk bread · Method\nKnead well.');
+  });
+});

@@ -4,8 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { PreservativeWarning } from '@/features/estimates/preservative/PreservativeWarning';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useReferenceData } from '@/hooks/useReferenceData';
 import { countBatches, listBatches } from '@/lib/batchSplit';
+import { checkPreservatives } from '@/lib/preservativeCheck';
 import type { PlannedRecipe } from '@/lib/productionPlan';
+import type { RecipeContent } from '@/lib/recipe';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
@@ -17,6 +20,7 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { BatchRow } from './BatchRow';
+import { getCheckedBatch } from './checkedBatch';
 import { formatPieces } from './planTexts';
 
 const MAX_INLINE_BATCHES = 6;
@@ -30,7 +34,8 @@ export function PlannedRecipeCard({ plannedRecipe, onEdit }: PlannedRecipeCardPr
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { recipeId, name, pieceCount, groups, violatingBatch, exceedsCapacity } = plannedRecipe;
+  const { recipeId, name, pieceCount, groups, exceedsCapacity } = plannedRecipe;
+  const checkedBatch = getCheckedBatch(plannedRecipe);
   const batchCount = countBatches(groups);
   const pieces = formatPieces(pieceCount, t, formatter);
   const closeSheet = (): void => setIsSheetOpen(false);
@@ -50,7 +55,7 @@ export function PlannedRecipeCard({ plannedRecipe, onEdit }: PlannedRecipeCardPr
           onPress={onEdit}
         />
       </Row>
-      {violatingBatch && <PreservativeWarning recipe={violatingBatch} />}
+      {checkedBatch && <PreservativeNotices batch={checkedBatch} />}
       {exceedsCapacity && <Notice tone="warning" message={t('plan.capacity.exceeded')} />}
       <Stack gap="none">
         {listBatches(groups, MAX_INLINE_BATCHES).map((batch, index) => (
@@ -80,5 +85,18 @@ export function PlannedRecipeCard({ plannedRecipe, onEdit }: PlannedRecipeCardPr
         </Sheet>
       )}
     </Card>
+  );
+}
+
+function PreservativeNotices({ batch }: { batch: RecipeContent }): ReactNode {
+  const { t } = useTranslation();
+  const { data } = useReferenceData();
+  const hasNoLimit = data !== null && checkPreservatives(batch, data).status === 'no_reference';
+
+  return (
+    <>
+      <PreservativeWarning recipe={batch} />
+      {hasNoLimit && <Notice tone="warning" message={t('plan.noPreservativeLimit')} />}
+    </>
   );
 }

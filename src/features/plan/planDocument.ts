@@ -1,5 +1,4 @@
 import { createEstimateTexts } from '@/features/estimates/estimateTexts';
-import { describeViolations } from '@/features/estimates/violationTexts';
 import type {
   DocumentContext,
   PrintDocument,
@@ -7,7 +6,7 @@ import type {
   PrintRow,
   PrintSection,
 } from '@/features/print/printDocument';
-import { formatCost, formatLineWeight } from '@/features/print/recipeDocument';
+import { createWarnings, formatCost, formatLineWeight } from '@/features/print/recipeDocument';
 import type { BatchGroup } from '@/lib/batchSplit';
 import { resolveIngredientNames } from '@/lib/ingredientName';
 import { checkPreservatives } from '@/lib/preservativeCheck';
@@ -15,6 +14,7 @@ import type { PlannedRecipe, PlanTotals, ProductionPlan } from '@/lib/production
 import type { RecipeLine } from '@/lib/recipe';
 import { calculateUnitWeight } from '@/lib/scaling';
 
+import { getCheckedBatch } from './checkedBatch';
 import { describePacks, formatPieces } from './planTexts';
 
 function createLineRow(line: RecipeLine, context: DocumentContext): PrintRow {
@@ -90,12 +90,28 @@ function createBatchSection(
   };
 }
 
-function listWarnings(
-  { name, violatingBatch, exceedsCapacity }: PlannedRecipe,
-  { t, formatter, language, referenceData }: DocumentContext,
-): string[] {
-  const check = violatingBatch && checkPreservatives(violatingBatch, referenceData);
-  const warnings = check ? describeViolations(check, t, formatter, language) : [];
+/** A recipe's batch sizes share one method, so it follows the last of their tables. */
+function createRecipeSections(
+  { name, groups }: PlannedRecipe,
+  context: DocumentContext,
+): PrintSection[] {
+  const { t } = context;
+  const sections = groups.map((group) => createBatchSection(group, context));
+  const method = groups[0]?.recipe.method;
+  if (!method) return sections;
+
+  const isScaled = groups.some(({ factor }) => factor !== 1);
+  const text = isScaled ? `${t('plan.unscaledMethod')}\n${method}` : method;
+  return [...sections, { heading: `${name} · ${t('print.method')}`, text }];
+}
+
+function listWarnings(plannedRecipe: PlannedRecipe, context: DocumentContext): string[] {
+  const { t, referenceData } = context;
+  const { name, exceedsCapacity } = plannedRecipe;
+  const batch = getCheckedBatch(plannedRecipe);
+  const check = batch && checkPreservatives(batch, referenceData);
+  const warnings = check ? createWarnings(check, context) : [];
+  if (check?.status === 'no_reference') warnings.push(t('plan.noPreservativeLimit'));
   if (exceedsCapacity) warnings.push(t('plan.capacity.exceeded'));
   return warnings.map((warning) => `${name}: ${warning}`);
 }
@@ -124,7 +140,7 @@ export function createPlanDocument(
     ],
     sections: [
       createShoppingSection(plan, context, includeCosts),
-      ...recipes.flatMap(({ groups }) => groups.map((group) => createBatchSection(group, context))),
+      ...recipes.flatMap((plannedRecipe) => createRecipeSections(plannedRecipe, context)),
     ],
   };
 }

@@ -133,7 +133,7 @@ function createEstimateSection(
   return { heading: t('estimates.title'), facts, text };
 }
 
-function createWarnings(
+export function createWarnings(
   check: PreservativeCheck,
   { t, formatter, language, referenceData }: DocumentContext,
 ): string[] {
