@@ -1,6 +1,7 @@
 import type { IngredientsById } from './ingredient';
 import type { IngredientIdentity } from './ingredientKey';
 import type { Language } from './preferences';
+import seedIngredientNames from './seedIngredientNames.json';
 
 export interface IngredientNames {
   /** In the display language. */
@@ -9,7 +10,14 @@ export interface IngredientNames {
   secondaryName?: string;
 }
 
-/** An `ingredientRefId` that is missing from `ingredientsById` is named after the id. */
+const SEED_NAMES_MY = new Map(Object.entries(seedIngredientNames));
+
+/** Names an ingredient that has not been downloaded. The seed's ids are English words. */
+function getFallbackName(ingredientRefId: string, language: Language): string {
+  const seedName = language === 'my' ? SEED_NAMES_MY.get(ingredientRefId) : undefined;
+  return seedName ?? ingredientRefId.replace(/_/g, ' ');
+}
+
 export function resolveIngredientNames(
   { ingredientRefId, customName = '' }: IngredientIdentity,
   ingredientsById: IngredientsById,
@@ -18,7 +26,7 @@ export function resolveIngredientNames(
   if (ingredientRefId === undefined) return { name: customName };
 
   const ingredient = ingredientsById.get(ingredientRefId);
-  if (!ingredient) return { name: ingredientRefId.replace(/_/g, ' ') };
+  if (!ingredient) return { name: getFallbackName(ingredientRefId, language) };
 
   const { nameMy, nameEn } = ingredient;
   if (nameMy === nameEn) return { name: nameEn };

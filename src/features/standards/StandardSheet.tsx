@@ -9,6 +9,7 @@ import { ResultCard } from '@/ui/ResultCard';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 
+import { translateCitation } from './translateCitation';
 import { useEntryTexts } from './useEntryTexts';
 
 interface StandardSheetProps {
@@ -42,9 +43,9 @@ export function StandardSheet({ entry, onClose }: StandardSheetProps): ReactNode
         {note && <ListRow title={t('standards.note')} subtitle={note} />}
         <ListRow
           title={t('standards.version')}
-          subtitle={`${entry.standard}, ${entry.sourceVersion}`}
+          subtitle={`${entry.standard}, ${translateCitation(entry.sourceVersion, t)}`}
         />
-        <ListRow title={t('standards.source')} subtitle={entry.source} />
+        <ListRow title={t('standards.source')} subtitle={translateCitation(entry.source, t)} />
       </ListGroup>
       <Text variant="caption" tone="secondary">
         {t('standards.disclaimer')}

@@ -95,3 +95,19 @@ test('before the first download it offers a retry', async () => {
 
   expect(screen.getByText('Reference data is not downloaded yet')).toBeOnTheScreen();
 });
+
+test('the version above the table reads in Burmese', async () => {
+  await renderApp({ url: '/standards', settings: { language: 'my' } });
+
+  expect(screen.getByText(/2025-02-08 မှစ၍ အာဏာတည်/)).toBeOnTheScreen();
+});
+
+test('an entry’s version and source read in Burmese', async () => {
+  await renderApp({ url: '/standards', settings: { language: 'my' } });
+
+  fireEvent.press(screen.getAllByTestId('standard-row')[0]);
+  await advanceTime();
+
+  expect(screen.getByText(/2025-02-08 မှစ၍ အာဏာတည်/)).toBeOnTheScreen();
+  expect(screen.getByText(/ဇယား A\.1/)).toBeOnTheScreen();
+});

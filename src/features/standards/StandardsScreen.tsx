@@ -24,6 +24,7 @@ import {
 } from './filterStandards';
 import { StandardRow } from './StandardRow';
 import { StandardSheet } from './StandardSheet';
+import { translateCitation } from './translateCitation';
 
 export function StandardsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -133,7 +134,7 @@ function TableHeader({ entries }: { entries: readonly StandardEntry[] }): ReactN
   return (
     <Stack gap="sm">
       <Text variant="caption" tone="secondary">
-        {[...versions].join('\n')}
+        {translateCitation([...versions].join('\n'), t)}
       </Text>
       <Row justify="space-between">
         <Text flex variant="label" tone="secondary">
