@@ -1,5 +1,7 @@
 """The development entry point: `flask --app dev.app` and `celery --app dev.app:celery`."""
 
+import gc
+
 from flask_cors import CORS
 
 from dev.answer_drafter import SampleAnswerDrafter
@@ -16,3 +18,5 @@ app.cli.add_command(dev_commands)
 
 # The browser preview is served from another origin. Phones send no Origin header.
 CORS(app, expose_headers=["ETag", "Retry-After"], max_age=3600)
+# As in production, because the benchmarks run this entry point.
+gc.freeze()

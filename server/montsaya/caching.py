@@ -5,20 +5,19 @@ from functools import wraps
 from typing import Any, cast
 
 from flask import Response, make_response, request
-from werkzeug.http import generate_etag
 
 from montsaya.api import Blueprint
 
 
 def revalidate_by_etag(view: Callable[..., Any]) -> Callable[..., Any]:
-    """Add an ETag and answer 304 to a matching If-None-Match. Goes above `response`."""
+    """Add an ETag if absent, and answer 304 to a matching If-None-Match. Goes above `response`."""
 
     @Blueprint.doc(responses={304: {"description": "If-None-Match matches the ETag."}})
     @wraps(view)
     def conditional_view(*args: Any, **kwargs: Any) -> Any:
         response = make_response(view(*args, **kwargs))
         # A weak tag stays the same under every content encoding.
-        response.set_etag(generate_etag(response.get_data()), weak=True)
+        response.add_etag(weak=True)
         response.headers["Cache-Control"] = "private, no-cache"
         return response.make_conditional(request)
 

@@ -89,9 +89,9 @@ def accept_socket(auth: Any) -> None:
         details = {"code": "service_unavailable"}
         raise ConnectionRefusedError("The database is unavailable.", details) from error
 
-    join_room(f"user:{identity.user.id}")
+    join_room(f"user:{identity.user_id}")
     join_room(f"session:{identity.session_id}")
-    if identity.user.role == Role.EDITOR:
+    if identity.role == Role.EDITOR:
         join_room(EDITORS_ROOM)
 
     socket_id = request.sid  # type: ignore[attr-defined]

@@ -3,6 +3,7 @@
 docs/deployment.md has the commands that run it.
 """
 
+import gc
 import sys
 
 from pydantic import ValidationError
@@ -31,3 +32,5 @@ settings = load_settings()
 answer_drafter = ChatCompletionsDrafter(settings) if settings.drafter_url else None
 app = create_app(settings, KannelCodeSender(settings), answer_drafter)
 celery = app.extensions["celery"]
+# A full collection stalls every request of the process, so it skips the objects built so far.
+gc.freeze()

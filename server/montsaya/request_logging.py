@@ -30,6 +30,6 @@ def log_request(response: Response) -> Response:
         request.path,
         response.status_code,
         (time.perf_counter() - g.request_started_at) * 1000,
-        g.get("user_id", "-"),
+        g.identity.user_id if "identity" in g else "-",
     )
     return response

@@ -8,14 +8,28 @@ from flask import g, request
 
 from montsaya.api import Blueprint
 from montsaya.auth.models import Role, User
-from montsaya.auth.sessions import authenticate
+from montsaya.auth.sessions import Identity, authenticate
 from montsaya.errors import ApiError
+from montsaya.extensions import db
 
 View = Callable[..., Any]
 
 
-def get_current_user() -> User:
-    return cast(User, g.user)
+def get_identity() -> Identity:
+    return cast(Identity, g.identity)
+
+
+def load_current_user() -> User:
+    return db.session.get_one(User, get_identity().user_id)
+
+
+def use_autocommit() -> None:
+    """Run this request's statements without a transaction. Only for requests that write nothing.
+
+    Under READ COMMITTED each statement has its own snapshot anyway. A transaction would add two
+    round trips, and its ROLLBACK would make psycopg discard the connection's prepared statements.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
 def require_user(view: View) -> View:
@@ -25,8 +39,9 @@ def require_user(view: View) -> View:
         authorization = request.authorization
         if authorization is None or authorization.type != "bearer" or not authorization.token:
             raise ApiError(401, "unauthorized", "The Authorization header has no bearer token.")
-        g.user = authenticate(authorization.token).user
-        g.user_id = g.user.id
+        if request.method == "GET":
+            use_autocommit()
+        g.identity = authenticate(authorization.token)
         return view(*args, **kwargs)
 
     return cast(View, guarded_view)
@@ -36,8 +51,7 @@ def require_editor(view: View) -> View:
     @Blueprint.doc(responses={403: "FORBIDDEN"})
     @wraps(view)
     def guarded_view(*args: Any, **kwargs: Any) -> Any:
-        # The token's role claim can be 15 minutes old, so the stored role decides.
-        if get_current_user().role != Role.EDITOR:
+        if get_identity().role != Role.EDITOR:
             raise ApiError(403, "forbidden", "The route requires the editor role.")
         return view(*args, **kwargs)
 

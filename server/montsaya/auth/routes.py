@@ -3,7 +3,7 @@ from typing import Any
 
 from montsaya.api import Blueprint
 from montsaya.auth import codes, schemas, sessions
-from montsaya.auth.guards import get_current_user, require_user
+from montsaya.auth.guards import load_current_user, require_user
 from montsaya.auth.models import User
 from montsaya.auth.tokens import TokenPair
 from montsaya.auth.users import get_or_create_user, get_previous_account_state
@@ -69,7 +69,7 @@ def sign_out(body: dict[str, str]) -> None:
 @blueprint.response(200, schemas.ProfileSchema)
 def get_profile() -> User:
     """Return the signed-in user's profile."""
-    return get_current_user()
+    return load_current_user()
 
 
 @blueprint.patch("/profile")
@@ -78,7 +78,7 @@ def get_profile() -> User:
 @blueprint.response(200, schemas.ProfileSchema)
 def update_profile(changes: dict[str, Any]) -> User:
     """Change the given fields. The disclaimer keeps the time of its first acceptance."""
-    user = get_current_user()
+    user = load_current_user()
     if "language" in changes:
         user.language = changes["language"]
     if "display_name" in changes:

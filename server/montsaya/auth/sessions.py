@@ -6,7 +6,7 @@ from datetime import datetime
 
 from sqlalchemy import bindparam, delete, select, update
 
-from montsaya.auth.models import User, UserSession
+from montsaya.auth.models import Role, User, UserSession
 from montsaya.auth.signals import session_revoked
 from montsaya.auth.tokens import TokenPair, decode_access_token, decode_refresh_token, issue_tokens
 from montsaya.clock import get_now
@@ -14,8 +14,8 @@ from montsaya.errors import ApiError
 from montsaya.extensions import db
 
 # Every request runs it, and building a statement takes as long as executing this one.
-SELECT_SESSION_USER = (
-    select(User)
+SELECT_SESSION_ROLE = (
+    select(User.role)
     .join(UserSession)
     .where(UserSession.id == bindparam("session_id"), User.deleted_at.is_(None))
 )
@@ -23,7 +23,9 @@ SELECT_SESSION_USER = (
 
 @dataclass(frozen=True)
 class Identity:
-    user: User
+    user_id: uuid.UUID
+    # The stored role, because the token's role claim can be 15 minutes old.
+    role: Role
     session_id: uuid.UUID
     expires_at: datetime
 
@@ -38,10 +40,10 @@ def start_session(user: User) -> TokenPair:
 def authenticate(access_token: str) -> Identity:
     """Check the token against the database, so that a revocation applies at once."""
     claims = decode_access_token(access_token)
-    user = db.session.scalar(SELECT_SESSION_USER, {"session_id": claims.session_id})
-    if user is None:
+    role = db.session.connection().scalar(SELECT_SESSION_ROLE, {"session_id": claims.session_id})
+    if role is None:
         raise create_revoked_error(claims.user_id)
-    return Identity(user, claims.session_id, claims.expires_at)
+    return Identity(claims.user_id, role, claims.session_id, claims.expires_at)
 
 
 def refresh_session(refresh_token: str) -> TokenPair:

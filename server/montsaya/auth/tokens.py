@@ -3,9 +3,11 @@
 import uuid
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from typing import Any
 
 import jwt
+from pydantic import SecretStr
 
 from montsaya.auth.models import User, UserSession
 from montsaya.clock import get_now
@@ -69,16 +71,19 @@ def decode_refresh_token(token: str) -> RefreshClaims:
 
 def encode_token(audience: str, lifetime: timedelta, claims: dict[str, str]) -> str:
     payload = {**claims, "aud": audience, "exp": get_now() + lifetime}
-    return jwt.encode(payload, load_key(), ALGORITHM)
+    return jwt.encode(payload, load_key(get_settings().secret_key), ALGORITHM)
 
 
 def decode_token(audience: str, token: str) -> dict[str, Any]:
     try:
-        return jwt.decode(token, load_key(), [ALGORITHM], audience=audience)
+        return jwt.decode(
+            token, load_key(get_settings().secret_key), [ALGORITHM], audience=audience
+        )
     except (jwt.InvalidTokenError, UnicodeEncodeError) as error:
         message = f"The {audience} token is invalid or expired."
         raise ApiError(401, "unauthorized", message) from error
 
 
-def load_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)
+@cache
+def load_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)

@@ -8,6 +8,7 @@ from typing import Any
 from flask import Response, current_app, make_response, request
 from sqlalchemy import Text, func, literal_column, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
+from werkzeug.http import generate_etag
 
 from montsaya.auth.guards import View
 from montsaya.content.models import ContentRecord
@@ -18,6 +19,7 @@ from montsaya.extensions import db
 class CachedBody:
     table_state: str | None
     json: bytes
+    etag: str
 
 
 def cache_until_changed(model: type[ContentRecord]) -> Callable[[View], View]:
@@ -34,12 +36,15 @@ def cache_until_changed(model: type[ContentRecord]) -> Callable[[View], View]:
         def cached_view(*args: Any, **kwargs: Any) -> Response:
             bodies_by_path = current_app.extensions.setdefault("content_bodies", {})
             # Read before the rows, so that a body is never older than the state stored with it.
-            table_state = db.session.scalar(select_table_state)
+            table_state = db.session.connection().scalar(select_table_state)
             body = bodies_by_path.get(request.path)
             if body is None or body.table_state != table_state:
-                body = CachedBody(table_state, make_response(view(*args, **kwargs)).get_data())
+                json = make_response(view(*args, **kwargs)).get_data()
+                body = CachedBody(table_state, json, generate_etag(json))
                 bodies_by_path[request.path] = body
-            return Response(body.json, mimetype="application/json")
+            response = Response(body.json, mimetype="application/json")
+            response.set_etag(body.etag, weak=True)
+            return response
 
         return cached_view
 

@@ -56,7 +56,8 @@ def load_page(
     items = questions[:PAGE_SIZE]
     has_next_page = len(questions) > PAGE_SIZE
     next_cursor = f"{items[-1].created_at.isoformat()}_{items[-1].id}" if has_next_page else None
-    return QuestionPage(items, count_questions(condition), next_cursor)
+    total_count = count_questions(condition) if cursor or has_next_page else len(items)
+    return QuestionPage(items, total_count, next_cursor)
 
 
 def commit_and_notify(question: Question) -> None:

@@ -4,7 +4,7 @@ from typing import Any
 from flask import Response
 
 from montsaya.api import Blueprint
-from montsaya.auth.guards import get_current_user, require_editor, require_user
+from montsaya.auth.guards import get_identity, require_editor, require_user
 from montsaya.auth.models import Role
 from montsaya.clock import get_next_local_midnight, get_now, get_seconds_until
 from montsaya.errors import ApiError
@@ -29,14 +29,14 @@ QUESTION_FLOOD_LIMIT = "60/minute;300/hour"
 
 @blueprint.post("/questions")
 @require_user
-@limiter.limit(QUESTION_FLOOD_LIMIT, key_func=lambda: str(get_current_user().id))
+@limiter.limit(QUESTION_FLOOD_LIMIT, key_func=lambda: str(get_identity().user_id))
 @allow_image_body
 @blueprint.arguments(schemas.QuestionRequestSchema)
 @blueprint.response(201, schemas.QuestionSchema)
 def create_question(body: dict[str, Any]) -> Question:
     """Ask a question. The sixth of a calendar day in Myanmar gets 429."""
     return asking.submit_question(
-        owner_id=get_current_user().id,
+        owner_id=get_identity().user_id,
         question_id=body.get("id") or uuid.uuid4(),
         topic=body["topic"],
         text=body["text"],
@@ -50,7 +50,7 @@ def create_question(body: dict[str, Any]) -> Question:
 @blueprint.response(200, schemas.QuestionPageSchema)
 def list_questions(query: dict[str, Any]) -> QuestionPage:
     """List the user's questions, newest first."""
-    is_owned = Question.owner_id == get_current_user().id
+    is_owned = Question.owner_id == get_identity().user_id
     return load_page(is_owned, query.get("cursor"), is_newest_first=True)
 
 
@@ -62,7 +62,7 @@ def get_question_quota() -> dict[str, int]:
     now = get_now()
     return {
         "daily_limit": asking.DAILY_QUESTION_LIMIT,
-        "remaining_count": asking.count_remaining_questions(get_current_user().id, now),
+        "remaining_count": asking.count_remaining_questions(get_identity().user_id, now),
         "reset_after_seconds": get_seconds_until(get_next_local_midnight(now)),
     }
 
@@ -72,7 +72,7 @@ def get_question_quota() -> dict[str, int]:
 @blueprint.response(200, schemas.UnreadQuestionsSchema)
 def count_unread_questions() -> dict[str, int]:
     """Count the answers and rejections that the user has not opened."""
-    is_owned = Question.owner_id == get_current_user().id
+    is_owned = Question.owner_id == get_identity().user_id
     return {"unread_count": count_questions(is_owned, Question.is_unread.is_(True))}
 
 
@@ -81,7 +81,7 @@ def count_unread_questions() -> dict[str, int]:
 @blueprint.response(200, schemas.QuestionSchema)
 def get_question(question_id: uuid.UUID) -> Question:
     """Return one of the user's questions, with its answer once that is published."""
-    is_owned = Question.owner_id == get_current_user().id
+    is_owned = Question.owner_id == get_identity().user_id
     return load_question(select_question(question_id).where(is_owned))
 
 
@@ -90,7 +90,7 @@ def get_question(question_id: uuid.UUID) -> Question:
 @blueprint.response(204)
 def mark_question_read(question_id: uuid.UUID) -> None:
     """Record that the user has opened the question's answer or rejection."""
-    is_owned = Question.owner_id == get_current_user().id
+    is_owned = Question.owner_id == get_identity().user_id
     asking.mark_read(load_question(select_question(question_id).where(is_owned)))
 
 
@@ -99,10 +99,10 @@ def mark_question_read(question_id: uuid.UUID) -> None:
 @blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/jpeg")
 def get_question_photo(question_id: uuid.UUID) -> Response:
     """Return the photo to the asker or an editor."""
-    user = get_current_user()
+    identity = get_identity()
     statement = select_question(question_id)
-    if user.role != Role.EDITOR:
-        statement = statement.where(Question.owner_id == user.id)
+    if identity.role != Role.EDITOR:
+        statement = statement.where(Question.owner_id == identity.user_id)
     photo = load_question(statement).photo
     if photo is None:
         raise ApiError(404, "not_found", "The question has no photo.")
@@ -132,7 +132,7 @@ def get_review_question(question_id: uuid.UUID) -> Question:
 @blueprint.response(200, schemas.ReviewQuestionSchema)
 def approve_answer(body: dict[str, Any], question_id: uuid.UUID) -> Question:
     """Publish `body`, or the stored draft if `body` is absent."""
-    editor_id = get_current_user().id
+    editor_id = get_identity().user_id
     return review.approve_answer(question_id, body["version"], body.get("body"), editor_id)
 
 

@@ -5,20 +5,26 @@ from typing import Any
 from sqlalchemy import Select, and_, bindparam, func, select
 
 from montsaya.extensions import db
-from montsaya.sync.models import SyncRecord
+from montsaya.sync.models import SyncCounter, SyncRecord
 from montsaya.sync.serialization import COLLECTION_NAMES, serialize_record
-from montsaya.sync.versions import format_version, get_epoch, parse_counter
+from montsaya.sync.versions import CURRENT_EPOCH, format_version, parse_counter
 
 PAGE_RECORD_COUNT = 500
 # Compressed, a page of this size downloads within the app's timeout on a 2G connection.
 PAGE_BYTE_COUNT = 256 * 1024
+# The aggregate yields a row for a user who has no counter yet.
+SELECT_EPOCH_AND_COUNTER = select(
+    CURRENT_EPOCH, func.coalesce(func.max(SyncCounter.version), 0)
+).where(SyncCounter.user_id == bindparam("user_id"))
 
 
 def pull_changes(user_id: uuid.UUID, since: str | None) -> dict[str, Any]:
     """Return the next page of records that changed after the cursor `since`."""
-    epoch = get_epoch()
+    parameters = {"user_id": user_id}
+    epoch, counter = db.session.connection().execute(SELECT_EPOCH_AND_COUNTER, parameters).one()
     since_counter = parse_counter(since, epoch)
-    records, changed_count = select_page(user_id, since_counter)
+    has_changes = counter > since_counter
+    records, changed_count = select_page(user_id, since_counter) if has_changes else ([], 0)
     collections = {
         name: [serialize_record(record, epoch) for record in records if record.kind == kind]
         for kind, name in COLLECTION_NAMES.items()
@@ -37,7 +43,7 @@ def select_page(user_id: uuid.UUID, since_counter: int) -> tuple[list[SyncRecord
     return [record for record, _ in rows], rows[0].changed_count if rows else 0
 
 
-# Building the statement takes longer than the rest of a pull that finds no change.
+# Building the statement takes longer than executing it for a few changes.
 @cache
 def build_page_statement() -> Select[SyncRecord, int]:
     is_changed = and_(

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 
 from marshmallow import ValidationError
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from montsaya.extensions import db
@@ -12,12 +12,29 @@ from montsaya.live_updates import notify_user
 from montsaya.sync.merge import History, merge_histories
 from montsaya.sync.models import RecordKind, SyncCounter, SyncRecord
 from montsaya.sync.serialization import COLLECTION_NAMES, create_revision, serialize_record
-from montsaya.sync.versions import get_epoch, parse_counter
+from montsaya.sync.versions import CURRENT_EPOCH, parse_counter
 
 RECORD_LIMITS = {RecordKind.RECIPE: 10_000, RecordKind.PRICE: 5_000}
 # Tombstones are never pruned, because a device that was offline would bring the record back.
 # This bound on an account's rows of one kind, tombstones included, is far above real use.
 ROW_LIMIT = 100_000
+
+LOCK_COUNTER = (
+    insert(SyncCounter)
+    .values(user_id=bindparam("owner_id"), version=0)
+    # DO UPDATE locks and returns an existing row; DO NOTHING would do neither.
+    .on_conflict_do_update(
+        index_elements=[SyncCounter.user_id], set_={"version": SyncCounter.version}
+    )
+    .returning(SyncCounter, CURRENT_EPOCH)
+    # The parameters are bound values, not rows for an ORM bulk insert.
+    .execution_options(dml_strategy="orm")
+)
+SELECT_RECORDS = select(SyncRecord).where(
+    SyncRecord.user_id == bindparam("user_id"),
+    SyncRecord.kind == bindparam("kind"),
+    SyncRecord.key.in_(bindparam("keys")),
+)
 
 Change = dict[str, Any]
 Result = dict[str, Any]
@@ -27,9 +44,8 @@ def push_changes(
     user_id: uuid.UUID, changes: dict[str, list[Change | ValidationError]]
 ) -> dict[str, list[Result]]:
     """Apply `changes` in one transaction, and return one result per change in the same order."""
-    counter = lock_counter(user_id)
+    counter, epoch = db.session.execute(LOCK_COUNTER, {"owner_id": user_id}).one()
     initial_version = counter.version
-    epoch = get_epoch()
     results = {
         name: apply_changes(kind, changes.get(name, []), counter, epoch)
         for kind, name in COLLECTION_NAMES.items()
@@ -40,25 +56,14 @@ def push_changes(
     return results
 
 
-def lock_counter(user_id: uuid.UUID) -> SyncCounter:
-    statement = (
-        insert(SyncCounter)
-        .values(user_id=user_id, version=0)
-        # DO UPDATE locks and returns an existing row; DO NOTHING would do neither.
-        .on_conflict_do_update(index_elements=[SyncCounter.user_id], set_={"user_id": user_id})
-        .returning(SyncCounter)
-    )
-    return db.session.scalars(statement).one()
-
-
 def apply_changes(
     kind: RecordKind, changes: list[Change | ValidationError], counter: SyncCounter, epoch: str
 ) -> list[Result]:
     if not changes:
         return []
-    is_owned = (SyncRecord.user_id == counter.user_id) & (SyncRecord.kind == kind)
     keys = [change["key"] for change in changes if not isinstance(change, ValidationError)]
-    records = db.session.scalars(select(SyncRecord).where(is_owned, SyncRecord.key.in_(keys)))
+    parameters = {"user_id": counter.user_id, "kind": kind, "keys": keys}
+    records = db.session.scalars(SELECT_RECORDS, parameters)
     writer = RecordWriter(kind, counter, epoch, {record.key: record for record in records})
     return [writer.apply_change(change) for change in changes]
 

@@ -5,17 +5,14 @@ A restored database reuses counter values, so a counter has meaning only within 
 
 import secrets
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 
 from montsaya.extensions import db
 from montsaya.sync.models import SyncEpoch
 
 INITIAL_EPOCH = "0"
 VERSION_PATTERN = r"^[0-9a-f]{1,32}\.[0-9]{1,18}$"
-
-
-def get_epoch() -> str:
-    return db.session.scalar(select(SyncEpoch.id)) or INITIAL_EPOCH
+CURRENT_EPOCH = func.coalesce(select(SyncEpoch.id).scalar_subquery(), INITIAL_EPOCH)
 
 
 def start_new_epoch() -> str:

@@ -138,6 +138,32 @@ def test_list_pages_newest_first(clock, user, monkeypatch):
     assert last_page.json["nextCursor"] is None
 
 
+@pytest.mark.parametrize("question_count", [0, 2, 3])
+def test_first_page_counts_every_question(user, monkeypatch, question_count):
+    monkeypatch.setattr(queries, "PAGE_SIZE", 2)
+    for _ in range(question_count):
+        create_question(user)
+
+    assert user.client.get("/questions").json["totalCount"] == question_count
+
+
+def test_last_page_counts_every_question(user, monkeypatch):
+    monkeypatch.setattr(queries, "PAGE_SIZE", 3)
+    use_daily_limit(user)
+    cursor = user.client.get("/questions").json["nextCursor"]
+
+    assert user.client.get("/questions", query_string={"cursor": cursor}).json["totalCount"] == 5
+
+
+@pytest.mark.parametrize(
+    "created_at", ["0001-01-01T00:00+23:59", "9999-12-31T23:59-23:59", "2026-01-01"]
+)
+def test_cursor_with_an_extreme_time_is_a_position(user, created_at):
+    cursor = f"{created_at}_{uuid.uuid4()}"
+
+    assert user.client.get("/questions", query_string={"cursor": cursor}).status_code == 200
+
+
 def test_malformed_cursor_is_refused(user):
     assert get_error(user.client.get("/questions?cursor=x")) == (422, "validation_failed")
 

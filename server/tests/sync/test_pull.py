@@ -18,11 +18,11 @@ def list_keys(page):
     return [record["key"] for record in page["recipes"]]
 
 
-def count_pull_statements(app, user):
+def count_pull_statements(app, user, since=None):
     statements = []
     with app.app_context():
         event.listen(db.engine, "before_cursor_execute", lambda *args: statements.append(args[2]))
-    pull_page(user)
+    pull_page(user, since)
     return len(statements)
 
 
@@ -78,6 +78,12 @@ def test_statement_count_does_not_grow_with_recipes(app, sign_in):
 
     assert count_pull_statements(app, small_account) == 3
     assert count_pull_statements(app, large_account) == 3
+
+
+def test_pull_without_changes_reads_no_record(app, user):
+    record = push_change(user, build_change(build_recipe()))
+
+    assert count_pull_statements(app, user, record["version"]) == 2
 
 
 def test_concurrent_pushes_never_make_a_pull_skip_a_record(sign_in, user):
