@@ -2,7 +2,7 @@
 
 import itertools
 import uuid
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import UTC, datetime
 
 import flask_migrate
@@ -18,6 +18,7 @@ from montsaya.auth.models import Role
 from montsaya.auth.sessions import start_session
 from montsaya.auth.users import get_or_create_user
 from montsaya.extensions import db
+from tests.auth.helpers import create_authorized_client
 from tests.fakes import FixedAnswerDrafter, RecordingCodeSender
 
 
@@ -29,6 +30,10 @@ class SignedInUser:
     refresh_token: str
     # Sends the access token with every request.
     client: FlaskClient
+
+    def connect_to(self, app):
+        """Return the same session with a client of `app`."""
+        return replace(self, client=create_authorized_client(app, self.access_token))
 
 
 @pytest.fixture(scope="session")
@@ -101,8 +106,7 @@ def sign_in(app):
             user = get_or_create_user(phone or next(phones))
             user.role = role
             tokens = start_session(user)
-        client = app.test_client()
-        client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {tokens.access_token}"
+        client = create_authorized_client(app, tokens.access_token)
         return SignedInUser(user.id, user.phone, tokens.access_token, tokens.refresh_token, client)
 
     return sign_in_user

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.auth.helpers import get_error
+from tests.responses import get_error
 
 
 def post_body(client, body):

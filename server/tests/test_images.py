@@ -15,7 +15,7 @@ def process_and_open(data):
     return Image.open(BytesIO(process_image(data, 1000).data))
 
 
-def get_refusal(data):
+def get_image_error(data):
     with pytest.raises(ApiError) as raised:
         process_image(data, 1000)
     return raised.value.status, raised.value.code
@@ -55,18 +55,18 @@ def test_transparent_pixels_become_white():
     ids=["empty", "svg", "tiff", "truncated"],
 )
 def test_other_content_is_refused(data):
-    assert get_refusal(data) == (422, "invalid_image")
+    assert get_image_error(data) == (422, "invalid_image")
 
 
 def test_file_above_10_mb_is_refused():
-    assert get_refusal(bytes(10 * 1024 * 1024 + 1)) == (413, "image_too_large")
+    assert get_image_error(bytes(10 * 1024 * 1024 + 1)) == (413, "image_too_large")
 
 
 @pytest.mark.parametrize("size", [(10_000, 5_001), (20_000, 10_000)])
 def test_image_above_50_megapixels_is_refused(size):
     data = create_image(size, mode="1", color=0, image_format="PNG")
 
-    assert get_refusal(data) == (413, "image_too_large")
+    assert get_image_error(data) == (413, "image_too_large")
 
 
 def test_other_greenlets_run_during_processing():

@@ -1,6 +1,5 @@
 """Checks that cover every route, including those added later."""
 
-import base64
 import json
 import re
 from pathlib import Path
@@ -11,7 +10,7 @@ import schemathesis
 from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
-from tests.content.samples import BODIES, post_record
+from tests.content.samples import BODIES, post_record, upload_image
 from tests.images import create_image
 from tests.questions.helpers import post_photo
 
@@ -61,8 +60,7 @@ def create_path_record(editor, path):
         return post_record(editor, collection).json["id"]
     image = create_image((2, 2))
     if collection == "images":
-        body = {"data": base64.b64encode(image).decode()}
-        return editor.client.post("/editor/images", json=body).json["id"]
+        return upload_image(editor, image).json["id"]
     return post_photo(editor, image).json["id"]
 
 

@@ -2,8 +2,9 @@ import pytest
 
 from montsaya.auth.tasks import delete_expired_sign_in_data
 from montsaya.background import enqueue
-from tests.auth.helpers import get_error, post_code, post_refresh, post_verify, post_wrong_codes
+from tests.auth.helpers import post_code, post_refresh, post_verify, post_wrong_codes
 from tests.network import open_hanging_port, open_refusing_port
+from tests.responses import get_error
 from tests.sync.helpers import build_new_recipes
 
 
@@ -27,8 +28,7 @@ def test_sign_in_works_without_redis(app_without_redis, code_sender):
 
 
 def test_sync_works_without_redis(app_without_redis, user):
-    client = app_without_redis.test_client()
-    client.environ_base.update(user.client.environ_base)
+    client = user.connect_to(app_without_redis).client
 
     client.post("/sync/push", json={"recipes": build_new_recipes(1)})
 
@@ -36,8 +36,7 @@ def test_sync_works_without_redis(app_without_redis, user):
 
 
 def test_account_deletion_works_without_redis(app_without_redis, user):
-    client = app_without_redis.test_client()
-    client.environ_base.update(user.client.environ_base)
+    client = user.connect_to(app_without_redis).client
 
     assert client.delete("/account").status_code == 204
 

@@ -1,14 +1,12 @@
 import re
 import subprocess
 import sys
-from pathlib import Path
 
 from montsaya.auth.kannel import KannelSettings
 from montsaya.questions.chat_completions import ChatCompletionsSettings
 from montsaya.settings import Settings
 from tests.network import run_http_stub
-
-SERVER_DIRECTORY = Path(__file__).parents[1]
+from tests.workers import SERVER_DIRECTORY, create_production_environment
 
 REQUEST_CODE = """
 import sys
@@ -61,17 +59,7 @@ def test_deployment_guide_lists_every_setting_once():
 
 def test_codes_go_through_kannel_without_development_code(app, settings):
     with run_http_stub(202, "0: Accepted for delivery") as gateway:
-        environment = {
-            "DATABASE_URL": settings.database_url,
-            "REDIS_URL": settings.redis_url,
-            "REDIS_PREFIX": settings.redis_prefix,
-            "SECRET_KEY": "k" * 32,
-            "KANNEL_URL": gateway.url,
-            "KANNEL_USERNAME": "montsaya",
-            "KANNEL_PASSWORD": "secret",
-        }
-
-        result = run_python(REQUEST_CODE, environment)
+        result = run_python(REQUEST_CODE, create_production_environment(settings, gateway.url))
 
     assert result.stdout == "200 False\n"
     assert gateway.requests[0].headers["X-Kannel-To"] == "+959791234567"

@@ -1,4 +1,4 @@
-"""Runs a real Celery worker from the production entry point."""
+"""Runs real processes, such as a Celery worker from the production entry point."""
 
 import subprocess
 import sys
@@ -26,17 +26,22 @@ def run_until_killed(arguments, **options):
             process.kill()
 
 
-def run_worker(app, drafter_url):
-    settings = app.extensions["settings"]
-    environment = {
+def create_production_environment(settings, kannel_url):
+    return {
         "DATABASE_URL": settings.database_url,
         "REDIS_URL": settings.redis_url,
         "REDIS_PREFIX": settings.redis_prefix,
         "SECRET_KEY": "k" * 32,
+        "KANNEL_URL": kannel_url,
+        "KANNEL_USERNAME": "montsaya",
+        "KANNEL_PASSWORD": "secret",
+    }
+
+
+def run_worker(app, drafter_url):
+    environment = {
         # The worker sends no SMS.
-        "KANNEL_URL": drafter_url,
-        "KANNEL_USERNAME": "unused",
-        "KANNEL_PASSWORD": "unused",
+        **create_production_environment(app.extensions["settings"], kannel_url=drafter_url),
         "DRAFTER_URL": drafter_url,
         "DRAFTER_MODEL": "test-model",
     }

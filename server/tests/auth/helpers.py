@@ -1,6 +1,12 @@
 PHONE = "+959791234567"
 
 
+def create_authorized_client(app, access_token):
+    client = app.test_client()
+    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {access_token}"
+    return client
+
+
 def post_code(client, phone=PHONE, language="my"):
     return client.post("/auth/code", json={"phone": phone, "language": language})
 
@@ -15,10 +21,6 @@ def post_refresh(client, refresh_token):
 
 def get_profile(client, access_token):
     return client.get("/profile", headers={"Authorization": f"Bearer {access_token}"})
-
-
-def get_error(response):
-    return response.status_code, response.json.get("code")
 
 
 def get_wrong_code(code_sender):

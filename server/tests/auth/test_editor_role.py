@@ -2,7 +2,7 @@ import pytest
 
 from montsaya.auth.guards import require_editor
 from montsaya.auth.signals import role_changed
-from tests.auth.helpers import get_error
+from tests.responses import get_error
 
 
 @pytest.fixture

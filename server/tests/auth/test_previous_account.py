@@ -9,7 +9,7 @@ from tests.auth.helpers import PHONE, post_code
 def get_previous_state(client, code_sender):
     def verify_code(previous_user_id):
         post_code(client)
-        body = {"phone": PHONE, "code": code_sender.sent_codes[-1].code, "language": "my"}
+        body = {"phone": PHONE, "code": code_sender.last_code, "language": "my"}
         if previous_user_id:
             body["previousUserId"] = str(previous_user_id)
         return client.post("/auth/verify", json=body).json["previousAccountState"]

@@ -2,6 +2,8 @@ import json
 
 import pytest
 
+from tests.responses import get_error
+
 
 def test_profile_describes_the_signed_in_user(clock, user):
     assert user.client.get("/profile").json == {
@@ -18,7 +20,7 @@ def test_profile_describes_the_signed_in_user(clock, user):
 def test_profile_requires_a_token(client):
     response = client.get("/profile")
 
-    assert (response.status_code, response.json["code"]) == (401, "unauthorized")
+    assert get_error(response) == (401, "unauthorized")
 
 
 def test_update_changes_only_the_given_fields(user):
@@ -65,5 +67,5 @@ def test_update_names_the_invalid_field(user, key, value):
 
     response = user.client.patch("/profile", data=body, content_type="application/json")
 
-    assert (response.status_code, response.json["code"]) == (422, "validation_failed")
+    assert get_error(response) == (422, "validation_failed")
     assert list(response.json["details"]["json"]) == [key]

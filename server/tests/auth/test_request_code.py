@@ -4,8 +4,9 @@ from sqlalchemy import select
 
 from montsaya.auth.models import SignInCode
 from montsaya.extensions import db
-from tests.auth.helpers import PHONE, get_error, post_code, post_verify
+from tests.auth.helpers import PHONE, post_code, post_verify
 from tests.concurrency import run_concurrently
+from tests.responses import get_error
 
 
 def request_codes(client, clock, code_count):

@@ -7,8 +7,9 @@ from montsaya.auth.models import User
 from montsaya.auth.signals import session_revoked
 from montsaya.clock import get_now
 from montsaya.extensions import db
-from tests.auth.helpers import get_error, get_profile, post_refresh
+from tests.auth.helpers import get_profile, post_refresh
 from tests.concurrency import run_concurrently
+from tests.responses import get_error
 
 
 def rotate_token(client, refresh_token):

@@ -1,20 +1,14 @@
 from datetime import timedelta
 
-from sqlalchemy import func, select
-
 from montsaya.auth.models import SignInCode, SignInQuota, UserSession
 from montsaya.auth.tasks import delete_expired_sign_in_data
-from montsaya.extensions import db
 from tests.auth.helpers import post_code
+from tests.rows import count_rows
 
 
 def count_rows_after_cleanup(app):
     delete_expired_sign_in_data()
-    with app.app_context():
-        return {
-            model: db.session.scalar(select(func.count()).select_from(model))
-            for model in (SignInCode, SignInQuota, UserSession)
-        }
+    return {model: count_rows(app, model) for model in (SignInCode, SignInQuota, UserSession)}
 
 
 def test_cleanup_keeps_what_is_still_valid(clock, app, client, user):

@@ -7,7 +7,6 @@ from montsaya.auth.models import SignInCode, SignInQuota
 from montsaya.extensions import db
 from tests.auth.helpers import (
     PHONE,
-    get_error,
     get_profile,
     get_wrong_code,
     post_code,
@@ -15,6 +14,7 @@ from tests.auth.helpers import (
     post_wrong_codes,
 )
 from tests.concurrency import run_concurrently
+from tests.responses import get_error
 
 
 @pytest.fixture
@@ -23,7 +23,7 @@ def code(clock, client, code_sender):
     return code_sender.last_code
 
 
-def use_up_daily_attempts(client, clock, code_sender):
+def exhaust_daily_attempts(client, clock, code_sender):
     """Make 30 wrong attempts, and leave the last code with 3 of its 5 used."""
     for _ in range(10):
         clock.shift(300)
@@ -155,12 +155,12 @@ def test_40_concurrent_wrong_codes_consume_exactly_5_attempts(app, code_sender, 
 
 
 def test_30th_wrong_attempt_reaches_the_daily_limit(clock, client, code_sender):
-    response = use_up_daily_attempts(client, clock, code_sender)
+    response = exhaust_daily_attempts(client, clock, code_sender)
 
     assert get_error(response) == (429, "daily_limit_reached")
 
 
 def test_daily_limit_refuses_the_correct_code(clock, client, code_sender):
-    use_up_daily_attempts(client, clock, code_sender)
+    exhaust_daily_attempts(client, clock, code_sender)
 
     assert get_error(post_verify(client, code_sender.last_code)) == (429, "daily_limit_reached")

@@ -7,11 +7,11 @@ from montsaya.content.seed import SEED_DIRECTORY, seed_content
 
 @pytest.fixture
 def run_seed(app):
-    def run(directory=SEED_DIRECTORY):
+    def seed_directory(directory=SEED_DIRECTORY):
         with app.app_context():
             return seed_content(directory)
 
-    return run
+    return seed_directory
 
 
 @pytest.fixture

@@ -1,5 +1,7 @@
 """A valid request body for each editable collection, and helpers for the editor routes."""
 
+import base64
+
 CHAPTER = {"titleMy": "ဂျုံ", "titleEn": "Flour", "icon": "wheat", "bodyMy": "## ဂလူတင် {#gluten}"}
 
 GUIDE_PAGE = {"titleMy": "စတင်ရန်", "bodyMy": "စာ", "titleEn": "Start", "bodyEn": "Text"}
@@ -70,6 +72,10 @@ def post_record(editor, collection, **overrides):
 
 def put_record(editor, collection, record, **changes):
     return editor.client.put(f"/editor/{collection}/{record['id']}", json={**record, **changes})
+
+
+def upload_image(editor, data):
+    return editor.client.post("/editor/images", json={"data": base64.b64encode(data).decode()})
 
 
 def get_record(user, path, record_id):

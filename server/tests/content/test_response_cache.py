@@ -7,8 +7,7 @@ from tests.content.samples import get_ids, post_record, put_record
 
 def test_edit_through_another_process_replaces_the_cached_body(make_app, user, editor):
     page = post_record(editor, "guide").json
-    other_client = make_app().test_client()
-    other_client.environ_base.update(user.client.environ_base)
+    other_client = user.connect_to(make_app()).client
     other_client.get("/guide")
 
     put_record(editor, "guide", page, titleEn="Changed")

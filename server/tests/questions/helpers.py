@@ -1,6 +1,7 @@
 import base64
 
 from montsaya.questions.tasks import draft_answer
+from tests.tasks import run_task
 
 QUESTION_TEXT = "Why did my butter cake sink in the middle?"
 
@@ -28,11 +29,6 @@ def get_remaining_count(user):
 
 def post_review(editor, question_id, action, **body):
     return editor.client.post(f"/review/{question_id}/{action}", json=body)
-
-
-def run_task(app, task, *args):
-    with app.app_context():
-        task.run(*args)
 
 
 def create_drafted_question(app, user):

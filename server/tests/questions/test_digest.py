@@ -12,8 +12,8 @@ from tests.questions.helpers import (
     create_drafted_question,
     create_question,
     post_review,
-    run_task,
 )
+from tests.tasks import run_task
 
 EDITOR_EMAILS = ["first@example.com", "second@example.com"]
 
@@ -43,7 +43,7 @@ def mailbox():
 
 @pytest.fixture
 def run_digest(make_app, mailbox):
-    def run(**overrides):
+    def run_digest_task(**overrides):
         mail_settings = {
             "editor_emails": EDITOR_EMAILS,
             "mail_sender": "app@example.com",
@@ -53,7 +53,7 @@ def run_digest(make_app, mailbox):
         }
         run_task(make_app(**mail_settings | overrides), send_review_digest)
 
-    return run
+    return run_digest_task
 
 
 def test_one_digest_reaches_every_editor_address(user, mailbox, run_digest):
@@ -107,7 +107,7 @@ def test_digest_repeats_after_a_day(
     assert len(mailbox.envelopes) == expected_count
 
 
-def test_new_question_brings_a_new_digest(user, mailbox, run_digest):
+def test_new_question_triggers_a_new_digest(user, mailbox, run_digest):
     create_question(user)
     run_digest()
 

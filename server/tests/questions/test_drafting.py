@@ -12,8 +12,8 @@ from tests.questions.helpers import (
     get_question,
     post_photo,
     post_review,
-    run_task,
 )
+from tests.tasks import run_task
 
 
 @pytest.fixture
@@ -22,12 +22,12 @@ def run_retries(app, monkeypatch):
     queued_calls = []
     monkeypatch.setattr(tasks, "enqueue", lambda *call: queued_calls.append(call))
 
-    def run():
+    def run_retry_tasks():
         run_task(app, retry_drafts)
         while queued_calls:
             run_task(app, *queued_calls.pop())
 
-    return run
+    return run_retry_tasks
 
 
 def call_in_other_thread(function):
@@ -108,10 +108,9 @@ def test_failed_attempt_does_not_make_an_editors_answer_stale(app, user, editor,
     answer_drafter.is_available = False
     question_id = create_drafted_question(app, user)
 
-    assert (
-        post_review(editor, question_id, "approve", version=1, body="Less sugar.").status_code
-        == 200
-    )
+    response = post_review(editor, question_id, "approve", version=1, body="Less sugar.")
+
+    assert response.status_code == 200
 
 
 def test_late_draft_does_not_replace_an_editors_answer(app, user, editor, answer_drafter):

@@ -3,15 +3,15 @@ import pytest
 from montsaya.account.tasks import purge_account
 from montsaya.auth.models import Role
 from montsaya.questions import queries
-from tests.auth.helpers import get_error
 from tests.concurrency import run_concurrently
 from tests.questions.helpers import (
     create_drafted_question,
     create_question,
     get_question,
     post_review,
-    run_task,
 )
+from tests.responses import get_error
+from tests.tasks import run_task
 
 
 @pytest.fixture

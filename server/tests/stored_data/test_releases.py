@@ -11,11 +11,12 @@ from pathlib import Path
 import flask_migrate
 import pytest
 from PIL import Image
-from sqlalchemy import func, select
 
 from dev import storage
 from montsaya.extensions import db
-from tests.auth.helpers import get_error, post_refresh
+from tests.auth.helpers import create_authorized_client, post_refresh
+from tests.responses import get_error
+from tests.rows import count_rows
 from tests.sync.helpers import build_change, build_recipe, list_names
 
 RELEASE_DIRECTORIES = sorted(path.parent for path in Path(__file__).parent.glob("*/database.sql"))
@@ -53,10 +54,8 @@ def app(make_app, settings, release_directory):
 
 
 def resume_session(app, session):
-    client = app.test_client()
-    access_token = post_refresh(client, session["refreshToken"]).json["accessToken"]
-    client.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {access_token}"
-    return client
+    access_token = post_refresh(app.test_client(), session["refreshToken"]).json["accessToken"]
+    return create_authorized_client(app, access_token)
 
 
 def drop_added_keys(actual, expected):
@@ -72,12 +71,9 @@ def drop_added_keys(actual, expected):
 
 @pytest.mark.parametrize("release_directory", RELEASE_DIRECTORIES[-1:], ids=["latest"])
 def test_latest_database_has_a_row_in_every_table(app):
-    with app.app_context():
-        empty_table_names = [
-            table.name
-            for table in db.metadata.sorted_tables
-            if db.session.scalar(select(func.count()).select_from(table)) == 0
-        ]
+    tables = db.metadata.sorted_tables
+
+    empty_table_names = [table.name for table in tables if count_rows(app, table) == 0]
 
     assert empty_table_names == []
 

@@ -39,6 +39,12 @@ def push_change(user, change, collection="recipes"):
     return push_changes(user, [change], collection)[0]["record"]
 
 
+def push_edit(user, base, name, updated_at=EARLIER):
+    """Save the recipe `name` over `base`; None deletes it."""
+    content = name and build_recipe(name)
+    return push_change(user, build_change(content, base=base, updated_at=updated_at))
+
+
 def pull_page(user, since=None):
     response = user.client.get("/sync/pull", query_string={"since": since})
     assert response.status_code == 200, response.json
