@@ -6,12 +6,11 @@ import click
 import flask_migrate
 from flask.cli import AppGroup
 from redis import Redis, RedisError
-from sqlalchemy import delete
 from sqlalchemy.exc import DBAPIError
 
 from dev import storage
 from dev.sample_suppliers import add_sample_suppliers
-from montsaya.auth.models import Role, SignInQuota, User
+from montsaya.auth.models import Role, User
 from montsaya.auth.sessions import start_session
 from montsaya.auth.users import get_or_create_user
 from montsaya.background import REDIS_TIMEOUTS
@@ -50,14 +49,6 @@ def create_sessions(account_count: int, device_count: int) -> None:
     db.session.commit()
     accounts = [[start_session(user) for _ in range(device_count)] for user in users]
     click.echo(json.dumps(accounts, default=vars))
-
-
-@dev_commands.command("reset-code-limits")
-@click.argument("phone")
-def reset_code_limits(phone: str) -> None:
-    """Let PHONE, in E.164 form, request a sign-in code at once."""
-    db.session.execute(delete(SignInQuota).where(SignInQuota.phone == phone))
-    db.session.commit()
 
 
 @dev_commands.command("destroy")

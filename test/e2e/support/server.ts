@@ -51,15 +51,10 @@ export interface AccountOptions {
   hasAcceptedDisclaimer: boolean;
 }
 
-/** A second device of one of these numbers would have to wait 60 seconds for its code. */
-const signedInPhones = new Set<string>();
-
 /** Signs in through the API. `api` sends this session's access token. */
 export async function signInThroughApi(options: AccountOptions) {
   const { phone, language } = options;
   const publicApi = await createApiClient();
-  if (signedInPhones.has(phone)) await runFlask('dev', 'reset-code-limits', `+95${phone.slice(1)}`);
-  signedInPhones.add(phone);
   await publicApi.post('/auth/code', { data: { phone, language } });
   const code = await readSignInCode(phone);
   const response = await publicApi.post('/auth/verify', { data: { phone, code, language } });
