@@ -12,6 +12,9 @@ from webargs.flaskparser import FlaskParser
 from montsaya.errors import ApiError
 from montsaya.schemas import ErrorSchema
 
+View = Callable[..., Any]
+
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
 OPENAPI_CONFIG = {
     "API_TITLE": "Mont Saya API",
     "API_VERSION": "1.0.0",
@@ -52,6 +55,6 @@ class Blueprint(flask_smorest.Blueprint):
         # Given a class, webargs would build the schema and all its nested ones on each request.
         return super().arguments(schema(), **options)
 
-    def route(self, rule: str, **options: Any) -> Callable[[Callable[..., Any]], Any]:
+    def route(self, rule: str, **options: Any) -> Callable[[View], Any]:
         register_view = super().route(rule, **options)
         return lambda view: register_view(self.doc(operationId=to_camel(view.__name__))(view))

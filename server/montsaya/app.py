@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from montsaya import health
 from montsaya.account import routes as account_routes
 from montsaya.api import OPENAPI_CONFIG, Api
+from montsaya.auth import profile_routes
 from montsaya.auth import routes as auth_routes
 from montsaya.auth.code_sender import CodeSender
 from montsaya.auth.commands import editor_commands
@@ -23,6 +24,7 @@ from montsaya.errors import register_error_handlers
 from montsaya.extensions import compress, db, limiter, mail, migrate
 from montsaya.live_updates import register_live_updates
 from montsaya.mail import create_mail_config
+from montsaya.questions import review_routes
 from montsaya.questions import routes as question_routes
 from montsaya.questions.drafter import AnswerDrafter
 from montsaya.request_logging import register_request_logging
@@ -36,9 +38,11 @@ MAX_JSON_BYTES = 2 * 1024 * 1024
 BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
+    profile_routes.blueprint,
     content_routes.blueprint,
     editor_routes.blueprint,
     question_routes.blueprint,
+    review_routes.blueprint,
     account_routes.blueprint,
     sync_routes.blueprint,
 ]

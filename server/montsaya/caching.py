@@ -1,15 +1,14 @@
 """HTTP caching: responses are not stored unless the view opts in."""
 
-from collections.abc import Callable
 from functools import wraps
 from typing import Any, cast
 
 from flask import Response, make_response, request
 
-from montsaya.api import Blueprint
+from montsaya.api import Blueprint, View
 
 
-def revalidate_by_etag(view: Callable[..., Any]) -> Callable[..., Any]:
+def revalidate_by_etag(view: View) -> View:
     """Add an ETag if absent, and answer 304 to a matching If-None-Match. Goes above `response`."""
 
     @Blueprint.doc(responses={304: {"description": "If-None-Match matches the ETag."}})
@@ -21,7 +20,7 @@ def revalidate_by_etag(view: Callable[..., Any]) -> Callable[..., Any]:
         response.headers["Cache-Control"] = "private, no-cache"
         return response.make_conditional(request)
 
-    return cast(Callable[..., Any], conditional_view)
+    return cast(View, conditional_view)
 
 
 def add_default_headers(response: Response) -> Response:

@@ -11,6 +11,11 @@ def get_enum_values(enum_class: type[enum.Enum]) -> list[str]:
     return [member.value for member in enum_class]
 
 
+def create_enum_type(enum_class: type[enum.Enum]) -> Enum:
+    """Stored as VARCHAR, so that a new member needs no migration."""
+    return Enum(enum_class, native_enum=False, length=32, values_callable=get_enum_values)
+
+
 class Base(DeclarativeBase):
     metadata = MetaData(
         naming_convention={
@@ -24,8 +29,5 @@ class Base(DeclarativeBase):
     type_annotation_map = {  # noqa: RUF012
         str: Text(),
         datetime: DateTime(timezone=True),
-        # Stored as VARCHAR, so that a new member needs no migration.
-        enum.StrEnum: Enum(
-            enum.StrEnum, native_enum=False, length=32, values_callable=get_enum_values
-        ),
+        enum.StrEnum: create_enum_type(enum.StrEnum),
     }

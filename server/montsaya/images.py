@@ -1,7 +1,6 @@
 """Validation and re-encoding of uploaded images, which arrive as base64 in a JSON body."""
 
 import base64
-from collections.abc import Callable
 from dataclasses import dataclass
 from functools import wraps
 from io import BytesIO
@@ -13,6 +12,7 @@ from flask import request
 from marshmallow import ValidationError, fields
 from PIL import Image, ImageOps
 
+from montsaya.api import View
 from montsaya.errors import ApiError
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
@@ -24,7 +24,7 @@ ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 JPEG_QUALITY = 82
 
 # A decoded 50-megapixel image takes 200 MB, so a process decodes only two images at a time.
-decoding_slots = BoundedSemaphore(2)
+decoding_semaphore = BoundedSemaphore(2)
 
 
 @dataclass(frozen=True)
@@ -45,7 +45,7 @@ class Base64(fields.String):
             raise ValidationError("Not valid base64.") from error
 
 
-def allow_image_body(view: Callable[..., Any]) -> Callable[..., Any]:
+def allow_image_body(view: View) -> View:
     """Raise the body limit to fit one image. Goes between the guard and `arguments`."""
 
     @wraps(view)
@@ -64,7 +64,7 @@ def process_image(data: bytes, max_edge_px: int) -> EncodedImage:
     if len(data) > MAX_IMAGE_BYTES:
         raise ApiError(413, "image_too_large", f"The image exceeds {MAX_IMAGE_BYTES} bytes.")
     # Pillow never yields to gevent, so it runs in a native thread while the worker serves others.
-    with decoding_slots:
+    with decoding_semaphore:
         result: EncodedImage | ApiError = gevent.get_hub().threadpool.apply(
             convert_to_jpeg, (data, max_edge_px)
         )
@@ -74,7 +74,7 @@ def process_image(data: bytes, max_edge_px: int) -> EncodedImage:
 
 
 def convert_to_jpeg(data: bytes, max_edge_px: int) -> EncodedImage | ApiError:
-    """Returns a refusal, because gevent prints the traceback of anything raised in its pool."""
+    """Return an ApiError, because gevent prints the traceback of anything raised in its pool."""
     too_large_error = ApiError(413, "image_too_large", f"More than {MAX_PIXEL_COUNT} pixels.")
     try:
         with Image.open(BytesIO(data), formats=ACCEPTED_FORMATS) as source:

@@ -1,18 +1,15 @@
 """View decorators. They go directly below the route, so that they run before body parsing."""
 
-from collections.abc import Callable
 from functools import wraps
 from typing import Any, cast
 
 from flask import g, request
 
-from montsaya.api import Blueprint
+from montsaya.api import Blueprint, View
 from montsaya.auth.models import Role, User
 from montsaya.auth.sessions import Identity, authenticate
 from montsaya.errors import ApiError
 from montsaya.extensions import db
-
-View = Callable[..., Any]
 
 
 def get_identity() -> Identity:

@@ -5,8 +5,8 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from montsaya.api import Blueprint
-from montsaya.auth.guards import View, require_editor
+from montsaya.api import Blueprint, View
+from montsaya.auth.guards import require_editor
 from montsaya.caching import revalidate_by_etag
 from montsaya.content import chapters, models, records, schemas
 from montsaya.content.models import ChapterImage, ContentRecord

@@ -2,12 +2,12 @@ import uuid
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ARRAY, Enum, Index, Text, text
+from sqlalchemy import ARRAY, Index, Text, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from montsaya.content.markdown import IMAGE_PATH_PREFIX
-from montsaya.database import Base, get_enum_values
+from montsaya.database import Base, create_enum_type
 
 
 class ProductType(StrEnum):
@@ -185,7 +185,7 @@ class Supplier(ContentRecord):
     city: Mapped[str]
     address: Mapped[str | None]
     categories: Mapped[list[SupplierCategory]] = mapped_column(
-        ARRAY(Enum(SupplierCategory, native_enum=False, length=32, values_callable=get_enum_values))
+        ARRAY(create_enum_type(SupplierCategory))
     )
     products: Mapped[str]
     # E.164; a mobile or a landline number.

@@ -10,7 +10,7 @@ from sqlalchemy import Text, func, literal_column, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 from werkzeug.http import generate_etag
 
-from montsaya.auth.guards import View
+from montsaya.api import View
 from montsaya.content.models import ContentRecord
 from montsaya.extensions import db
 

@@ -6,7 +6,7 @@ from typing import Any
 from flask import Response
 from sqlalchemy import any_, func, literal
 
-from montsaya.api import Blueprint
+from montsaya.api import BINARY_SCHEMA, Blueprint
 from montsaya.auth.guards import require_user
 from montsaya.caching import revalidate_by_etag
 from montsaya.content import models, schemas
@@ -19,7 +19,6 @@ from montsaya.extensions import db
 blueprint = Blueprint("content", __name__)
 
 IMAGE_CACHE_CONTROL = "public, max-age=31536000, immutable"
-BINARY_SCHEMA = {"type": "string", "format": "binary"}
 
 
 @blueprint.get("/ingredients")

@@ -59,12 +59,12 @@ def calculate_bm25_scores(query_terms: set[str], documents: list[Counter[str]]) 
     scores = [0.0] * len(documents)
     for term in sorted(query_terms):
         indexes = [index for index, document in enumerate(documents) if term in document]
-        rarity = math.log(1 + (len(documents) - len(indexes) + 0.5) / (len(indexes) + 0.5))
+        idf = math.log(1 + (len(documents) - len(indexes) + 0.5) / (len(indexes) + 0.5))
         for index in indexes:
             frequency = documents[index][term]
             relative_length = lengths[index] * len(documents) / total_length
             saturation = BM25_K1 * (1 - BM25_B + BM25_B * relative_length)
-            scores[index] += rarity * frequency * (BM25_K1 + 1) / (frequency + saturation)
+            scores[index] += idf * frequency * (BM25_K1 + 1) / (frequency + saturation)
     return scores
 
 

@@ -1,19 +1,20 @@
+"""The asker's routes."""
+
 import uuid
 from typing import Any
 
 from flask import Response
 
-from montsaya.api import Blueprint
-from montsaya.auth.guards import get_identity, require_editor, require_user
+from montsaya.api import BINARY_SCHEMA, Blueprint
+from montsaya.auth.guards import get_identity, require_user
 from montsaya.auth.models import Role
 from montsaya.clock import get_next_local_midnight, get_now, get_seconds_until
 from montsaya.errors import ApiError
 from montsaya.extensions import limiter
 from montsaya.images import allow_image_body
-from montsaya.questions import asking, review, schemas
+from montsaya.questions import asking, schemas
 from montsaya.questions.models import Question
 from montsaya.questions.queries import (
-    IS_WAITING,
     QuestionPage,
     count_questions,
     load_page,
@@ -25,6 +26,11 @@ blueprint = Blueprint("questions", __name__)
 
 # Bounds image decoding per user. The daily limit is counted in PostgreSQL.
 QUESTION_FLOOD_LIMIT = "60/minute;300/hour"
+
+
+def load_own_question(question_id: uuid.UUID) -> Question:
+    is_owned = Question.owner_id == get_identity().user_id
+    return load_question(select_question(question_id).where(is_owned))
 
 
 @blueprint.post("/questions")
@@ -81,8 +87,7 @@ def count_unread_questions() -> dict[str, int]:
 @blueprint.response(200, schemas.QuestionSchema)
 def get_question(question_id: uuid.UUID) -> Question:
     """Return one of the user's questions, with its answer once that is published."""
-    is_owned = Question.owner_id == get_identity().user_id
-    return load_question(select_question(question_id).where(is_owned))
+    return load_own_question(question_id)
 
 
 @blueprint.post("/questions/<uuid:question_id>/read")
@@ -90,65 +95,18 @@ def get_question(question_id: uuid.UUID) -> Question:
 @blueprint.response(204)
 def mark_question_read(question_id: uuid.UUID) -> None:
     """Record that the user has opened the question's answer or rejection."""
-    is_owned = Question.owner_id == get_identity().user_id
-    asking.mark_read(load_question(select_question(question_id).where(is_owned)))
+    asking.mark_read(load_own_question(question_id))
 
 
 @blueprint.get("/questions/<uuid:question_id>/photo")
 @require_user
-@blueprint.response(200, {"type": "string", "format": "binary"}, content_type="image/jpeg")
+@blueprint.response(200, BINARY_SCHEMA, content_type="image/jpeg")
 def get_question_photo(question_id: uuid.UUID) -> Response:
     """Return the photo to the asker or an editor."""
-    identity = get_identity()
-    statement = select_question(question_id)
-    if identity.role != Role.EDITOR:
-        statement = statement.where(Question.owner_id == identity.user_id)
-    photo = load_question(statement).photo
+    if get_identity().role == Role.EDITOR:
+        photo = load_question(select_question(question_id)).photo
+    else:
+        photo = load_own_question(question_id).photo
     if photo is None:
         raise ApiError(404, "not_found", "The question has no photo.")
     return Response(photo.jpeg_data, mimetype="image/jpeg")
-
-
-@blueprint.get("/review")
-@require_editor
-@blueprint.arguments(schemas.PageQuerySchema, location="query")
-@blueprint.response(200, schemas.QuestionPageSchema)
-def list_review_queue(query: dict[str, Any]) -> QuestionPage:
-    """List the questions that wait for a decision, oldest first."""
-    return load_page(IS_WAITING, query.get("cursor"), is_newest_first=False)
-
-
-@blueprint.get("/review/<uuid:question_id>")
-@require_editor
-@blueprint.response(200, schemas.ReviewQuestionSchema)
-def get_review_question(question_id: uuid.UUID) -> Question:
-    """Return a question with its draft."""
-    return load_question(select_question(question_id))
-
-
-@blueprint.post("/review/<uuid:question_id>/approve")
-@require_editor
-@blueprint.arguments(schemas.ApproveRequestSchema)
-@blueprint.response(200, schemas.ReviewQuestionSchema)
-def approve_answer(body: dict[str, Any], question_id: uuid.UUID) -> Question:
-    """Publish `body`, or the stored draft if `body` is absent."""
-    editor_id = get_identity().user_id
-    return review.approve_answer(question_id, body["version"], body.get("body"), editor_id)
-
-
-@blueprint.post("/review/<uuid:question_id>/edit")
-@require_editor
-@blueprint.arguments(schemas.EditAnswerRequestSchema)
-@blueprint.response(200, schemas.ReviewQuestionSchema)
-def edit_answer(body: dict[str, Any], question_id: uuid.UUID) -> Question:
-    """Save a changed draft without publishing it."""
-    return review.edit_answer(question_id, body["version"], body["body"])
-
-
-@blueprint.post("/review/<uuid:question_id>/reject")
-@require_editor
-@blueprint.arguments(schemas.RejectRequestSchema)
-@blueprint.response(200, schemas.ReviewQuestionSchema)
-def reject_question(body: dict[str, Any], question_id: uuid.UUID) -> Question:
-    """Close the question with a reason that the asker reads."""
-    return review.reject_question(question_id, body["version"], body["reason"])

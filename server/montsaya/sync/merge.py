@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from montsaya.sync.models import RecordKind, Revision
 
-# A forgotten id can cause an extra conflict, never a loss.
+# An evicted id can cause an extra conflict, never a loss.
 STORED_REPLACED_ID_COUNT = 500
 
 

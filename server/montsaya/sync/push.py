@@ -90,7 +90,7 @@ class RecordWriter:
         merged = self.merge_change(record, change)
         is_deleted = all(revision["content"] is None for revision in merged.revisions)
         was_deleted = record is None or record.is_deleted
-        if was_deleted and not is_deleted and self.count_live() >= RECORD_LIMITS[self.kind]:
+        if was_deleted and not is_deleted and self.count_live_records() >= RECORD_LIMITS[self.kind]:
             message = f"An account holds at most {RECORD_LIMITS[self.kind]} {self.kind} records."
             return {"error": {"code": f"{self.kind}_limit", "message": message}}
         if record is None and self.count_rows() >= ROW_LIMIT:
@@ -125,7 +125,7 @@ class RecordWriter:
         self.records_by_key[key] = record
         return record
 
-    def count_live(self) -> int:
+    def count_live_records(self) -> int:
         if self.live_count is None:
             self.live_count = self.select_count(~SyncRecord.is_deleted)
         return self.live_count
