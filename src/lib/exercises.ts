@@ -1,4 +1,4 @@
-import { calculateExactBakersPercents } from './bakersPercent';
+import { calculateBakersPercent } from './bakersPercent';
 import { calculateBakingLoss } from './bakingLoss';
 import type { BookSection } from './bookSections';
 import { calculateDoseG, calculatePpm } from './preservativeDose';
@@ -39,11 +39,6 @@ function pickNumber(random: Random, min: number, max: number, step: number): num
   return removeBinaryError(min + Math.floor(random() * stepCount) * step);
 }
 
-function calculatePercentOfFlour(weightG: number, flourWeightsG: number[]): number {
-  const flourLines = flourWeightsG.map((flourG) => ({ weightG: flourG, isFlour: true }));
-  return calculateExactBakersPercents([{ weightG, isFlour: false }, ...flourLines])?.[0] ?? NaN;
-}
-
 function calculateLossPct(doughG: number, bakedG: number): number {
   const result = calculateBakingLoss(doughG, bakedG);
   return result.status === 'ok' ? result.lossPct : NaN;
@@ -52,7 +47,7 @@ function calculateLossPct(doughG: number, bakedG: number): number {
 function generateHydration(random: Random): Problem {
   const flourG = pickNumber(random, 400, 2000, 100);
   const waterG = roundHalfUp(flourG * pickNumber(random, 0.52, 0.72, 0.01), -1);
-  const answer = calculatePercentOfFlour(waterG, [flourG]);
+  const answer = calculateBakersPercent(waterG, flourG);
   return { values: { flourG, waterG }, answer, decimals: 1, unit: '%' };
 }
 
@@ -61,7 +56,7 @@ function generateTwoFlours(random: Random): Problem {
   const cakeFlourG = pickNumber(random, 100, 400, 50);
   const flourG = breadFlourG + cakeFlourG;
   const sugarG = roundHalfUp(flourG * pickNumber(random, 0.08, 0.2, 0.01), -1);
-  const answer = calculatePercentOfFlour(sugarG, [breadFlourG, cakeFlourG]);
+  const answer = calculateBakersPercent(sugarG, flourG);
   return { values: { breadFlourG, cakeFlourG, flourG, sugarG }, answer, decimals: 1, unit: '%' };
 }
 

@@ -1,4 +1,6 @@
-export const PACK_UNITS = ['g', 'kg', 'lb', 'oz', 'viss', 'kyattha', 'piece'] as const;
+import { WEIGHT_UNITS } from './units';
+
+export const PACK_UNITS = [...WEIGHT_UNITS, 'piece'] as const;
 export type PackUnit = (typeof PACK_UNITS)[number];
 
 /** Everything that the user edits. */

@@ -36,7 +36,12 @@ it('finds changed and added lines', () => {
     [600, 650],
     [undefined, 50],
   ]);
-  expect(comparison.isLineOrderDifferent).toBe(false);
+});
+
+it('does not count an added line as a changed order', () => {
+  const lines = [buildLine('salt', 18), buildLine('water', 600)];
+
+  expect(compareLines(lines, [buildLine('milk', 50), ...lines]).isLineOrderDifferent).toBe(false);
 });
 
 it('compares each use of a repeated ingredient', () => {

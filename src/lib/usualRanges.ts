@@ -1,8 +1,9 @@
+import { calculateBakersPercent } from './bakersPercent';
 import { calculateRoleWeight, type LineComposition } from './composition';
 import { calculateTotalWeight, type ProductType } from './recipe';
 import { roundHalfUp } from './rounding';
 
-export const RANGE_MEASURES = ['salt', 'yeast', 'sugar', 'hydration'] as const;
+const RANGE_MEASURES = ['salt', 'yeast', 'sugar', 'hydration'] as const;
 export type RangeMeasure = (typeof RANGE_MEASURES)[number];
 
 type Range = readonly [minPct: number, maxPct: number];
@@ -74,7 +75,7 @@ export function findRangeDeviations(
     if (!range) return [];
 
     const [minPct, maxPct] = range;
-    const valuePct = roundHalfUp((weights[measure] / flourG) * 100, 1);
+    const valuePct = roundHalfUp(calculateBakersPercent(weights[measure], flourG), 1);
     if (valuePct > maxPct) return [{ measure, direction: 'high', valuePct, minPct, maxPct }];
     if (valuePct < minPct && !mayBeUndercounted(measure, weights[measure], composition)) {
       return [{ measure, direction: 'low', valuePct, minPct, maxPct }];
