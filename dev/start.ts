@@ -16,7 +16,8 @@ function exitWithMessage(message: string): never {
   process.exit(1);
 }
 
-async function getFreePort(variable: string, defaultPort: number): Promise<number> {
+/** Returns the port that `variable` names, and exits if it is in use. */
+async function getConfiguredPort(variable: string, defaultPort: number): Promise<number> {
   const port = Number(process.env[variable] ?? defaultPort);
   try {
     const server = createServer().listen(port);
@@ -57,9 +58,9 @@ function createExpoCommand(name: string, args: string, apiUrl: string) {
 }
 
 async function main(): Promise<void> {
-  const apiPort = await getFreePort('API_PORT', 8000);
-  const metroPort = await getFreePort('METRO_PORT', 8081);
-  const previewPort = await getFreePort('PREVIEW_PORT', 8082);
+  const apiPort = await getConfiguredPort('API_PORT', 8000);
+  const metroPort = await getConfiguredPort('METRO_PORT', 8081);
+  const previewPort = await getConfiguredPort('PREVIEW_PORT', 8082);
   prepareDatabase();
 
   const localApiUrl = `http://localhost:${apiPort}`;

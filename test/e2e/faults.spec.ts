@@ -5,12 +5,12 @@ import type { TFunction } from 'i18next';
 import { buildRecipeContent } from '../fixtures/records';
 import { test as base, expect } from './fixtures';
 import { createDraftedQuestion } from './questionSteps';
-import { getRecipeCard, getWeightField, saveRecipe } from './recipeSteps';
+import { editWeight, getRecipeCard } from './recipeSteps';
 import { createPrivateBackend, type PrivateBackend } from './support/privateBackend';
 import { pushRecipes } from './support/serverRecords';
 
 /** Covers the longest retry delay of the app, and the period of `retry_drafts`. */
-const RECOVERY = { timeout: 120_000 };
+const RECOVERY_OPTIONS = { timeout: 120_000 };
 const QUESTION_TEXT = 'Why did my butter cake sink in the middle?';
 
 const test = base.extend<object, { backend: PrivateBackend }>({
@@ -31,13 +31,6 @@ const test = base.extend<object, { backend: PrivateBackend }>({
 
 test.describe.configure({ mode: 'default', timeout: 240_000 });
 
-async function editWater(page: Page, t: TFunction, weightText: string) {
-  await getRecipeCard(page, 'Milk bread').click();
-  await page.getByRole('button', { name: t('common.edit'), exact: true }).click();
-  await getWeightField(page, t, 'Water').fill(weightText);
-  await saveRecipe(page, t);
-}
-
 async function askQuestion(page: Page, t: TFunction) {
   await page.getByLabel(t('questions.ask.text')).fill(QUESTION_TEXT);
   await page.getByRole('button', { name: t('questions.ask.send') }).click();
@@ -51,12 +44,13 @@ test.describe('PostgreSQL restarts', () => {
     await expect(page.getByText('1 in all · synced')).toBeVisible();
 
     await backend.postgres.stop();
-    await editWater(page, t, '650');
+    await getRecipeCard(page, 'Milk bread').click();
+    await editWeight(page, t, 'Water', '650');
     await page.goto('/');
     await expect(page.getByText("Can't sync · saved on this phone")).toBeVisible();
     await backend.postgres.start();
 
-    await expect(page.getByText('1 in all · synced')).toBeVisible(RECOVERY);
+    await expect(page.getByText('1 in all · synced')).toBeVisible(RECOVERY_OPTIONS);
     const { recipes } = await (await api.get('/sync/pull')).json();
     expect(recipes[0].revisions[0].content.lines[1].weightG).toBe(650);
   });
@@ -69,7 +63,7 @@ test.describe('PostgreSQL restarts', () => {
 
     await backend.postgres.start();
 
-    await expect(page.getByTestId('supplier-card').first()).toBeVisible(RECOVERY);
+    await expect(page.getByTestId('supplier-card').first()).toBeVisible(RECOVERY_OPTIONS);
   });
 
   test('a question that failed is kept, and is drafted once sent again', async ({
@@ -86,7 +80,7 @@ test.describe('PostgreSQL restarts', () => {
     await backend.postgres.start();
     await page.getByRole('button', { name: t('questions.ask.send') }).click();
 
-    await expect(page.getByText(t('questions.waiting.in_review'))).toBeVisible(RECOVERY);
+    await expect(page.getByText(t('questions.waiting.in_review'))).toBeVisible(RECOVERY_OPTIONS);
     await expect(page.getByTestId('question-content')).toContainText(QUESTION_TEXT);
   });
 
@@ -104,7 +98,7 @@ test.describe('PostgreSQL restarts', () => {
     await (await socketOpening).waitForEvent('close');
     await backend.postgres.start();
 
-    await page.waitForEvent('websocket', RECOVERY);
+    await page.waitForEvent('websocket', RECOVERY_OPTIONS);
     await pushRecipes(api, [buildRecipeContent()]);
 
     await expect(getRecipeCard(page, 'Milk bread')).toBeVisible();
@@ -131,7 +125,7 @@ test.describe('Redis restarts', () => {
 
     await backend.redis.start();
 
-    await expect(page.getByText(t('questions.waiting.in_review'))).toBeVisible(RECOVERY);
+    await expect(page.getByText(t('questions.waiting.in_review'))).toBeVisible(RECOVERY_OPTIONS);
   });
 
   test("the worker's events reach an open app afterwards", async ({ page, device, backend }) => {
@@ -159,5 +153,5 @@ test('the worker restarts: a question waits, and is then drafted', async ({
 
   await backend.worker.start();
 
-  await expect(page.getByText(t('questions.waiting.in_review'))).toBeVisible(RECOVERY);
+  await expect(page.getByText(t('questions.waiting.in_review'))).toBeVisible(RECOVERY_OPTIONS);
 });

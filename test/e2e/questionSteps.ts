@@ -5,6 +5,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 import { ROOT_DIRECTORY } from '../../dev/paths';
 import { expect } from './fixtures';
 
+export const PHOTO_FILE = path.join(ROOT_DIRECTORY, 'test/fixtures/sunken-cake.jpg');
 const DRAFT_TIMEOUT_MS = 60_000;
 
 /** Asks through the API and waits until the worker has stored a draft. Returns the id. */
@@ -22,5 +23,3 @@ export async function pickPhoto(page: Page, buttonName: string, file: string) {
   await (await fileChooser).setFiles(file);
   await expect(page.getByTestId('question-photo')).toBeVisible();
 }
-
-export const PHOTO_FILE = path.join(ROOT_DIRECTORY, 'test/fixtures/sunken-cake.jpg');

@@ -1,7 +1,7 @@
 import { expect, test } from './fixtures';
 import { createDraftedQuestion, PHOTO_FILE, pickPhoto } from './questionSteps';
 
-const FIFTY_CHARACTERS = 'Why does my butter cake sink in the middle so far?';
+const QUESTION_TEXT = 'Why does my butter cake sink in the middle so far?';
 
 test('acceptance 9: a question reaches review, and the approved answer shows as AI-assisted', async ({
   page,
@@ -11,7 +11,7 @@ test('acceptance 9: a question reaches review, and the approved answer shows as 
 }) => {
   await device.signIn({ path: '/questions' });
   await page.getByRole('button', { name: t('questions.ask.title') }).click();
-  await page.getByLabel(t('questions.ask.text')).fill(FIFTY_CHARACTERS);
+  await page.getByLabel(t('questions.ask.text')).fill(QUESTION_TEXT);
   await expect(page.getByText('50 / 1,000')).toBeVisible();
   await page.getByRole('button', { name: t('questions.ask.send') }).click();
   await expect(page.getByText(t('questions.waiting.in_review'))).toBeVisible({ timeout: 45_000 });
@@ -19,7 +19,7 @@ test('acceptance 9: a question reaches review, and the approved answer shows as 
   const editor = await openDevice();
   await editor.signIn({ path: '/editor', role: 'editor' });
   await editor.page.getByText(t('review.title')).click();
-  await editor.page.getByText(FIFTY_CHARACTERS).click();
+  await editor.page.getByText(QUESTION_TEXT).click();
   await expect(editor.page.getByLabel(t('review.aiDraft'))).toHaveValue(/sample draft/);
   await editor.page.getByRole('button', { name: t('review.approve') }).click();
   await editor.page.getByRole('button', { name: t('review.confirm.action') }).click();

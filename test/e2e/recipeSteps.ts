@@ -65,6 +65,13 @@ export async function createRecipe(page: Page, t: TFunction, recipe = MILK_BREAD
   await saveRecipe(page, t);
 }
 
+/** Starts and ends on the recipe's detail screen. */
+export async function editWeight(page: Page, t: TFunction, name: string, weightText: string) {
+  await page.getByRole('button', { name: t('common.edit'), exact: true }).click();
+  await getWeightField(page, t, name).fill(weightText);
+  await saveRecipe(page, t);
+}
+
 export async function navigateBack(page: Page, t: TFunction) {
   await page.getByRole('button', { name: t('common.back'), exact: true }).click();
 }

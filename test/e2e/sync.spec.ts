@@ -1,14 +1,13 @@
-import type { TFunction } from 'i18next';
-
 import { buildRecipeContent } from '../fixtures/records';
 import { expect, test, type Device } from './fixtures';
-import { getRecipeCard, getRecipeLine, getWeightField, saveRecipe } from './recipeSteps';
+import { editWeight, getRecipeCard, getRecipeLine } from './recipeSteps';
 import { pushRecipes } from './support/serverRecords';
 
 const getSyncState = ({ page }: Device) =>
   page.getByTestId('recipe-sync-state').filter({ visible: true });
 
-async function signInWithRecipe(device: Device) {
+/** Ends on the recipe's detail screen, and returns the account's number. */
+async function signInWithSyncedRecipe(device: Device) {
   const { api, phone } = await device.signIn({ path: null });
   await pushRecipes(api, [buildRecipeContent()]);
   await device.page.goto('/');
@@ -22,21 +21,14 @@ async function openRecipeOn(device: Device, phone: string) {
   return device;
 }
 
-/** Starts and ends on the recipe's detail screen. */
-async function editWater({ page }: Device, t: TFunction, weightText: string) {
-  await page.getByRole('button', { name: t('common.edit'), exact: true }).click();
-  await getWeightField(page, t, 'Water').fill(weightText);
-  await saveRecipe(page, t);
-}
-
 test('acceptance 7: an offline edit syncs and appears on a second device', async ({
   device,
   openDevice,
   t,
 }) => {
-  const phone = await signInWithRecipe(device);
+  const phone = await signInWithSyncedRecipe(device);
   await device.goOffline();
-  await editWater(device, t, '650');
+  await editWeight(device.page, t, 'Water', '650');
   await expect(getSyncState(device)).toHaveText('Saved on this phone');
 
   await device.goOnline();
@@ -51,9 +43,9 @@ test('an edit appears on a second device that is already open', async ({
   openDevice,
   t,
 }) => {
-  const secondDevice = await openRecipeOn(await openDevice(), await signInWithRecipe(device));
+  const secondDevice = await openRecipeOn(await openDevice(), await signInWithSyncedRecipe(device));
 
-  await editWater(device, t, '650');
+  await editWeight(device.page, t, 'Water', '650');
 
   await expect(getRecipeLine(secondDevice.page, 'Water')).toContainText('650');
 });
@@ -64,10 +56,10 @@ test('a choice on one device ends the conflict on both', async ({
   openDevice,
   t,
 }) => {
-  const secondDevice = await openRecipeOn(await openDevice(), await signInWithRecipe(device));
+  const secondDevice = await openRecipeOn(await openDevice(), await signInWithSyncedRecipe(device));
   await device.goOffline();
-  await editWater(device, t, '650');
-  await editWater(secondDevice, t, '700');
+  await editWeight(device.page, t, 'Water', '650');
+  await editWeight(secondDevice.page, t, 'Water', '700');
   await device.goOnline();
   await expect(getSyncState(secondDevice)).toHaveText('Needs a choice');
 

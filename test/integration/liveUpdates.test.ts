@@ -79,17 +79,17 @@ describe('with two API processes', () => {
   });
 
   it("sends nothing to another user's socket", async () => {
-    const [strangerTokens] = accounts.pop();
-    const strangerSocket = await connectSocket(secondUrl, strangerTokens.accessToken);
+    const [otherUserTokens] = accounts.pop();
+    const otherUserSocket = await connectSocket(secondUrl, otherUserTokens.accessToken);
     const writer = await startDevice(firstUrl, accounts.pop()[0]);
 
     writer.recipes.createRecipe(buildRecipeContent());
     await writer.sync.syncNow();
     // Redis delivers in order, so an event would have arrived before this disconnection.
-    await axios.post(`${firstUrl}/auth/sign-out`, strangerTokens);
-    await strangerSocket.closed;
+    await axios.post(`${firstUrl}/auth/sign-out`, otherUserTokens);
+    await otherUserSocket.closed;
 
-    expect(strangerSocket.events).toEqual([]);
+    expect(otherUserSocket.events).toEqual([]);
   });
 
   it('closes a socket on the other process at sign-out', async () => {

@@ -1,6 +1,6 @@
 import { spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
-import { openSync } from 'node:fs';
+import { closeSync, openSync } from 'node:fs';
 import path from 'node:path';
 
 import { PYTHON, SERVER_DIRECTORY } from '../../../dev/paths';
@@ -14,6 +14,7 @@ export type StopProcess = (signal?: NodeJS.Signals) => Promise<unknown>;
 export function startProcess(command: string, args: string[], options: SpawnOptions): StopProcess {
   const log = openSync(process.env.E2E_SERVER_LOG!, 'a');
   const child = spawn(command, args, { ...options, stdio: ['ignore', log, log] });
+  closeSync(log);
   const exit = once(child, 'exit');
   return (signal) => {
     child.kill(signal);

@@ -93,7 +93,7 @@ function saveOpenedRecipe(step) {
   if (openedRecipe) saveEdit(step, openedRecipe);
 }
 
-/** Moves the oldest exchange one leg further: to the server, or back to the phone. */
+/** Moves the oldest exchange one step further: to the server, or back to the phone. */
 async function advanceExchange({ device }, options = undefined) {
   const [exchange] = device.exchanges;
   if (exchange?.isDelivered()) await device.exchanges.shift().deliverResponse();
