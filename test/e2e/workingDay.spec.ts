@@ -65,6 +65,6 @@ test('a day offline: start from a template, price it, plan 120 pieces, weigh, pr
       '5,000.1 g',
       '1,666.7 g',
     ]);
-    await expect(printout.locator('section').last()).toHaveCSS('break-inside', 'avoid');
+    await expect(printout.locator('section:has(table)').last()).toHaveCSS('break-inside', 'avoid');
   });
 });
