@@ -52,7 +52,7 @@ describe('on a full disk', () => {
 
     await pressText('မြန်မာ');
 
-    expect(screen.getByText(/^ဖုန်းတွင် နေရာလွတ် မရှိသဖြင့်/)).toBeOnTheScreen();
+    expect(screen.getByText(/^ဖုန်းနေရာ ပြည့်နေသဖြင့် ဆက်တင်ကို/)).toBeOnTheScreen();
   });
 });
 
