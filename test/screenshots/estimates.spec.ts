@@ -108,3 +108,15 @@ test('the printout', async ({ page, device, language, t, capture }, { project })
   await printout.setViewportSize({ width: 794, height: 1123 });
   await printout.screenshot({ path: `screenshots/${project.name}/printout.png`, fullPage: true });
 });
+
+test('a baking loss', async ({ page, device, language, t, capture }) => {
+  await signInWithRecipe(device, createCake(language));
+  await page.getByTestId('estimate-inputs').getByText(t('estimates.bakingLoss.title')).click();
+  const fields = page.getByRole('dialog').getByRole('textbox');
+  await fields.first().fill('100');
+  await fields.last().fill('88');
+  await capture('estimates-baking-loss-result');
+
+  await fields.last().fill('120');
+  await capture('estimates-baking-loss-error');
+});

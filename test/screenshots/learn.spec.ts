@@ -1,13 +1,8 @@
 import { SUPPLIERS } from '../fixtures/suppliers';
 import { expect, test } from './fixtures';
+import { serveJson } from './responses';
 
 const pressButton = (page, name) => page.getByRole('button', { name }).last().click();
-
-function serveJson(device, path, json) {
-  return device.page.route(`${device.apiUrl}${path}`, (route) =>
-    route.fulfill({ json, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
-}
 
 test('learn tab, downloads and search', async ({ page, device, t, capture }) => {
   await device.signIn({ path: '/learn' });
@@ -31,7 +26,16 @@ test('learn tab, downloads and search', async ({ page, device, t, capture }) => 
   await pressButton(page, t('learn.downloads.title'));
   await capture('learn-downloads');
 
+  await page.goto('/learn');
+  await page.getByTestId('chapter-flour').getByRole('button').last().click();
+  await page.getByText(t('learn.downloads.removeMessage')).waitFor();
+  await capture('learn-remove-download');
+
   await page.goto('/learn/search');
+  await page.getByText(t('learn.search.promptTitle')).waitFor();
+  await capture('learn-search-prompt');
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('learn-search-no-results');
   await page.getByRole('searchbox').fill('ဂလူတင်');
   await page.getByTestId('search-result').first().waitFor();
   await capture('learn-search');
@@ -43,6 +47,22 @@ test('learn tab, downloads and search', async ({ page, device, t, capture }) => 
   await page.goto('/learn/sugar');
   await page.getByText(t('common.offline')).waitFor();
   await capture('reader-offline');
+});
+
+test('no chapters and no guide pages', async ({ page, device, t, capture }) => {
+  await serveJson(device, '/chapters', []);
+  await serveJson(device, '/guide', []);
+  await device.signIn({ path: '/learn' });
+  await page.getByText(t('learn.emptyTitle')).waitFor();
+  await capture('learn-empty');
+
+  await page.goto('/guide');
+  await page.getByText(t('guide.empty')).waitFor();
+  await capture('guide-empty');
+
+  await page.goto('/guide/recipes');
+  await page.getByText(t('errors.not_found')).waitFor();
+  await capture('guide-not-found');
 });
 
 test('reader', async ({ page, device, t, capture }) => {
@@ -88,6 +108,7 @@ test('practice', async ({ page, device, t, capture }) => {
   await page.getByTestId('exercise-question').waitFor();
   await capture('practice-question');
   await pressButton(page, t('practice.reveal'));
+  await capture('practice-revealed');
   await page.getByRole('radio', { name: t('practice.topics.bakingLoss') }).click();
   await page.getByLabel(t('practice.yourAnswer')).fill('99');
   await pressButton(page, t('practice.check'));
@@ -105,6 +126,9 @@ test('suppliers', async ({ page, device, t, capture }) => {
   await page.reload();
   await page.getByTestId('supplier-card').first().waitFor();
   await capture('suppliers-list');
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('suppliers-no-results');
+  await pressButton(page, t('suppliers.showAll'));
   await page.getByTestId('city-filter').click();
   await capture('suppliers-cities');
   await page.getByRole('radio', { name: SUPPLIERS[0].city }).click();
@@ -112,6 +136,9 @@ test('suppliers', async ({ page, device, t, capture }) => {
   await page.getByTestId('supplier-card').first().click();
   await page.getByText(t('suppliers.products')).waitFor();
   await capture('suppliers-detail');
+  await page.goto('/suppliers/missing');
+  await page.getByText(t('errors.not_found')).waitFor();
+  await capture('supplier-not-found');
 
   await page.unrouteAll();
   await device.goOffline();
@@ -124,6 +151,8 @@ test('user guide and about', async ({ page, device, t, capture }) => {
   await device.signIn({ path: '/guide' });
   await page.getByRole('searchbox').waitFor();
   await capture('guide-list');
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('guide-no-results');
   await page.goto('/guide/recipes');
   await page.getByText(t('guide.nextPage')).waitFor();
   await capture('guide-page');

@@ -57,6 +57,11 @@ test('production plan', async ({ page, t, device, language, capture }) => {
   await capture('plan-capacity');
   await submitNumber(page, t, t('plan.capacity.label'), '4');
   await capture('plan-batches', { height: 1200 });
+  await pressButton(page, t('common.more'));
+  await capture('plan-menu');
+  await pressButton(page, t('plan.clear.label'));
+  await capture('plan-clear');
+  await pressButton(page, t('common.cancel'));
   await page.getByRole('radio', { name: t('plan.tab.shopping') }).click();
   await capture('plan-shopping', { height: 1200 });
   await pressButton(page, t('prices.addMissing'));
@@ -88,11 +93,39 @@ test('plan warnings and printout', async ({ page, t, device, language, capture }
   await capture('plan-warnings', { height: 1500 });
 
   await pressButton(page, t('print.title'));
+  await capture('plan-print-sheet');
   const popupEvent = page.waitForEvent('popup');
   await page.getByText(t('print.sharePdf')).click();
   const printout = await popupEvent;
   await printout.waitForLoadState();
   await printout.pdf({ path: `screenshots/${project.name}/plan.pdf`, preferCSSPageSize: true });
+});
+
+test('many batches and a deleted recipe', async ({ page, t, device, language, capture }) => {
+  const { breadId } = await signInWithSampleRecords(device, language);
+  await page.goto('/plan');
+  await pressButton(page, t('plan.addRecipe'));
+  await page.getByTestId('plan-recipe-choice').first().click();
+  await capture('plan-piece-count');
+  await submitNumber(page, t, t('plan.pieceCount'), '240');
+  await page.getByTestId('mixer-capacity').click();
+  await submitNumber(page, t, t('plan.capacity.label'), '2');
+  await pressButton(page, t('plan.allBatches', { batchCount: '10' }));
+  await capture('plan-all-batches');
+
+  await page.goto(`/recipes/${breadId}`);
+  await pressButton(page, t('recipes.detail.menu'));
+  await pressButton(page, t('common.delete'));
+  await page.getByRole('button', { name: t('common.cancel') }).waitFor();
+  await page
+    .getByRole('button', { name: t('common.delete') })
+    .last()
+    .click();
+  await page.getByTestId('recipe-card').first().waitFor();
+  await capture('recipes-list-after-delete');
+  await page.goto('/plan');
+  await page.getByText(t('plan.remove')).waitFor();
+  await capture('plan-deleted-recipe');
 });
 
 test('reformulate', async ({ page, t, device, language, capture }) => {
@@ -105,4 +138,6 @@ test('reformulate', async ({ page, t, device, language, capture }) => {
   await page.getByTestId('weight-stepper').nth(1).getByRole('button').nth(1).click();
   await submitNumber(page, t, t('print.weight'), '300');
   await capture('reformulate');
+  await pressButton(page, t('reformulate.addIngredient'));
+  await capture('reformulate-add-ingredient');
 });

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { createDraftedQuestion, PHOTO_FILE, pickPhoto } from '../e2e/questionSteps';
 import { expect, test } from './fixtures';
+import { serveError, serveJson } from './responses';
 
 const TEXTS = {
   my: [
@@ -59,6 +60,9 @@ test('reviewing and reading', async ({ page, device, capture, language, t }) => 
   await page.goto(`/editor/review/${cakeId}`);
   await expect(page.getByTestId('question-photo')).toBeVisible();
   await capture('review-draft', { height: 1200 });
+  await page.getByRole('button', { name: t('review.approve') }).click();
+  await capture('review-approve');
+  await page.getByRole('button', { name: t('common.cancel') }).click();
   await page.getByRole('button', { name: t('review.reject.action') }).click();
   await page.getByText(t('review.reject.reasons.needsDetail.label')).click();
   await capture('review-reject');
@@ -87,4 +91,18 @@ test('reviewing and reading', async ({ page, device, capture, language, t }) => 
     await expect(page.getByTestId('status-timeline')).toBeVisible();
     await capture(`questions-${name}`, { height });
   }
+
+  await serveError(device, `/questions/${cakeId}/photo`);
+  await page.goto(`/editor/review/${cakeId}`);
+  await expect(page.getByText(t('questions.photo.notLoaded'))).toBeVisible();
+  await capture('review-decided');
+});
+
+test('an empty review queue', async ({ page, device, capture, t }) => {
+  // The projects share one database, and so one queue.
+  await serveJson(device, '/review', { items: [], totalCount: 0, nextCursor: null });
+  await device.signIn({ path: '/editor/review', role: 'editor' });
+
+  await expect(page.getByText(t('review.empty.title'))).toBeVisible();
+  await capture('review-queue-empty');
 });

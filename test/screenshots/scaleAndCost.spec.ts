@@ -16,6 +16,9 @@ test('prices', async ({ page, t, device, language, capture }) => {
   await page.goto('/prices');
   await page.getByTestId('price-card').first().waitFor();
   await capture('prices');
+  await page.getByRole('searchbox').fill('zzz');
+  await capture('prices-no-results');
+  await page.getByRole('searchbox').clear();
   await page.getByTestId('price-card').first().click();
   await capture('prices-sheet');
   await page.getByRole('radio', { name: t('common.unit.piece'), exact: true }).click();
@@ -30,4 +33,6 @@ test('no prices', async ({ page, t, device, capture }) => {
   await device.signIn({ path: '/prices' });
   await page.getByText(t('prices.emptyTitle')).waitFor();
   await capture('prices-empty');
+  await page.getByRole('button', { name: t('prices.add') }).click();
+  await capture('prices-picker');
 });

@@ -134,4 +134,11 @@ test('deleting the account', async ({ page, device, t, capture }) => {
   await page.getByRole('button', { name: t('sync.deleteAccount.confirm') }).click();
   await expect(page.getByText(t('sync.deleteAccount.offline'))).toBeVisible();
   await capture('sync-delete-account-offline');
+
+  await device.goOnline();
+  await page.reload();
+  await page.getByRole('button', { name: t('sync.deleteAccount.row') }).click();
+  await page.getByRole('button', { name: t('sync.deleteAccount.confirm') }).click();
+  await expect(page.getByText(t('auth.welcome.account_deleted'))).toBeVisible();
+  await capture('auth-welcome-account-deleted');
 });

@@ -23,6 +23,8 @@ test('templates, method and weighing', async ({ page, t, device, capture }) => {
   await page.reload();
   await page.getByTestId('weighing-done').waitFor();
   await capture('weighing-done');
+  await page.getByRole('button', { name: t('weighing.restart') }).click();
+  await capture('weighing-restart');
 
   await page.goto(page.url().replace(/\/weigh.*/, ''));
   await page.getByText(t('method.read')).click();
