@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { describeApiError } from '@/api/apiError';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -22,10 +21,8 @@ import { TextField } from '@/ui/TextField';
 import { useToast } from '@/ui/useToast';
 
 import { ResendButton } from './ResendButton';
+import { useHasMascotSpace } from './useHasMascotSpace';
 import { useSendCode } from './useSendCode';
-
-/** In a narrower window the mascot would make the phone number wrap. */
-const MASCOT_MIN_WINDOW_WIDTH = 350;
 
 interface CodeFormProps {
   phone: string;
@@ -39,7 +36,7 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
   const getErrorMessage = useErrorMessage();
   const showToast = useToast();
   const sendCode = useSendCode();
-  const { width, fontScale } = useWindowDimensions();
+  const hasMascotSpace = useHasMascotSpace();
   const [text, setText] = useState('');
   const [isMalformed, setIsMalformed] = useState(false);
   const [resendAt, setResendAt] = useState(firstResendAt);
@@ -128,7 +125,7 @@ export function CodeForm({ phone, firstResendAt }: CodeFormProps): ReactNode {
             <Text variant="note">{t('auth.code.sentTo')}</Text>
             <Text variant="numberLarge">{formatPhoneNumber(phone)}</Text>
           </Stack>
-          {width / fontScale >= MASCOT_MIN_WINDOW_WIDTH && <Mascot size={60} />}
+          {hasMascotSpace && <Mascot size={60} />}
         </Row>
       </Card>
       <TextField

@@ -12,6 +12,8 @@ import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
+import { useHasMascotSpace } from './useHasMascotSpace';
+
 const POINTS = [
   { key: 'estimates', icon: FlaskConical },
   { key: 'guarantee', icon: ShieldAlert },
@@ -21,6 +23,7 @@ const POINTS = [
 
 export function DisclaimerText(): ReactNode {
   const { t } = useTranslation();
+  const hasMascotSpace = useHasMascotSpace();
   return (
     <>
       <Card fill="accent" padding="lg">
@@ -28,7 +31,7 @@ export function DisclaimerText(): ReactNode {
           <Text flex variant="subheading">
             {t('auth.disclaimer.intro')}
           </Text>
-          <Mascot expression="thinking" size={76} />
+          {hasMascotSpace && <Mascot expression="thinking" size={76} />}
         </Row>
       </Card>
       <Card gap="lg" padding="lg">

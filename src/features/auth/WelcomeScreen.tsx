@@ -20,8 +20,8 @@ import { FillThemeProvider } from '@/ui/ThemeProvider';
 
 import { PhoneForm } from './PhoneForm';
 
-/** In a shorter window, the form would cover the tagline below the large mascot. */
-const LARGE_MASCOT_MIN_WINDOW_HEIGHT = 700;
+/** In a shorter window, the form would cover the tagline below a large mascot or above a notice. */
+const TALL_WINDOW_HEIGHT = 700;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -32,7 +32,7 @@ export function WelcomeScreen(): ReactNode {
   const isFocused = useIsFocused();
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
-  const mascotSize = height / fontScale >= LARGE_MASCOT_MIN_WINDOW_HEIGHT ? 184 : 96;
+  const isTallWindow = height / fontScale >= TALL_WINDOW_HEIGHT;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -50,11 +50,13 @@ export function WelcomeScreen(): ReactNode {
             />
           </Stack>
           <Stack align="center" justify="center" gap="sm" style={styles.brand}>
-            <Mascot size={mascotSize} />
+            <Mascot size={isTallWindow ? 184 : 96} />
             <Text role="heading" variant="display" align="center">
               {t('common.appName')}
             </Text>
-            <Text align="center">{t('auth.welcome.tagline')}</Text>
+            {(isTallWindow || !endReason) && (
+              <Text align="center">{t('auth.welcome.tagline')}</Text>
+            )}
           </Stack>
         </ScrollView>
       </FillThemeProvider>
@@ -71,7 +73,7 @@ export function WelcomeScreen(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.accent },
   hero: { flexGrow: 1, padding: GUTTER },
-  brand: { flexGrow: 1, paddingHorizontal: spacing.md, paddingBottom: spacing.xl },
+  brand: { flexGrow: 1, padding: spacing.md },
   panel: {
     // The side borders lie off screen, so only the top edge and its corners are outlined.
     marginHorizontal: -OUTLINE_WIDTH,
