@@ -71,9 +71,7 @@ export function DoseResultCard({ check, preservative, entry }: DoseResultCardPro
       value={formatter.formatNumber(roundAgainstLimit(ppm, limitPpm))}
       unit="ppm"
     >
-      {limitPpm !== null && (
-        <ProgressBar progress={check.limitRatio} label={t('estimates.preservative.limitUsed')} />
-      )}
+      {limitPpm !== null && <LimitBar limitRatio={check.limitRatio} />}
       {violations.length > 0 ? (
         <Text variant="note" role="alert">
           {violations.join(' ')}
@@ -82,5 +80,15 @@ export function DoseResultCard({ check, preservative, entry }: DoseResultCardPro
         <Text variant="note">{describeEntry()}</Text>
       )}
     </ResultCard>
+  );
+}
+
+/** The track is the limit, or the dose when that is larger; its empty part is then the excess. */
+function LimitBar({ limitRatio }: { limitRatio: number }): ReactNode {
+  const { t } = useTranslation();
+  return limitRatio > 1 ? (
+    <ProgressBar progress={1 / limitRatio} label={t('estimates.preservative.shareWithinLimit')} />
+  ) : (
+    <ProgressBar progress={limitRatio} label={t('estimates.preservative.limitUsed')} />
   );
 }

@@ -56,6 +56,15 @@ describe('the Preservative sheet', () => {
     );
   });
 
+  test('fills half of the bar for twice the limit', async () => {
+    await openSheet();
+
+    await typeText('Grams', '4');
+
+    const bar = screen.getByRole('progressbar', { name: /within the limit/ });
+    expect(bar).toHaveAccessibilityValue({ now: 50 });
+  });
+
   test('vibrates once when the dose crosses the limit', async () => {
     const { services } = await openSheet();
 
