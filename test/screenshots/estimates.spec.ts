@@ -81,7 +81,8 @@ test('the standards reference', async ({ page, device, t, capture }) => {
   await page.getByRole('radio', { name: t('standards.allStandards') }).click();
   await capture('standards-all');
 
-  await page.getByTestId('standard-row').first().click();
+  await page.getByRole('searchbox').fill('polysorbates');
+  await page.getByTestId('standard-row').filter({ hasText: 'Polysorbates' }).first().click();
   await capture('standards-entry');
 
   await page.goto('/standards');
@@ -98,6 +99,7 @@ test('the printout', async ({ page, device, language, t, capture }, { project })
   await signInWithRecipe(device, createCake(language, { ...STORAGE, ...dose, method }));
 
   await page.getByRole('button', { name: t('print.title') }).click();
+  await expect(page.getByText(t('print.sharePdf'))).toBeVisible();
   await capture('print-sheet');
 
   const popupEvent = page.waitForEvent('popup');

@@ -61,7 +61,7 @@ test('no chapters and no guide pages', async ({ page, device, t, capture }) => {
   await capture('guide-empty');
 
   await page.goto('/guide/recipes');
-  await page.getByText(t('errors.not_found')).waitFor();
+  await page.getByText(t('guide.notFound')).waitFor();
   await capture('guide-not-found');
 });
 
@@ -137,7 +137,7 @@ test('suppliers', async ({ page, device, t, capture }) => {
   await page.getByText(t('suppliers.products')).waitFor();
   await capture('suppliers-detail');
   await page.goto('/suppliers/missing');
-  await page.getByText(t('errors.not_found')).waitFor();
+  await page.getByText(t('suppliers.notFound')).waitFor();
   await capture('supplier-not-found');
 
   await page.unrouteAll();

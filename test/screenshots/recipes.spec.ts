@@ -92,7 +92,7 @@ test.describe('with viss and Myanmar digits', () => {
   test('a saved recipe', async ({ page, device, language, t, capture }) => {
     const { breadId } = await signInWithSampleRecords(device, language);
     await page.goto(`/recipes/${breadId}`);
-    await expect(page.getByTestId('cost-card')).toBeVisible();
+    await expect(page.getByTestId('estimate-panel')).toBeVisible();
     await capture('recipes-detail-viss');
 
     await page.getByRole('button', { name: t('common.edit'), exact: true }).click();

@@ -59,7 +59,7 @@ test('no reference data', async ({ page, device, t, capture }) => {
   await capture('estimates-no-reference');
 
   await page.goto(`${page.url()}/reformulate`);
-  await expect(notice).toBeVisible();
+  await expect(page.getByText(t('common.offline'))).toBeVisible();
   await capture('reformulate-no-reference');
 
   await page.goto('/recipes/new');

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
+import { ReferencePlaceholder } from '@/features/forms/ReferencePlaceholder';
 import { createSearchMatcher, joinSearchKeys } from '@/lib/search';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup } from '@/ui/ListGroup';
@@ -28,8 +28,10 @@ export function GuideListScreen(): ReactNode {
       title={t('guide.title')}
       toolbar={list.length > 0 && <SearchField value={query} onChangeText={setQuery} />}
     >
-      <ReferenceDataNotice status={status} retry={retry} />
-      {status === 'ready' && list.length === 0 && <EmptyState title={t('guide.empty')} />}
+      <ReferencePlaceholder status={status} retry={retry} />
+      {status === 'ready' && list.length === 0 && (
+        <EmptyState title={t('guide.empty')} message={t('guide.emptyMessage')} />
+      )}
       {list.length > 0 && matches.length === 0 && (
         <EmptyState title={t('common.noResults')} message={t('guide.noResults')} />
       )}

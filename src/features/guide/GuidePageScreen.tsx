@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
+import { ReferencePlaceholder } from '@/features/forms/ReferencePlaceholder';
 import { resolveServerImage } from '@/lib/markdownLinks';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
 import { EmptyState } from '@/ui/EmptyState';
@@ -27,8 +27,13 @@ export function GuidePageScreen(): ReactNode {
   if (!page) {
     return (
       <Screen title={t('guide.title')}>
-        <ReferenceDataNotice status={status} retry={retry} />
-        {status === 'ready' && <EmptyState title={t('errors.not_found')} />}
+        <ReferencePlaceholder status={status} retry={retry} />
+        {status === 'ready' && (
+          <EmptyState
+            title={t('guide.notFound')}
+            action={{ label: t('guide.showAll'), onPress: () => router.dismissTo('/guide') }}
+          />
+        )}
       </Screen>
     );
   }

@@ -51,3 +51,20 @@ test('search looks inside the pages', async () => {
   expect(screen.getByText('Costs')).toBeOnTheScreen();
   expect(screen.queryByText('Writing')).toBeNull();
 });
+
+test('offline before the first download, the guide shows the offline message', async () => {
+  const services = createTestServices();
+  services.setOnline(false);
+
+  await renderApp({ services, url: '/guide' });
+
+  expect(await screen.findByText('Offline — try again')).toBeOnTheScreen();
+});
+
+test('a link to a removed page leads to the list of pages', async () => {
+  await renderGuide({ url: '/guide/removed' });
+
+  await pressText('Show all pages');
+
+  expect(screen.getByText('Writing')).toBeOnTheScreen();
+});

@@ -6,13 +6,13 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonRow } from '@/features/forms/ButtonRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ErrorState } from '@/ui/ErrorState';
 import { IconButton } from '@/ui/IconButton';
 import { ListSkeleton } from '@/ui/ListSkeleton';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Sheet } from '@/ui/Sheet';
 
@@ -58,7 +58,7 @@ export function LearnScreen(): ReactNode {
       }
     >
       <ContinueReadingCard chapters={chapters} />
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           flex
           variant="secondary"
@@ -73,7 +73,7 @@ export function LearnScreen(): ReactNode {
           label={t('learn.standards')}
           onPress={() => router.push('/standards')}
         />
-      </Row>
+      </ButtonRow>
       {status === 'loading' && <ListSkeleton />}
       {status === 'error' && (
         <ErrorState

@@ -10,7 +10,7 @@ import { StorageSheet } from '@/features/estimates/StorageSheet';
 import { SuggestionList } from '@/features/estimates/SuggestionList';
 import { MissingPricesNotice } from '@/features/prices/MissingPricesNotice';
 import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
-import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
+import { ReferencePlaceholder } from '@/features/forms/ReferencePlaceholder';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -46,7 +46,7 @@ export function ReformulateScreen(): ReactNode {
   if (data) return <Reformulation recipe={recipe} data={data} />;
   return (
     <Screen title={t('reformulate.title')}>
-      <ReferenceDataNotice status={status} retry={retry} />
+      <ReferencePlaceholder status={status} retry={retry} />
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import { openURL } from 'expo-linking';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ButtonRow } from '@/features/forms/ButtonRow';
 import type { Supplier } from '@/api/types';
 import { RequestErrorState } from '@/features/reference/RequestErrorState';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -16,7 +17,6 @@ import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { ListSkeleton } from '@/ui/ListSkeleton';
-import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useToast } from '@/ui/useToast';
@@ -35,7 +35,12 @@ export function SupplierDetailScreen(): ReactNode {
     <Screen title={t('suppliers.detailTitle')}>
       {query.isPending && <ListSkeleton count={2} />}
       {query.isError && <RequestErrorState query={query} offlineMessage={t('suppliers.offline')} />}
-      {query.isSuccess && <EmptyState title={t('errors.not_found')} />}
+      {query.isSuccess && (
+        <EmptyState
+          title={t('suppliers.notFound')}
+          action={{ label: t('suppliers.showAll'), onPress: () => router.dismissTo('/suppliers') }}
+        />
+      )}
     </Screen>
   );
 }
@@ -57,7 +62,7 @@ function SupplierDetail({ supplier }: { supplier: Supplier }): ReactNode {
     <Screen
       title={t('suppliers.detailTitle')}
       footer={
-        <Row gap="md" align="stretch">
+        <ButtonRow>
           <Button
             flex
             icon={Phone}
@@ -73,7 +78,7 @@ function SupplierDetail({ supplier }: { supplier: Supplier }): ReactNode {
               onPress={() => openContact('sms')}
             />
           )}
-        </Row>
+        </ButtonRow>
       }
     >
       <Card fill="info" padding="lg">

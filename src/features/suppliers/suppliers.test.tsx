@@ -118,3 +118,11 @@ test('a device that cannot call shows the number', async () => {
 
   expect(screen.getByText(/The number is \+95 9 250 000 013/)).toBeOnTheScreen();
 });
+
+test('a link to a removed supplier leads to the directory', async () => {
+  await renderDirectory({ url: '/suppliers/removed' });
+
+  await pressButton('Show all suppliers');
+
+  expect(screen.getAllByTestId('supplier-card')).toHaveLength(3);
+});

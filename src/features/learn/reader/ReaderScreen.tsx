@@ -4,7 +4,7 @@ import ListIcon from 'lucide-react-native/icons/list';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
+import { RequestErrorState } from '@/features/reference/RequestErrorState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { splitSections, type MarkdownSection } from '@/lib/markdown';
 import type { ReadingAnchor } from '@/lib/readingAnchor';
@@ -16,6 +16,7 @@ import { Screen } from '@/ui/Screen';
 import { ReadingProgressBar } from '../ReadingProgressBar';
 import { useBook } from '../useBook';
 import type { AnchoredScrollHandle } from './AnchoredScrollView';
+import { ChapterSkeleton } from './ChapterSkeleton';
 import { ChapterText, TITLE_BLOCK_KEY } from './ChapterText';
 import { ContentsSheet } from './ContentsSheet';
 import { TextSizeSheet } from './TextSizeSheet';
@@ -57,7 +58,11 @@ function Reader({ id, section, block }: ReaderParams): ReactNode {
   if (!content) {
     return (
       <Screen title={title}>
-        <QueryPlaceholder query={query} offlineMessage={t('learn.reader.notDownloaded')} />
+        {query.isError ? (
+          <RequestErrorState query={query} offlineMessage={t('learn.reader.notDownloaded')} />
+        ) : (
+          <ChapterSkeleton />
+        )}
       </Screen>
     );
   }
