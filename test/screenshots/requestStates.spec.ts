@@ -55,7 +55,7 @@ test('no reference data', async ({ page, device, t, capture }) => {
   const notice = page.getByText(t('reference.notDownloadedTitle')).last();
   device.setApiReachable(false);
   await signInWithRecipe(device, createReferenceRecipe(POUND_CAKE_G));
-  await notice.scrollIntoViewIfNeeded();
+  await notice.evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await capture('estimates-no-reference');
 
   await page.goto(`${page.url()}/reformulate`);

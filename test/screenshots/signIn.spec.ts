@@ -25,7 +25,7 @@ test('disclaimer, More and settings', async ({ page, t, device, capture }) => {
   await capture('auth-disclaimer');
   await acceptButton.click();
   await page.getByRole('tab', { name: t('shell.tabs.more') }).click();
-  await capture('more');
+  await capture('more', { height: 1100 });
   await page.getByText(t('settings.title'), { exact: true }).click();
   await capture('settings');
   await page.getByText(t('settings.signOut')).click();

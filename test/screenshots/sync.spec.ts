@@ -103,6 +103,7 @@ test('offline, then rejected', async ({ page, device, language, t, capture }) =>
     .last()
     .click();
   await expect(page.getByText(t('sync.summary.rejected.title'))).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
   await capture('sync-screen-rejected');
 
   await page.getByText(t('sync.invalidRecord')).click();

@@ -72,7 +72,8 @@ export function ChapterDownloadButton({ chapter }: { chapter: BookChapter }): Re
 const styles = StyleSheet.create({
   button: {
     minWidth: MIN_TOUCH_SIZE + spacing.lg,
-    paddingHorizontal: spacing.sm,
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

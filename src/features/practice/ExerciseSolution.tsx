@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { openBookSection } from '@/features/learn/openBookSection';
 import { TOPIC_SECTIONS, type AnswerGrade, type Exercise } from '@/lib/exercises';
 import { Card } from '@/ui/Card';
-import { Divider } from '@/ui/Divider';
+import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 import { Mascot } from '@/ui/Mascot';
 import { Notice } from '@/ui/Notice';
@@ -55,13 +55,14 @@ export function ExerciseSolution({
             {step}
           </Text>
         ))}
-        <Divider />
+      </Card>
+      <ListGroup>
         <ListRow
           icon={BookOpen}
           title={t('practice.readSection')}
           onPress={() => openBookSection(chapterId, section)}
         />
-      </Card>
+      </ListGroup>
     </>
   );
 }

@@ -62,7 +62,7 @@ export function CostChangeBar({
 
   const summary = changes
     .slice(0, SUMMARY_RECIPE_COUNT)
-    .map((change) => `${shortenName(change.name)} ${formatChange(getUnitCostChange(change))}`)
+    .map((change) => `${shortenName(change.name)}\u00a0${formatChange(getUnitCostChange(change))}`)
     .join(t('estimates.listSeparator'));
 
   return (

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePrices } from '@/hooks/usePrices';
 import type { IngredientIdentity } from '@/lib/ingredientKey';
 import type { RecipeLine } from '@/lib/recipe';
@@ -13,6 +14,9 @@ import { findUnpricedLines, getPricedIngredient } from './pricedIngredients';
 import { PriceSheet } from './PriceSheet';
 import { useCostChanges } from './useCostChanges';
 
+/** The title counts a longer list instead of naming it. */
+const MAX_NAME_COUNT = 3;
+
 interface MissingPricesNoticeProps {
   lines: readonly RecipeLine[];
   /** What the missing prices mean for the figures beside the notice. */
@@ -23,26 +27,31 @@ interface MissingPricesNoticeProps {
 export function MissingPricesNotice({ lines, message }: MissingPricesNoticeProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const getNames = useIngredientNames();
   const prices = usePrices();
   const [ingredients, setIngredients] = useState<IngredientIdentity[]>([]);
   const { changes, comparePrices, dismissChanges } = useCostChanges();
-  const unpricedLines = findUnpricedLines(lines, prices);
+  const unpriced = findUnpricedLines(lines, prices).map((line) =>
+    getPricedIngredient(line, prices),
+  );
 
-  function openSheet(): void {
-    setIngredients(unpricedLines.map((line) => getPricedIngredient(line, prices)));
+  function getTitle(): string {
+    if (unpriced.length > MAX_NAME_COUNT) {
+      return t('recipes.detail.missingPrices', { lineCount: formatNumber(unpriced.length) });
+    }
+    const names = unpriced.map((ingredient) => getNames(ingredient).name);
+    return t('prices.missingNames', { names: names.join(t('estimates.listSeparator')) });
   }
 
   return (
     <>
-      {unpricedLines.length > 0 && (
+      {unpriced.length > 0 && (
         <Notice
           testID="missing-prices"
           tone="warning"
-          title={t('recipes.detail.missingPrices', {
-            lineCount: formatNumber(unpricedLines.length),
-          })}
+          title={getTitle()}
           message={message}
-          action={{ label: t('prices.addMissing'), onPress: openSheet }}
+          action={{ label: t('prices.addMissing'), onPress: () => setIngredients(unpriced) }}
         />
       )}
       {changes.length > 0 && (

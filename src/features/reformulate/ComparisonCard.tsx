@@ -99,12 +99,14 @@ function Figure({ label, note, value, originalValue, format, testID }: FigurePro
       <Text {...textProps} variant="caption">
         {note}
       </Text>
-      <Row gap="xxs" justify="center">
-        {change !== 0 && <Icon icon={change > 0 ? ArrowUp : ArrowDown} size="small" />}
-        <Text {...textProps} variant="captionStrong" numberOfLines={1}>
-          {t('reformulate.was', { value: originalValue === null ? '—' : format(originalValue) })}
-        </Text>
-      </Row>
+      {originalValue !== null && (
+        <Row gap="xxs" justify="center">
+          {change !== 0 && <Icon icon={change > 0 ? ArrowUp : ArrowDown} size="small" />}
+          <Text {...textProps} variant="captionStrong" numberOfLines={1}>
+            {t('reformulate.was', { value: format(originalValue) })}
+          </Text>
+        </Row>
+      )}
     </Stack>
   );
 }

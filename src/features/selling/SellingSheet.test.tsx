@@ -30,6 +30,12 @@ test('a selling price gives the profit and the margin', async () => {
   expect(screen.getByTestId('profit-card')).toHaveTextContent(/Profit per piece300MMKMargin 37.5%/);
 });
 
+test('an ingredient without a price is named', async () => {
+  await openSheet(COST_FIELDS, { bread_flour: 3000 });
+
+  expect(screen.getByTestId('missing-prices')).toHaveTextContent(/^No price: Water/);
+});
+
 test('a price below the cost is named a loss', async () => {
   await openSheet(COST_FIELDS);
 

@@ -12,7 +12,7 @@ import { Badge, type BadgeTone } from '@/ui/Badge';
 import type { IconComponent } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 
-export const CATEGORY_ICONS: Record<SupplierCategory, IconComponent> = {
+const CATEGORY_ICONS: Record<SupplierCategory, IconComponent> = {
   flour: Wheat,
   dairy: Milk,
   packaging: Package,

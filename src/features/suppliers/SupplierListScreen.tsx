@@ -17,7 +17,6 @@ import { SearchField } from '@/ui/SearchField';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-import { CATEGORY_ICONS } from './CategoryBadges';
 import { CitySheet } from './CitySheet';
 import { EMPTY_FILTER, filterSuppliers } from './filterSuppliers';
 import { SupplierCard } from './SupplierCard';
@@ -47,7 +46,6 @@ export function SupplierListScreen(): ReactNode {
   const categoryOptions = SUPPLIER_CATEGORIES.map((category) => ({
     value: category,
     label: t(`suppliers.category.${category}`),
-    icon: CATEGORY_ICONS[category],
   }));
 
   return (
