@@ -42,6 +42,8 @@ test('the estimate panel and its sheets', async ({ page, device, language, t, ca
   await capture('estimates-preservative-over-limit');
   await page.getByRole('button', { name: t('estimates.preservative.useMax') }).click();
   await capture('estimates-preservative-maximum');
+  await page.getByRole('button', { name: t('estimates.preservative.type'), exact: true }).click();
+  await capture('estimates-preservative-types');
 });
 
 test('a recipe with warnings', async ({ page, device, capture }) => {
@@ -122,3 +124,16 @@ test('a baking loss', async ({ page, device, language, t, capture }) => {
   await fields.last().fill('120');
   await capture('estimates-baking-loss-error');
 });
+
+for (const [name, productType] of [
+  ['no-reference', 'other'],
+  ['not-permitted', 'cookie'],
+] as const) {
+  test(`a preservative: ${name}`, async ({ page, device, language, t, capture }) => {
+    await signInWithRecipe(device, createCake(language, { productType }));
+    await expect(page.getByTestId('estimate-panel')).toBeVisible();
+    await page.getByTestId('estimate-inputs').getByText(t('estimates.preservative.title')).click();
+    await page.getByLabel(t('estimates.preservative.grams'), { exact: true }).fill('1');
+    await capture(`estimates-preservative-${name}`);
+  });
+}

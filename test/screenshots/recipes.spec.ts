@@ -1,4 +1,6 @@
 import { confirmIngredients, getWeightField, navigateBack } from '../e2e/recipeSteps';
+import { signInWithRecipe } from '../e2e/support/records';
+import { createReferenceRecipe } from '../fixtures/referenceRecipe';
 import { expect, test } from './fixtures';
 import { signInWithSampleRecords } from './sampleRecords';
 
@@ -78,6 +80,29 @@ test('a recovered draft', async ({ page, device, language, t, capture }) => {
   await page.getByText(t('recipes.list.continueDraft')).click();
   await navigateBack(page, t);
   await capture('recipes-editor-discard');
+});
+
+test('a long name, large weights and no flour', async ({ page, device, language, t, capture }) => {
+  const name =
+    language === 'my'
+      ? 'မင်္ဂလာဆောင် ကိတ်အတွက် ထောပတ်ခရင်မ် အချိုလျှော့ မိုးတွင်း ဖော်မြူလာ'
+      : 'Less sweet buttercream for wedding cakes, in the rainy season';
+  const weightsG = { unsalted_butter: 99_999.5, white_sugar: 60_000 };
+  await signInWithRecipe(device, createReferenceRecipe(weightsG, { name, yieldCount: 10_000 }));
+  await expect(page.getByTestId('estimate-panel')).toBeVisible();
+  await capture('recipes-detail-long', { height: 1000 });
+
+  await page.getByRole('button', { name: t('scale.title'), exact: true }).click();
+  await page.getByLabel(t('scale.target.count')).fill('9000');
+  await capture('scale-long', { height: 1000 });
+
+  await page.goto(`${page.url()}/weigh`);
+  await expect(page.getByTestId('weighing-next')).toBeVisible();
+  await capture('weighing-long');
+
+  await page.goto('/');
+  await expect(page.getByTestId('recipe-card')).toContainText('aW');
+  await capture('recipes-list-long');
 });
 
 test('a missing recipe', async ({ page, device, t, capture }) => {

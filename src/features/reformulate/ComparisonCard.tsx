@@ -13,9 +13,12 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { getMyanmarLineHeight } from '@/ui/typography';
 
 /** The card does not scroll, so large text must leave room for the steppers. */
 const MAX_FONT_SCALE = 1.15;
+/** Keeps the figure under the Latin "aW" level with those under Burmese labels. */
+const LABEL_STYLE = { lineHeight: getMyanmarLineHeight('captionStrong') };
 
 export interface RecipeFigures {
   estimates: RecipeEstimates;
@@ -90,7 +93,7 @@ function Figure({ label, note, value, originalValue, format, testID }: FigurePro
 
   return (
     <Stack flex accessible aria-live="polite" gap="none" testID={testID}>
-      <Text {...textProps} variant="captionStrong" numberOfLines={1}>
+      <Text {...textProps} variant="captionStrong" numberOfLines={1} style={LABEL_STYLE}>
         {label}
       </Text>
       <Text {...textProps} variant="numberLarge" numberOfLines={1} adjustsFontSizeToFit>
