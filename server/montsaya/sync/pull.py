@@ -50,19 +50,23 @@ def build_page_statement() -> Select[SyncRecord, int]:
         SyncRecord.user_id == bindparam("user_id"), SyncRecord.version > bindparam("since_counter")
     )
     running_bytes = func.sum(SyncRecord.byte_count).over(order_by=SyncRecord.version)
-    changed = (
-        select(
-            SyncRecord.version,
-            (running_bytes - SyncRecord.byte_count).label("preceding_bytes"),
-            func.count().over().label("changed_count"),
-        )
+    candidates = (
+        select(SyncRecord.version, (running_bytes - SyncRecord.byte_count).label("preceding_bytes"))
         .where(is_changed)
-        .subquery()
-    )
-    return (
-        select(SyncRecord, changed.c.changed_count)
-        .join(changed, changed.c.version == SyncRecord.version)
-        .where(is_changed, changed.c.preceding_bytes < PAGE_BYTE_COUNT)
         .order_by(SyncRecord.version)
         .limit(PAGE_RECORD_COUNT)
+        .subquery()
+    )
+    # Uncorrelated subqueries run once under any plan. A join to `candidates` would run it once per
+    # record whenever the planner expects few records, as it does in a prepared statement.
+    last_version = (
+        select(func.max(candidates.c.version))
+        .where(candidates.c.preceding_bytes < PAGE_BYTE_COUNT)
+        .scalar_subquery()
+    )
+    changed_count = select(func.count()).where(is_changed).correlate(None).scalar_subquery()
+    return (
+        select(SyncRecord, changed_count.label("changed_count"))
+        .where(is_changed, SyncRecord.version <= last_version)
+        .order_by(SyncRecord.version)
     )

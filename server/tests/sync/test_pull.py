@@ -3,6 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 from sqlalchemy import event
 
 from montsaya.extensions import db
+from montsaya.sync.pull import build_page_statement
 from tests.sync.helpers import (
     build_change,
     build_new_recipes,
@@ -78,6 +79,25 @@ def test_statement_count_does_not_grow_with_recipes(app, sign_in):
 
     assert count_pull_statements(app, small_account) == 3
     assert count_pull_statements(app, large_account) == 3
+
+
+def list_loop_counts(plan):
+    children = plan.get("Plans", [])
+    return [plan["Actual Loops"], *(count for node in children for count in list_loop_counts(node))]
+
+
+def test_page_statement_runs_no_step_once_per_record(app, user):
+    push_changes(user, build_new_recipes(200))
+
+    with app.app_context():
+        statement = build_page_statement().compile(db.engine)
+        parameters = statement.construct_params({"user_id": user.id, "since_counter": 0})
+        result = db.session.connection().exec_driver_sql(
+            f"EXPLAIN (ANALYZE, FORMAT JSON) {statement}", parameters
+        )
+        [explanation] = result.scalar_one()
+
+    assert max(list_loop_counts(explanation["Plan"])) == 1
 
 
 def test_pull_without_changes_reads_no_record(app, user):
