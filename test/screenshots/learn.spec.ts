@@ -83,13 +83,21 @@ test('reader', async ({ page, device, t, capture }) => {
   await capture('reader-text-size');
 });
 
+test('a diagram that fails to load', async ({ page, device, t, capture }) => {
+  await page.route(`${device.apiUrl}/images/*`, (route) => route.abort());
+  await device.signIn({ path: '/learn/flour' });
+
+  await page.getByText(t('markdown.imageFailed')).first().scrollIntoViewIfNeeded();
+  await capture('reader-image-error');
+});
+
 test('each chapter, its diagrams and its tables', async ({ page, device }, { project }) => {
   test.slow();
   const { api } = await device.signIn({ path: null });
   for (const { id } of await (await api.get('/chapters')).json()) {
     const pathPrefix = `screenshots/${project.name}/book/${id}`;
     await page.goto(`/learn/${id}`);
-    await page.getByTestId('reader-scroll').waitFor();
+    await page.getByTestId('block-end').waitFor();
     await page.screenshot({ path: `${pathPrefix}.png` });
     for (const image of await page.getByTestId('markdown-image').locator('img').all()) {
       await image.scrollIntoViewIfNeeded();

@@ -15,6 +15,12 @@ test('the data sources name the standards that the phone holds', async () => {
   expect(screen.getByText('GB 2760')).toBeOnTheScreen();
 });
 
+test("a standard's version reads in Burmese", async () => {
+  await renderApp({ url: '/about', settings: { language: 'my' } });
+
+  expect(screen.getByText(/2025-02-08 မှစ၍ အာဏာတည်/)).toBeOnTheScreen();
+});
+
 test("a package opens its licence's text", async () => {
   await renderApp({ url: '/about' });
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisclaimerLine } from '@/features/estimates/DisclaimerLine';
+import { translateCitation } from '@/features/standards/translateCitation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStandards } from '@/hooks/useReferenceData';
 import { useServices } from '@/runtime/hooks';
@@ -65,7 +66,9 @@ export function AboutScreen(): ReactNode {
           <ListRow
             key={standard}
             title={standard}
-            subtitle={t('about.additiveLimits', { versions: [...versions].join('; ') })}
+            subtitle={t('about.additiveLimits', {
+              versions: translateCitation([...versions].join('; '), t),
+            })}
           />
         ))}
       </ListGroup>

@@ -20,7 +20,7 @@ import { FillThemeProvider } from '@/ui/ThemeProvider';
 
 import { PhoneForm } from './PhoneForm';
 
-/** In a shorter window, the form would cover the tagline below a large mascot or above a notice. */
+/** In a shorter window, the form would cover the tagline below the large mascot. */
 const TALL_WINDOW_HEIGHT = 700;
 
 export function WelcomeScreen(): ReactNode {
@@ -33,6 +33,8 @@ export function WelcomeScreen(): ReactNode {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const isTallWindow = height / fontScale >= TALL_WINDOW_HEIGHT;
+  // The notice of `endReason` makes the form taller.
+  const isNameOnly = !isTallWindow && endReason !== null;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -50,13 +52,11 @@ export function WelcomeScreen(): ReactNode {
             />
           </Stack>
           <Stack align="center" justify="center" gap="sm" style={styles.brand}>
-            <Mascot size={isTallWindow ? 184 : 96} />
+            {!isNameOnly && <Mascot size={isTallWindow ? 184 : 96} />}
             <Text role="heading" variant="display" align="center">
               {t('common.appName')}
             </Text>
-            {(isTallWindow || !endReason) && (
-              <Text align="center">{t('auth.welcome.tagline')}</Text>
-            )}
+            {!isNameOnly && <Text align="center">{t('auth.welcome.tagline')}</Text>}
           </Stack>
         </ScrollView>
       </FillThemeProvider>

@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from '@/features/forms/ButtonRow';
+import { AdaptiveRow } from '@/features/forms/AdaptiveRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -58,7 +58,7 @@ export function LearnScreen(): ReactNode {
       }
     >
       <ContinueReadingCard chapters={chapters} />
-      <ButtonRow>
+      <AdaptiveRow>
         <Button
           flex
           variant="secondary"
@@ -73,7 +73,7 @@ export function LearnScreen(): ReactNode {
           label={t('learn.standards')}
           onPress={() => router.push('/standards')}
         />
-      </ButtonRow>
+      </AdaptiveRow>
       {status === 'loading' && <ListSkeleton />}
       {status === 'error' && (
         <ErrorState

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { AdaptiveRow } from '@/features/forms/AdaptiveRow';
 import { PACK_UNITS } from '@/lib/price';
 import { FormChipGroup } from '@/ui/FormChipGroup';
 import { FormNumberField } from '@/ui/FormNumberField';
 import { ResultCard } from '@/ui/ResultCard';
-import { Row } from '@/ui/Row';
 
 import { parsePriceForm, type PriceFormText } from './priceForm';
 import { useUnitPrice } from './useUnitPrice';
@@ -32,7 +32,7 @@ export function PriceFields({ form, onSubmit }: PriceFieldsProps): ReactNode {
         value={price ? formatUnitPrice(price) : '—'}
         unit={unitLabel}
       />
-      <Row gap="sm" align="flex-start">
+      <AdaptiveRow>
         <FormNumberField
           control={control}
           name="packPriceMmk"
@@ -50,7 +50,7 @@ export function PriceFields({ form, onSubmit }: PriceFieldsProps): ReactNode {
           unit={text.packUnit && t(`common.unit.${text.packUnit}`)}
           onNext={isByPiece ? () => setFocus('gramsPerPiece') : onSubmit}
         />
-      </Row>
+      </AdaptiveRow>
       <FormChipGroup
         control={control}
         name="packUnit"

@@ -6,7 +6,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ButtonRow } from '@/features/forms/ButtonRow';
+import { AdaptiveRow } from '@/features/forms/AdaptiveRow';
 import type { Supplier } from '@/api/types';
 import { RequestErrorState } from '@/features/reference/RequestErrorState';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -62,7 +62,7 @@ function SupplierDetail({ supplier }: { supplier: Supplier }): ReactNode {
     <Screen
       title={t('suppliers.detailTitle')}
       footer={
-        <ButtonRow>
+        <AdaptiveRow>
           <Button
             flex
             icon={Phone}
@@ -78,7 +78,7 @@ function SupplierDetail({ supplier }: { supplier: Supplier }): ReactNode {
               onPress={() => openContact('sms')}
             />
           )}
-        </ButtonRow>
+        </AdaptiveRow>
       }
     >
       <Card fill="info" padding="lg">

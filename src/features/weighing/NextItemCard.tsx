@@ -16,7 +16,9 @@ export function NextItemCard({ item }: { item: WeighingItem | undefined }): Reac
   if (item) {
     return (
       <ResultCard testID="weighing-next" label={t('weighing.next')} {...item.weight}>
-        <Text variant="title">{item.name}</Text>
+        <Text variant="title" maxFontSizeMultiplier={1.2}>
+          {item.name}
+        </Text>
       </ResultCard>
     );
   }

@@ -34,6 +34,8 @@ import { useWeighingProgress } from './useWeighingProgress';
 import { WeighingLine } from './WeighingLine';
 
 const PIECE_COUNT_RULES = { max: Infinity, isInteger: true };
+/** The toolbar does not scroll, so large text must leave room for the lines. */
+const TOOLBAR_MAX_FONT_SCALE = 1.1;
 
 export function WeighingScreen(): ReactNode {
   const params = useLocalSearchParams<{
@@ -115,8 +117,10 @@ function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBat
       toolbar={
         <>
           <Row wrap justify="space-between">
-            <Text variant="bodyStrong">{progressText}</Text>
-            <Text variant="note" tone="secondary">
+            <Text variant="bodyStrong" maxFontSizeMultiplier={TOOLBAR_MAX_FONT_SCALE}>
+              {progressText}
+            </Text>
+            <Text variant="note" tone="secondary" maxFontSizeMultiplier={TOOLBAR_MAX_FONT_SCALE}>
               {t('recipes.total')} {formatWeight(calculateTotalWeight(recipe.lines))}
             </Text>
           </Row>
