@@ -1,7 +1,7 @@
-import { joiResolver } from '@hookform/resolvers/joi';
+import { toNestErrors } from '@hookform/resolvers';
 import type { TFunction } from 'i18next';
 import Joi from 'joi';
-import type { FieldValues, Resolver } from 'react-hook-form';
+import type { FieldError, FieldValues, Resolver } from 'react-hook-form';
 
 import type { Formatter } from '@/lib/format';
 import { type NumberRules, validateNumber } from '@/lib/numberInput';
@@ -31,11 +31,23 @@ export interface FieldSchemas {
 
 const BOUND_DECIMALS = 2;
 
-/** `joiResolver` returns the converted values, but its type declares the unconverted ones. */
+/**
+ * Yields the schema's converted values, or the first error of each field. Metro resolves the
+ * package's own `joiResolver` to CommonJS, which bundles a second copy of react-hook-form.
+ */
 export function createFormResolver<Input extends FieldValues, Output>(
-  schema: Joi.ObjectSchema,
+  schema: Joi.ObjectSchema<Output>,
 ): Resolver<Input, unknown, Output> {
-  return joiResolver(schema) as unknown as Resolver<Input, unknown, Output>;
+  return (values, _context, options) => {
+    const result = schema.validate(values, { abortEarly: false });
+    if (!result.error) return { values: result.value, errors: {} };
+
+    const errorsByPath: Record<string, FieldError> = {};
+    for (const { path, type, message } of result.error.details) {
+      errorsByPath[path.join('.')] ??= { type, message };
+    }
+    return { values: {}, errors: toNestErrors(errorsByPath, options) };
+  };
 }
 
 /** Fails a Joi `custom` rule with `message`, which is not parsed as a Joi template. */
