@@ -8,7 +8,6 @@ const untranspiledPackages = [
   '@expo',
   'standard-navigation',
   '@shopify/flash-list',
-  '@gorhom',
   'lucide-react-native',
   'chroma-js',
 ];

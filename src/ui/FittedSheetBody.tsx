@@ -1,6 +1,5 @@
-import { BottomSheetView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Footer } from './Footer';
@@ -8,18 +7,14 @@ import { PAGE_CONTENT_STYLE, type PageBodyProps } from './PageBody';
 import { useKeyboardHeight } from './useKeyboardHeight';
 
 /** Grows by the keyboard's height, which lifts the content and the footer above it. */
-export function FittedSheetBody({
-  maxHeight,
-  footer,
-  children,
-}: PageBodyProps & { maxHeight: number }): ReactNode {
+export function FittedSheetBody({ footer, children }: PageBodyProps): ReactNode {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const footerInset = footer ? insets.bottom : 0;
   const paddingBottom = Math.max(keyboardHeight, insets.bottom) - footerInset;
 
   return (
-    <BottomSheetView style={{ maxHeight, paddingBottom }}>
+    <View style={{ flexShrink: 1, paddingBottom }}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
@@ -28,6 +23,6 @@ export function FittedSheetBody({
         {children}
       </ScrollView>
       {footer ? <Footer>{footer}</Footer> : null}
-    </BottomSheetView>
+    </View>
   );
 }

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderUi } from '@test/renderUi';
 
@@ -40,6 +42,19 @@ async function openPackForm() {
   await pressButton('Open');
 }
 
+async function dragHeader(end) {
+  // The gesture receives the callbacks of the latest render asynchronously.
+  await act(() => jest.runOnlyPendingTimersAsync());
+  await act(async () => {
+    fireGestureHandler(getByGestureTestId('sheet-drag'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END, ...end },
+    ]);
+    await jest.runOnlyPendingTimersAsync();
+  });
+}
+
 beforeEach(() => jest.useFakeTimers());
 
 test('does not mount its content while closed', () => {
@@ -61,6 +76,34 @@ test('unmounts its content after the close button is pressed', async () => {
   act(() => jest.runOnlyPendingTimers());
 
   expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).toBeNull();
+});
+
+test.each([
+  ['a long drag', { translationY: 200, velocityY: 0 }],
+  ['a flick', { translationY: 30, velocityY: 900 }],
+])('closes after %s', async (_name, end) => {
+  await openPackForm();
+
+  await dragHeader(end);
+
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+test('stays open after a short drag', async () => {
+  await openPackForm();
+
+  await dragHeader({ translationY: 40, velocityY: 0 });
+
+  expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+});
+
+test('asks before a drag closes a changed form', async () => {
+  await openPackForm();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Flour');
+
+  await dragHeader({ translationY: 200, velocityY: 0 });
+
+  expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
 
 test('keeps a changed form when the user declines to discard it', async () => {

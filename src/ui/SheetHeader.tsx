@@ -1,35 +1,28 @@
 import X from 'lucide-react-native/icons/x';
-import { createContext, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { View } from 'react-native';
 
-import { GUTTER, radii, spacing } from '@/theme';
+import { GUTTER, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
 import { createStyles } from './createStyles';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { Text } from './Text';
-import { useRequiredContext } from './useRequiredContext';
 
-interface SheetHeaderValue {
+interface SheetHeaderProps {
   title: string;
   subtitle?: string;
   onClose: () => void;
-  onLayout: (event: LayoutChangeEvent) => void;
 }
 
-/** BottomSheet instantiates its handle itself, so the header's values arrive by context. */
-export const SheetHeaderContext = createContext<SheetHeaderValue | null>(null);
-
-/** The draggable top of a sheet. */
-export function SheetHeader(): ReactNode {
+export function SheetHeader({ title, subtitle, onClose }: SheetHeaderProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { title, subtitle, onClose, onLayout } = useRequiredContext(SheetHeaderContext);
 
   return (
-    <View onLayout={onLayout} style={styles.header}>
+    <View style={styles.header}>
       <View style={styles.grabber} />
       <Row gap="md">
         <Stack flex gap="none">
@@ -51,7 +44,7 @@ export function SheetHeader(): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   header: {
     gap: spacing.sm,
-    paddingTop: spacing.md,
+    paddingTop: spacing.md - OUTLINE_WIDTH,
     paddingHorizontal: GUTTER,
     paddingBottom: spacing.sm,
   },

@@ -1,5 +1,4 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -11,20 +10,19 @@ import {
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { durationsMs, GUTTER, OUTLINE_WIDTH, radii, spacing } from '@/theme';
+import { durationsMs, GUTTER, spacing } from '@/theme';
 
 import { createStyles } from './createStyles';
 import { FittedSheetBody } from './FittedSheetBody';
 import { PageBody, type PageBodyProps } from './PageBody';
-import { SheetHeader, SheetHeaderContext } from './SheetHeader';
+import { SheetHeader } from './SheetHeader';
+import { SheetSurface } from './SheetSurface';
 import { Stack } from './Stack';
 import { useConfirmDiscard } from './useConfirm';
 
 /** The screen's header stays visible above a sheet, except in a short window. */
 const SCREEN_HEADER_HEIGHT = 76;
 const SHORT_WINDOW_HEIGHT = 740;
-const FULL_SNAP_POINTS = ['100%'];
-const SPRING = { damping: 40, stiffness: 420, mass: 1, overshootClamping: true };
 const FADE_IN = { from: { opacity: 0 }, to: { opacity: 1 } };
 const FADE_OUT = { from: { opacity: 1 }, to: { opacity: 0 } };
 
@@ -65,9 +63,8 @@ export function SheetPanel({
 }: HostedSheetProps): ReactNode {
   const styles = useStyles();
   const confirmDiscard = useConfirmDiscard();
-  const sheetRef = useRef<BottomSheet>(null);
-  const [headerHeight, setHeaderHeight] = useState(0);
   const [hasEntered, setHasEntered] = useState(false);
+  const markEntered = useCallback(() => setHasEntered(true), []);
   const { height: windowHeight } = useWindowDimensions();
   const topInset =
     useSafeAreaInsets().top +
@@ -77,13 +74,6 @@ export function SheetPanel({
   async function requestClose(): Promise<void> {
     Keyboard.dismiss();
     if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
-  function handleDragClose(): void {
-    if (!isOpen) return;
-    // The sheet returns unless its owner hides it, so a refused close leaves no bare backdrop.
-    sheetRef.current?.snapToIndex(0);
-    void requestClose();
   }
 
   const handleBackPress = useEffectEvent(() => {
@@ -99,7 +89,6 @@ export function SheetPanel({
 
   useEffect(() => {
     if (isOpen) return undefined;
-    sheetRef.current?.forceClose({ duration: durationsMs.fade });
     const timer = setTimeout(() => onExited(id), durationsMs.fade);
     return () => clearTimeout(timer);
   }, [id, isOpen, onExited]);
@@ -111,7 +100,7 @@ export function SheetPanel({
       aria-hidden={!isTop}
       testID={testID}
       onAccessibilityEscape={requestClose}
-      style={[StyleSheet.absoluteFill, { pointerEvents: isOpen ? 'auto' : 'none' }]}
+      style={[styles.overlay, { paddingTop: topInset, pointerEvents: isOpen ? 'auto' : 'none' }]}
     >
       <Animated.View
         style={[
@@ -125,66 +114,29 @@ export function SheetPanel({
       >
         <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.fill} />
       </Animated.View>
-      <SheetHeaderContext
-        value={{
-          title,
-          subtitle,
-          onClose: requestClose,
-          onLayout: (event) => setHeaderHeight(event.nativeEvent.layout.height),
-        }}
+      <SheetSurface
+        isOpen={isOpen}
+        isFull={isFull}
+        header={<SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />}
+        onEntered={markEntered}
+        onDragClose={requestClose}
       >
-        <BottomSheet
-          ref={sheetRef}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          topInset={topInset}
-          snapPoints={isFull ? FULL_SNAP_POINTS : undefined}
-          enableDynamicSizing={!isFull}
-          enablePanDownToClose
-          enableContentPanningGesture={false}
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          animationConfigs={SPRING}
-          handleComponent={SheetHeader}
-          backgroundComponent={SheetBackground}
-          onChange={() => setHasEntered(true)}
-          onClose={handleDragClose}
-        >
-          {isFull ? (
-            <View style={styles.fill}>
-              {toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
-              <PageBody {...bodyProps} isMoving={!hasEntered} />
-            </View>
-          ) : (
-            <FittedSheetBody {...bodyProps} maxHeight={windowHeight - topInset - headerHeight} />
-          )}
-        </BottomSheet>
-      </SheetHeaderContext>
+        {isFull ? (
+          <>
+            {toolbar ? <Stack style={styles.toolbar}>{toolbar}</Stack> : null}
+            <PageBody {...bodyProps} isMoving={!hasEntered} />
+          </>
+        ) : (
+          <FittedSheetBody {...bodyProps} />
+        )}
+      </SheetSurface>
     </View>
   );
 }
 
-function SheetBackground(): ReactNode {
-  const styles = useStyles();
-  return <View style={styles.background} />;
-}
-
 const useStyles = createStyles(({ colors }) => ({
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', overflow: 'hidden' },
   fill: { flex: 1 },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
-  background: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -OUTLINE_WIDTH,
-    right: -OUTLINE_WIDTH,
-    backgroundColor: colors.background,
-    borderWidth: OUTLINE_WIDTH,
-    borderBottomWidth: 0,
-    borderColor: colors.outline,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
   toolbar: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
 }));
