@@ -9,12 +9,12 @@ const OUTPUT_FILE = path.join(ROOT_DIRECTORY, 'src/features/about/licenses.json'
 const LICENSE_FILE_NAME = /^licen[cs]e/i;
 
 /** Joins hard-wrapped lines, so that a paragraph wraps at the width of the screen. */
-function unwrapParagraphs(text: string): string {
+function splitParagraphs(text: string): string[] {
   const paragraphs = text.trim().split(/\n\s*\n/);
-  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
+  return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
 }
 
-function readPackage(name: string): { name: string; license: string; texts: string[] } {
+function readPackage(name: string): { name: string; license: string; paragraphs: string[] } {
   const directory = path.join(ROOT_DIRECTORY, 'node_modules', name);
   const readFile = (fileName: string): string =>
     readFileSync(path.join(directory, fileName), 'utf8');
@@ -22,13 +22,14 @@ function readPackage(name: string): { name: string; license: string; texts: stri
   if (typeof license !== 'string') throw new Error(`The package ${name} declares no license.`);
 
   const fileNames = readdirSync(directory).filter((fileName) => LICENSE_FILE_NAME.test(fileName));
-  return { name, license, texts: fileNames.sort().map(readFile).map(unwrapParagraphs) };
+  return { name, license, paragraphs: fileNames.sort().map(readFile).flatMap(splitParagraphs) };
 }
 
+// Most licences differ only in their copyright line, so each paragraph is stored once.
 const installedPackages = Object.keys(dependencies).map(readPackage);
-const texts = [...new Set(installedPackages.flatMap((entry) => entry.texts))];
-const packages = installedPackages.map(({ texts: packageTexts, ...entry }) => ({
+const paragraphs = [...new Set(installedPackages.flatMap((entry) => entry.paragraphs))];
+const packages = installedPackages.map(({ paragraphs: packageParagraphs, ...entry }) => ({
   ...entry,
-  textIndexes: packageTexts.map((text) => texts.indexOf(text)),
+  paragraphIndexes: packageParagraphs.map((paragraph) => paragraphs.indexOf(paragraph)),
 }));
-writeFileSync(OUTPUT_FILE, `${JSON.stringify({ packages, texts }, null, 2)}\n`);
+writeFileSync(OUTPUT_FILE, `${JSON.stringify({ packages, paragraphs }, null, 2)}\n`);

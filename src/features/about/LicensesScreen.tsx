@@ -23,7 +23,7 @@ export function LicensesScreen(): ReactNode {
           <ListRow
             title={item.name}
             subtitle={item.license}
-            onPress={item.textIndexes.length > 0 ? () => setOpenPackage(item) : undefined}
+            onPress={item.paragraphIndexes.length > 0 ? () => setOpenPackage(item) : undefined}
           />
         )}
       />
@@ -34,11 +34,9 @@ export function LicensesScreen(): ReactNode {
         subtitle={openPackage?.license}
         onClose={() => setOpenPackage(null)}
       >
-        {openPackage?.textIndexes.map((index) => (
-          <Text key={index} variant="note" selectable>
-            {licenses.texts[index]}
-          </Text>
-        ))}
+        <Text variant="note" selectable>
+          {openPackage?.paragraphIndexes.map((index) => licenses.paragraphs[index]).join('\n\n')}
+        </Text>
       </Sheet>
     </Screen>
   );
