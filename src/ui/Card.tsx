@@ -4,6 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { OUTLINE_WIDTH, radii, spacing, type Fill, type Spacing } from '@/theme';
 
 import { createStyles } from './createStyles';
+import { memoizeStyle } from './memoizeStyle';
 import { FillThemeProvider, useTheme } from './ThemeProvider';
 import { Touchable } from './Touchable';
 
@@ -23,6 +24,11 @@ interface CardProps {
   children: ReactNode;
 }
 
+const getSpacingStyle = memoizeStyle((gap: Spacing, padding: Spacing | undefined): ViewStyle => ({
+  gap: spacing[gap],
+  padding: padding ? spacing[padding] : CARD_PADDING,
+}));
+
 export function Card({
   fill,
   stripe,
@@ -41,7 +47,7 @@ export function Card({
     testID,
     style: [
       styles.card,
-      { gap: spacing[gap], padding: padding ? spacing[padding] : CARD_PADDING },
+      getSpacingStyle(gap, padding),
       fill && [styles.filled, { backgroundColor: colors[fill] }],
       stripe && styles.striped,
       style,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Stack, type StackProps } from './Stack';
+import { getStackStyle, type StackProps } from './Stack';
 
 interface RowProps extends StackProps {
   wrap?: boolean;
@@ -9,17 +10,19 @@ interface RowProps extends StackProps {
 /** Lays its children out horizontally. */
 export function Row({
   gap = 'sm',
+  padding,
   align = 'center',
+  justify,
+  flex,
   wrap,
   style,
-  ...stackProps
+  ...viewProps
 }: RowProps): ReactNode {
-  return (
-    <Stack
-      {...stackProps}
-      gap={gap}
-      align={align}
-      style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
-    />
-  );
+  const stackStyle = getStackStyle(gap, padding, align, justify, flex);
+  return <View {...viewProps} style={[stackStyle, wrap ? styles.wrap : styles.row, style]} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap' },
+});

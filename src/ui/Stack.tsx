@@ -3,6 +3,8 @@ import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { spacing, type Spacing } from '@/theme';
 
+import { memoizeStyle } from './memoizeStyle';
+
 export interface StackProps extends ViewProps {
   gap?: Spacing;
   padding?: Spacing;
@@ -11,6 +13,22 @@ export interface StackProps extends ViewProps {
   /** The share of the parent's free space; `true` is 1. */
   flex?: boolean | number;
 }
+
+export const getStackStyle = memoizeStyle(
+  (
+    gap: Spacing,
+    padding: StackProps['padding'],
+    align: StackProps['align'],
+    justify: StackProps['justify'],
+    flex: StackProps['flex'],
+  ): ViewStyle => ({
+    gap: spacing[gap],
+    padding: padding && spacing[padding],
+    alignItems: align,
+    justifyContent: justify,
+    flex: flex ? Number(flex) : undefined,
+  }),
+);
 
 /** Lays its children out vertically. */
 export function Stack({
@@ -22,12 +40,5 @@ export function Stack({
   style,
   ...viewProps
 }: StackProps): ReactNode {
-  const layout: ViewStyle = {
-    gap: spacing[gap],
-    padding: padding && spacing[padding],
-    alignItems: align,
-    justifyContent: justify,
-    flex: flex ? Number(flex) : undefined,
-  };
-  return <View {...viewProps} style={[layout, style]} />;
+  return <View {...viewProps} style={[getStackStyle(gap, padding, align, justify, flex), style]} />;
 }

@@ -1,8 +1,13 @@
 import { Children, isValidElement, type PropsWithChildren, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { fontFamilies, typeScale, type TextVariant } from '@/theme';
 
+import { memoizeStyle } from './memoizeStyle';
 import { useTheme } from './ThemeProvider';
 import { TONE_COLORS, type Tone } from './tones';
 import { getFontStyle, hasMyanmarScript, splitScriptRuns } from './typography';
@@ -15,6 +20,14 @@ export interface TextProps extends NativeTextProps {
   /** Takes the remaining width of a row, and wraps inside it. */
   flex?: boolean;
 }
+
+const getTextStyle = memoizeStyle(
+  (color: string, align: TextProps['align'], flex: TextProps['flex']): TextStyle => ({
+    color,
+    textAlign: align,
+    flex: flex ? 1 : undefined,
+  }),
+);
 
 export function Text({
   variant = 'body',
@@ -30,11 +43,11 @@ export function Text({
   const text = getTextContent(children);
   const isMixedNumber = typeScale[variant].font === 'number' && hasMyanmarScript(text);
   const scalingProps = useScaledText({
-    ...textProps,
+    allowFontScaling: textProps.allowFontScaling,
+    maxFontSizeMultiplier: textProps.maxFontSizeMultiplier,
     style: [
       getFontStyle(variant, text),
-      { color: colors[TONE_COLORS[tone]], textAlign: align },
-      flex && { flex: 1 },
+      getTextStyle(colors[TONE_COLORS[tone]], align, flex),
       style,
     ],
   });

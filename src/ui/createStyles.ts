@@ -1,4 +1,4 @@
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Theme } from '@/theme';
 
@@ -11,7 +11,7 @@ export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const stylesByTheme = new Map<Theme, Styles>();
 
   function getStyles(theme: Theme): Styles {
-    const styles = stylesByTheme.get(theme) ?? buildStyles(theme);
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
     stylesByTheme.set(theme, styles);
     return styles;
   }

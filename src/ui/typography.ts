@@ -8,6 +8,8 @@ import {
   type TypeStyle,
 } from '@/theme';
 
+import { memoizeStyle } from './memoizeStyle';
+
 const MYANMAR_RUN = /([\u1000-\u109F\uA9E0-\uA9FF\uAA60-\uAA7F]+)/;
 
 /** Units and symbols such as g, ppm, aW and pH change their meaning in upper case. */
@@ -27,21 +29,28 @@ export function getMyanmarLineHeight(variant: TextVariant): number {
   return Math.ceil(typeScale[variant].myanmarSize * MYANMAR_LINE_HEIGHT_RATIO);
 }
 
-/** React Native has no font fallback list, so the font and its metrics depend on the script. */
-export function getFontStyle(variant: TextVariant, text: string): TextStyle {
-  const { font, size, lineHeight, myanmarSize, isUpperCase }: TypeStyle = typeScale[variant];
-  if (hasMyanmarScript(text)) {
-    return {
-      fontFamily: font === 'body' ? fontFamilies.myanmar : fontFamilies.myanmarBold,
-      fontSize: myanmarSize,
-      lineHeight: getMyanmarLineHeight(variant),
-    };
-  }
+const getMyanmarStyle = memoizeStyle((variant: TextVariant): TextStyle => {
+  const { font, myanmarSize } = typeScale[variant];
+  return {
+    fontFamily: font === 'body' ? fontFamilies.myanmar : fontFamilies.myanmarBold,
+    fontSize: myanmarSize,
+    lineHeight: getMyanmarLineHeight(variant),
+  };
+});
+
+const getLatinStyle = memoizeStyle((variant: TextVariant, isUpperCase: boolean): TextStyle => {
+  const { font, size, lineHeight } = typeScale[variant];
   return {
     fontFamily: fontFamilies[font],
     fontSize: size,
     lineHeight,
-    ...(isUpperCase &&
-      !CASE_SENSITIVE_TERM.test(text) && { textTransform: 'uppercase', letterSpacing: 0.8 }),
+    ...(isUpperCase && { textTransform: 'uppercase', letterSpacing: 0.8 }),
   };
+});
+
+/** React Native has no font fallback list, so the font and its metrics depend on the script. */
+export function getFontStyle(variant: TextVariant, text: string): TextStyle {
+  if (hasMyanmarScript(text)) return getMyanmarStyle(variant);
+  const { isUpperCase = false }: TypeStyle = typeScale[variant];
+  return getLatinStyle(variant, isUpperCase && !CASE_SENSITIVE_TERM.test(text));
 }
