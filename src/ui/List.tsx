@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { useDeferredValue, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER, spacing } from '@/theme';
@@ -15,6 +15,9 @@ interface ListProps<Item> extends FlashListProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
 }
 
+/** How far beyond the viewport rows stay mounted, in points. */
+const DRAW_DISTANCE = 250;
+
 const SEPARATORS = { gap: Gap, divider: Divider, none: undefined };
 
 /**
@@ -27,8 +30,12 @@ export function List<Item>({
   hasFab,
   ...listProps
 }: ListProps<Item>): ReactNode {
+  // New data fills the viewport first; the rows beyond it follow in a background render.
+  const isDataNew = useDeferredValue(listProps.data) !== listProps.data;
+
   return (
     <FlashList
+      drawDistance={isDataNew ? 0 : DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // The default anchors the first visible item, which hides an item inserted above it.

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { WaterActivityBadge } from '@/features/estimates/WaterActivityBadge';
 import { RecipeSyncLabel } from '@/features/sync/RecipeSyncLabel';
@@ -47,12 +48,7 @@ export function RecipeCard({ recipeId }: { recipeId: string }): ReactNode {
       <Text variant="subheading" numberOfLines={2}>
         {recipe.name}
       </Text>
-      <Row
-        wrap
-        gap="none"
-        align="baseline"
-        style={{ columnGap: spacing.lg, marginBottom: spacing.xs }}
-      >
+      <Row wrap gap="none" align="baseline" style={styles.figures}>
         <Figure {...formatWeightParts(calculateTotalWeight(recipe.lines))} />
         <Figure value={formatNumber(recipe.yieldCount)} unit={t('common.unit.piece')} />
         {hasCost && (
@@ -73,11 +69,12 @@ export function RecipeCard({ recipeId }: { recipeId: string }): ReactNode {
 
 function Figure({ value, unit }: { value: string; unit: string }): ReactNode {
   return (
-    <Row gap="xs" align="baseline">
-      <Text variant="number">{value}</Text>
-      <Text variant="note" tone="secondary">
-        {unit}
-      </Text>
-    </Row>
+    <Text variant="note" tone="secondary">
+      <Text variant="number">{value}</Text> {unit}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { columnGap: spacing.lg, marginBottom: spacing.xs },
+});

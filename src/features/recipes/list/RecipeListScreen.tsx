@@ -11,6 +11,7 @@ import { DownloadProgress } from '@/features/sync/DownloadProgress';
 import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 import { useIsAwaitingFirstPull } from '@/features/sync/useIsAwaitingFirstPull';
 import { useManualSync } from '@/features/sync/useManualSync';
+import { useFocusedValue } from '@/hooks/useFocusedValue';
 import { useRecipeSummaries } from '@/hooks/useRecipes';
 import type { ProductType } from '@/lib/recipe';
 import type { RecipeSummary } from '@/state/recipeSummaries';
@@ -25,9 +26,12 @@ import { Screen } from '@/ui/Screen';
 import { SearchField } from '@/ui/SearchField';
 
 import { useProductTypeOptions } from '../useProductTypeOptions';
-import { filterRecipes } from './filterRecipes';
+import { filterRecipes, prepareSearch } from './filterRecipes';
 import { RecipeCard } from './RecipeCard';
 import { RecipeListNotices } from './RecipeListNotices';
+
+/** FlashList lays out every item of its data, mounted or not, so it receives them in pages. */
+const PAGE_SIZE = 200;
 
 function openNewRecipe(): void {
   router.push('/recipes/new');
@@ -35,10 +39,11 @@ function openNewRecipe(): void {
 
 export function RecipeListScreen(): ReactNode {
   const { t } = useTranslation();
-  const summaries = useRecipeSummaries();
+  const summaries = useFocusedValue(useRecipeSummaries());
   const productTypeOptions = useProductTypeOptions();
   const [query, setQuery] = useState('');
   const [productType, setProductType] = useState<ProductType | null>(null);
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
   const matchingSummaries = filterRecipes(summaries, query, productType);
   const hasRecipes = summaries.length > 0;
   const hasMatches = matchingSummaries.length > 0;
@@ -49,6 +54,10 @@ export function RecipeListScreen(): ReactNode {
   // The results of a new filter start at the top.
   useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [productType, query]);
 
+  function showNextPage(): void {
+    if (rowLimit < matchingSummaries.length) setRowLimit(rowLimit + PAGE_SIZE);
+  }
+
   function clearFilters(): void {
     setQuery('');
     setProductType(null);
@@ -56,7 +65,12 @@ export function RecipeListScreen(): ReactNode {
 
   const filters = (
     <>
-      <SearchField placeholder={t('recipes.list.search')} value={query} onChangeText={setQuery} />
+      <SearchField
+        placeholder={t('recipes.list.search')}
+        value={query}
+        onChangeText={setQuery}
+        onFocus={() => prepareSearch(summaries)}
+      />
       <ChipGroup
         accessibilityLabel={t('recipes.productType')}
         options={[{ value: null, label: t('common.all') }, ...productTypeOptions]}
@@ -110,7 +124,9 @@ export function RecipeListScreen(): ReactNode {
       <List
         ref={listRef}
         hasFab={hasMatches}
-        data={matchingSummaries}
+        data={matchingSummaries.slice(0, rowLimit)}
+        onEndReached={showNextPage}
+        onEndReachedThreshold={10}
         keyExtractor={(summary) => summary.id}
         renderItem={({ item }) => <RecipeCard recipeId={item.id} />}
         ListHeaderComponent={

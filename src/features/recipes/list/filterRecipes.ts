@@ -5,6 +5,11 @@ import { memoizeByIdentity } from '@/state/records/memoize';
 
 const getSearchKey = memoizeByIdentity((summary: RecipeSummary) => createSearchKey(summary.name));
 
+/** Builds what the first search needs, so that its first keystroke is as fast as the later ones. */
+export function prepareSearch(summaries: readonly RecipeSummary[]): void {
+  filterRecipes(summaries, 'က', null);
+}
+
 /** A null `productType` matches every recipe. */
 export function filterRecipes(
   summaries: readonly RecipeSummary[],
@@ -14,7 +19,7 @@ export function filterRecipes(
   const summariesOfType = productType
     ? summaries.filter((summary) => summary.productType === productType)
     : summaries;
-  // Search keys are built on the first search, not at start-up.
+  // Search keys are built for the first search, not at start-up.
   if (query === '') return summariesOfType;
 
   const matchesQuery = createSearchMatcher(query);
