@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import type { Recipe, RecipeContent } from '@/lib/recipe';
 
 import { trackSummaries, type IndexedFields, type RecipeSummary } from './recipeSummaries';
@@ -42,26 +44,28 @@ export interface RecipeActions {
 
 export interface RecipeStore extends RecipeActions {
   records: RecordStore<RecipeContent, IndexedFields>;
+  /** The lines that a change left equal keep their identity, so their rows need no render. */
   getRecipe(id: string): SavedRecipe | undefined;
   /** Latest change first. A summary keeps its identity until its recipe changes. */
   getSummaries(): readonly RecipeSummary[];
 }
 
-const buildSavedRecipe = memoizeByIdentity(
-  (record: StoredRecord<RecipeContent>, id: string): SavedRecipe | undefined => {
-    const revision = findVisibleRevision(record);
-    return (
-      revision && {
-        ...revision.content,
-        id,
-        updatedAt: revision.updatedAt,
-        revisionId: revision.id,
-        syncState: getSyncState(record),
-        rejectionCode: record.rejectionCode,
-      }
-    );
-  },
-);
+function buildSavedRecipe(
+  record: StoredRecord<RecipeContent>,
+  id: string,
+): SavedRecipe | undefined {
+  const revision = findVisibleRevision(record);
+  return (
+    revision && {
+      ...revision.content,
+      id,
+      updatedAt: revision.updatedAt,
+      revisionId: revision.id,
+      syncState: getSyncState(record),
+      rejectionCode: record.rejectionCode,
+    }
+  );
+}
 
 export function createRecipeStore(dependencies: RecordStoreDependencies): RecipeStore {
   const records = createRecordStore<RecipeContent, IndexedFields>(
@@ -78,9 +82,16 @@ export function createRecipeStore(dependencies: RecordStoreDependencies): Recipe
     dependencies,
   );
 
+  const latestRecipes = new Map<string, SavedRecipe | undefined>();
+  const getSavedRecipe = memoizeByIdentity((record: StoredRecord<RecipeContent>, id: string) => {
+    const recipe = replaceEqualDeep(latestRecipes.get(id), buildSavedRecipe(record, id));
+    latestRecipes.set(id, recipe);
+    return recipe;
+  });
+
   function getRecipe(id: string): SavedRecipe | undefined {
     const record = records.read(id);
-    return record && buildSavedRecipe(record, id);
+    return record && getSavedRecipe(record, id);
   }
 
   return {

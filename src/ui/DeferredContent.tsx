@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Mounts `children` in a background render after the first one, which they then do not delay. */
+/** Mounts and updates `children` in a background render, so that they delay nothing around them. */
 export function DeferredContent({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) ? children : null;
+  return useDeferredValue(children, null);
 }

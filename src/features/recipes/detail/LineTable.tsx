@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,7 +31,7 @@ const INITIAL_ROW_COUNT = 12;
 interface LineTableProps {
   lines: readonly RecipeLine[];
   cost: RecipeCost;
-  onPressCost: (lineIndex: number) => void;
+  onPressCost: (line: RecipeLine) => void;
 }
 
 export function LineTable({ lines, cost, onPressCost }: LineTableProps): ReactNode {
@@ -60,7 +60,7 @@ export function LineTable({ lines, cost, onPressCost }: LineTableProps): ReactNo
             line={line}
             percent={percents?.[index]}
             costMmk={cost.lineCostsMmk[index] ?? null}
-            onPressCost={() => onPressCost(index)}
+            onPressCost={onPressCost}
           />
         ))}
       </ListGroup>
@@ -73,10 +73,15 @@ interface LineTableRowProps {
   line: RecipeLine;
   percent: number | undefined;
   costMmk: number | null;
-  onPressCost: () => void;
+  onPressCost: (line: RecipeLine) => void;
 }
 
-function LineTableRow({ line, percent, costMmk, onPressCost }: LineTableRowProps): ReactNode {
+const LineTableRow = memo(function LineTableRow({
+  line,
+  percent,
+  costMmk,
+  onPressCost,
+}: LineTableRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatKyat, formatPercent, formatWeight, formatWeightParts, inputUnit } = useFormatter();
   const { name } = useIngredientNames()(line);
@@ -105,7 +110,7 @@ function LineTableRow({ line, percent, costMmk, onPressCost }: LineTableRowProps
       </TableCell>
       <Touchable
         aria-label={t('recipes.detail.editPrice', { name, cost: costText })}
-        onPress={onPressCost}
+        onPress={() => onPressCost(line)}
         style={styles.costButton}
       >
         <View style={styles.costFill}>
@@ -114,7 +119,7 @@ function LineTableRow({ line, percent, costMmk, onPressCost }: LineTableRowProps
       </Touchable>
     </TableRow>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   name: { flexShrink: 1 },

@@ -41,7 +41,8 @@ export function RecipeDetailScreen(): ReactNode {
 function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
   const { t } = useTranslation();
   const prices = usePrices();
-  const cost = calculateRecipeCost(recipe, prices);
+  const { lines, yieldCount } = recipe;
+  const cost = calculateRecipeCost({ lines, yieldCount }, prices);
   const { changes, comparePrices, dismissChanges } = useCostChanges();
   const [linesToPrice, setLinesToPrice] = useState<RecipeLine[]>([]);
 
@@ -79,14 +80,10 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
       <PreservativeReview recipe={recipe} />
       <CostCard
         cost={cost}
-        onPressMissingPrices={() => setLinesToPrice(findUnpricedLines(recipe.lines, prices))}
+        onPressMissingPrices={() => setLinesToPrice(findUnpricedLines(lines, prices))}
       />
       <RecipeTiles recipe={recipe} />
-      <LineTable
-        lines={recipe.lines}
-        cost={cost}
-        onPressCost={(index) => setLinesToPrice(recipe.lines.slice(index, index + 1))}
-      />
+      <LineTable lines={lines} cost={cost} onPressCost={(line) => setLinesToPrice([line])} />
       <DeferredContent>
         <DoseCard recipe={recipe} />
         <EstimateSection recipe={recipe} />

@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { useNavigation } from 'expo-router';
+import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { type Resolver, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -60,6 +61,7 @@ function useRecipeResolver(): Resolver<RecipeFormValues, unknown, EditedFields> 
 /** Owns the editor's form, its draft and its save. A draft exists while the form has changes. */
 export function useRecipeEditor({ baseRecipe, draftValues }: EditorSource): RecipeEditor {
   const { recipes, recipeDrafts } = useUserRuntime();
+  const navigation = useNavigation();
   const formatter = useFormatter();
   const resolver = useRecipeResolver();
   const trySave = useTrySave();
@@ -108,7 +110,8 @@ export function useRecipeEditor({ baseRecipe, draftValues }: EditorSource): Reci
       const recipeId = writeRecipe(editedFields);
       removeDraft();
       allowLeave();
-      router.dismissTo(`/recipes/${recipeId}`);
+      // `router.dismissTo` would wait for a render, in which the whole form renders once more.
+      navigation.dispatch(StackActions.popTo('recipes/[id]/index', { id: recipeId }));
     });
   }
 
