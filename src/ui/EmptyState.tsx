@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonAction } from './Button';
 import { Card } from './Card';
 import { Mascot, type MascotExpression } from './Mascot';
 import { Stack } from './Stack';
 import { Text } from './Text';
+
+/** Below this height, in points of text, a full-size mascot would push the action off the screen. */
+const SHORT_WINDOW_HEIGHT = 640;
+const MASCOT_SIZES = { hero: 144, plain: 104, short: 72 };
 
 export interface EmptyStateProps {
   title: string;
@@ -26,12 +31,14 @@ export function EmptyState({
   secondaryAction,
   testID,
 }: EmptyStateProps): ReactNode {
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
   const isHero = variant === 'hero';
   const content = (
     <>
       <Stack align="center" gap="sm">
-        <Mascot expression={expression} size={isHero ? 144 : 104} />
-        <Text role="heading" variant={isHero ? 'title' : 'heading'} align="center">
+        <Mascot expression={expression} size={MASCOT_SIZES[isShort ? 'short' : variant]} />
+        <Text role="heading" variant={isHero && !isShort ? 'title' : 'heading'} align="center">
           {title}
         </Text>
         {message ? (
@@ -50,7 +57,7 @@ export function EmptyState({
       {content}
     </Card>
   ) : (
-    <Stack padding="xl" testID={testID}>
+    <Stack padding={isShort ? 'sm' : 'xl'} testID={testID}>
       {content}
     </Stack>
   );

@@ -4,6 +4,8 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { mascotColors } from '@/theme';
 
+import { useTheme } from './ThemeProvider';
+
 export type MascotExpression = 'welcome' | 'thinking' | 'asleep' | 'worried';
 
 const VIEW_BOX_WIDTH = 160;
@@ -19,6 +21,7 @@ interface MascotProps {
 
 /** The golden owl that Myanmar shops keep for luck. It is decorative. */
 export function Mascot({ expression = 'welcome', size = 140 }: MascotProps): ReactNode {
+  const footColor = useTheme().colorScheme === 'dark' ? wing : line;
   return (
     <View aria-hidden>
       <Svg
@@ -27,7 +30,7 @@ export function Mascot({ expression = 'welcome', size = 140 }: MascotProps): Rea
         viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}
       >
         <G fill="none" stroke={line} strokeWidth={4} strokeLinecap="round" strokeLinejoin="round">
-          <Path d="M58 160v9m-7 1 7-6 7 6M102 160v9m-7 1 7-6 7 6" />
+          <Path d="M58 160v9m-7 1 7-6 7 6M102 160v9m-7 1 7-6 7 6" stroke={footColor} />
           <Path d="M30 52 26 30l24 12M130 52l4-22-24 12" fill={wing} />
           <Path d="M80 38c36 0 56 24 56 62s-20 62-56 62-56-24-56-62 20-62 56-62Z" fill={body} />
           <Path

@@ -86,6 +86,6 @@ export function ResultCard({
 const styles = StyleSheet.create({
   answer: { flexShrink: 1 },
   // Digits do not stack, so the tall Myanmar line box may overlap its neighbours.
-  myanmarValue: { marginVertical: -spacing.md },
+  myanmarValue: { marginTop: -spacing.md, marginBottom: -spacing.xs },
   aside: { flexShrink: 1, paddingBottom: spacing.sm },
 });

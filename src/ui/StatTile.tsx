@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { radii, spacing } from '@/theme';
 
 import { createStyles } from './createStyles';
+import { Row } from './Row';
 import { Text } from './Text';
 import { getMyanmarLineHeight } from './typography';
 
@@ -21,17 +22,15 @@ export function StatTile({ label, value, unit, testID }: StatTileProps): ReactNo
   const styles = useStyles();
   return (
     <View accessible testID={testID} style={styles.tile}>
-      <Text
-        variant="numberLarge"
-        align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.value}
-      >
-        {value}
+      {/* In one Text, a long unit would wrap between two of its syllables. */}
+      <Row wrap gap="none" align="baseline" justify="center" style={styles.figure}>
+        <Text variant="numberLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.value}>
+          {value}
+        </Text>
         {unit ? (
           <Text variant="captionStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>{` ${unit}`}</Text>
         ) : null}
-      </Text>
+      </Row>
       <Text
         variant="caption"
         tone="secondary"
@@ -48,11 +47,13 @@ const useStyles = createStyles(({ colors }) => ({
   tile: {
     flex: 1,
     alignSelf: 'stretch',
+    justifyContent: 'space-between',
     paddingTop: spacing.xxs,
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.surfaceMuted,
     borderRadius: radii.button,
   },
-  value: { lineHeight: getMyanmarLineHeight('numberLarge'), marginBottom: -spacing.xs },
+  figure: { marginBottom: -spacing.xs },
+  value: { flexShrink: 1, lineHeight: getMyanmarLineHeight('numberLarge') },
 }));

@@ -100,10 +100,15 @@ export function TabBar<Key extends string>({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  background: { backgroundColor: colors.background },
+  background: { backgroundColor: colors.background, overflow: 'hidden' },
   bar: {
     minHeight: TAB_BAR_MIN_HEIGHT,
-    paddingTop: 10,
+    paddingTop: spacing.sm,
+    // The outline sets the dark theme's bar off from the cards. Its sides lie beyond the screen.
+    marginHorizontal: -OUTLINE_WIDTH,
+    borderWidth: OUTLINE_WIDTH,
+    borderBottomWidth: 0,
+    borderColor: colors.outline,
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.tabBar,
     borderTopLeftRadius: radii.result,

@@ -5,8 +5,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, GUTTER, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 
+import { FAB_CLEARANCE } from './Fab';
 import { Icon } from './Icon';
 import { Row } from './Row';
+import { TAB_BAR_MIN_HEIGHT } from './TabBar';
 import { Text } from './Text';
 import { useTheme } from './ThemeProvider';
 import { STATUS_ICONS } from './tones';
@@ -14,8 +16,10 @@ import { Touchable } from './Touchable';
 import { useKeyboardHeight } from './useKeyboardHeight';
 import type { ToastOptions } from './useToast';
 
-/** Keeps the toast above a Footer or the TabBar. */
-const BOTTOM_BAR_CLEARANCE = 98;
+/** Keeps the toast above a Footer, or above the TabBar and a Fab. */
+const BOTTOM_BAR_CLEARANCE = TAB_BAR_MIN_HEIGHT + FAB_CLEARANCE;
+/** With the keyboard open, only a Footer is in the way. */
+const FOOTER_CLEARANCE = 98;
 
 const FADE_IN = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
@@ -43,7 +47,7 @@ export function Toast({
         styles.toast,
         FADE_IN,
         {
-          bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_BAR_CLEARANCE,
+          bottom: Math.max(insets.bottom + BOTTOM_BAR_CLEARANCE, keyboardHeight + FOOTER_CLEARANCE),
           backgroundColor: isDanger ? colors.danger : colors.inverse,
         },
       ]}

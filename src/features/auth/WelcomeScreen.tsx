@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { LANGUAGE_OPTIONS } from '@/features/settings/languageOptions';
+import { useUpdateSettings } from '@/features/settings/useUpdateSettings';
 import { useAppRuntime, useSettings } from '@/runtime/hooks';
 import { GUTTER, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 import { ChipGroup } from '@/ui/ChipGroup';
@@ -25,7 +26,8 @@ const TALL_WINDOW_HEIGHT = 700;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { settings, session } = useAppRuntime();
+  const { session } = useAppRuntime();
+  const updateSettings = useUpdateSettings();
   const { language } = useSettings();
   const endReason = useStore(session, (state) => state.endReason);
   const insets = useSafeAreaInsets();
@@ -48,7 +50,7 @@ export function WelcomeScreen(): ReactNode {
               variant="ink"
               options={LANGUAGE_OPTIONS}
               value={language}
-              onChange={(selected) => settings.setState({ language: selected })}
+              onChange={(selected) => updateSettings({ language: selected })}
             />
           </Stack>
           <Stack align="center" justify="center" gap="sm" style={styles.brand}>

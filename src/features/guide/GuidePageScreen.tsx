@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { ReferencePlaceholder } from '@/features/forms/ReferencePlaceholder';
+import { ReferencePlaceholder } from '@/features/reference/ReferencePlaceholder';
 import { resolveServerImage } from '@/lib/markdownLinks';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
 import { EmptyState } from '@/ui/EmptyState';

@@ -10,7 +10,7 @@ import { StorageSheet } from '@/features/estimates/StorageSheet';
 import { SuggestionList } from '@/features/estimates/SuggestionList';
 import { MissingPricesNotice } from '@/features/prices/MissingPricesNotice';
 import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
-import { ReferencePlaceholder } from '@/features/forms/ReferencePlaceholder';
+import { ReferencePlaceholder } from '@/features/reference/ReferencePlaceholder';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useFormatter } from '@/hooks/useFormatter';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
+import { ReferencePlaceholder } from '@/features/reference/ReferencePlaceholder';
 import { usePreservatives, useStandards } from '@/hooks/useReferenceData';
 import type { StandardEntry } from '@/lib/referenceData';
 import { getCategoryName } from '@/lib/standardLookup';
@@ -62,7 +62,7 @@ export function StandardsScreen(): ReactNode {
   if (status !== 'ready') {
     return (
       <Screen title={t('standards.title')}>
-        <ReferenceDataNotice status={status} retry={retry} />
+        <ReferencePlaceholder status={status} retry={retry} />
       </Screen>
     );
   }

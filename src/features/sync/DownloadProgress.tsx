@@ -14,7 +14,7 @@ import { Text } from '@/ui/Text';
 import { useManualSync } from './useManualSync';
 
 /** Shows a download of several pages, or that the first download has not completed. */
-export function DownloadProgress(): ReactNode {
+export function DownloadProgress({ hasAction = true }: { hasAction?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const { activity } = useUserRuntime().sync;
@@ -43,7 +43,7 @@ export function DownloadProgress(): ReactNode {
         <Notice
           tone="warning"
           message={t('sync.download.interrupted')}
-          action={{ label: t('sync.syncNow'), onPress: onRefresh }}
+          action={hasAction ? { label: t('sync.syncNow'), onPress: onRefresh } : undefined}
         />
       )}
     </Stack>

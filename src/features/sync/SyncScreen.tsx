@@ -41,7 +41,7 @@ export function SyncScreen(): ReactNode {
         title={t(`sync.summary.${status}.title`)}
         message={t(`sync.summary.${status}.message`)}
       />
-      <DownloadProgress />
+      <DownloadProgress hasAction={false} />
       {unsyncedCount > 0 && (
         <Stack style={{ marginBottom: spacing.md }}>
           <Notice

@@ -5,12 +5,14 @@ import { useFieldArray, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { FormNumberField } from '@/ui/FormNumberField';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
 
 import { CONTENT_LIMITS } from '../collections/types';
 import type { AwBandText, BoundFieldProps } from './formValues';
@@ -27,6 +29,13 @@ export function AwBandsField({ control, name, ...fieldProps }: BoundFieldProps):
   return (
     <Field {...fieldProps}>
       <Stack gap="sm">
+        <Row aria-hidden style={{ paddingRight: MIN_TOUCH_SIZE + spacing.sm }}>
+          {['aW', '×'].map((unit) => (
+            <Text key={unit} flex variant="captionStrong" tone="secondary">
+              {unit}
+            </Text>
+          ))}
+        </Row>
         {bands.fields.map((band, index) => {
           const number = formatNumber(index + 1);
           return (
@@ -36,14 +45,12 @@ export function AwBandsField({ control, name, ...fieldProps }: BoundFieldProps):
                 control={control}
                 name={`${name}.${index}.maxAw`}
                 accessibilityLabel={t('editor.bands.maxAw', { number })}
-                unit="aW"
               />
               <FormNumberField
                 flex
                 control={control}
                 name={`${name}.${index}.factor`}
                 accessibilityLabel={t('editor.bands.factor', { number })}
-                unit="×"
               />
               <IconButton
                 variant="plain"

@@ -86,7 +86,7 @@ export function AskScreen(): ReactNode {
       <FormChipGroup
         control={control}
         name="topic"
-        layout="scroll"
+        layout="wrap"
         label={t('questions.ask.topic')}
         options={TOPICS.map((value) => ({ value, label: t(`questions.topics.${value}`) }))}
       />

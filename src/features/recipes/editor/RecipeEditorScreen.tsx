@@ -84,6 +84,7 @@ function RecipeEditor({ source }: { source: EditorSource }): ReactNode {
       <FormChipGroup
         control={control}
         name="productType"
+        layout="wrap"
         accessibilityLabel={t('recipes.productType')}
         options={productTypeOptions}
       />
