@@ -32,7 +32,7 @@ test('a card shows the total weight and marks a cost with unpriced lines', async
     },
   });
 
-  expect(screen.getByTestId('recipe-card')).toHaveTextContent(/1,600g10pcs300\+MMK each/);
+  expect(screen.getByTestId('recipe-card')).toHaveTextContent(/1,600 g10 pcs300\+ MMK each/);
 });
 
 test('the disclaimer follows the cards, which show an aW estimate', async () => {
