@@ -59,3 +59,6 @@ export interface ReferenceData {
   standards: readonly StandardEntry[];
   shelfLifeRules: readonly ShelfLifeRule[];
 }
+
+/** Of a limit in g/kg. */
+export const LIMIT_DECIMALS = 4;

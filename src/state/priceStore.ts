@@ -18,7 +18,7 @@ import {
 } from './records/recordStore';
 import { listRevisionIds } from './records/storedRecord';
 
-export const MAX_PRICE_COUNT = 5_000;
+const MAX_PRICE_COUNT = 5_000;
 
 const PRICE_FIELDS: FieldGuards<PriceContent> = {
   ingredientKey: isString,

@@ -19,7 +19,7 @@ import {
   type SyncState,
 } from './records/storedRecord';
 
-export const MAX_RECIPE_COUNT = 10_000;
+const MAX_RECIPE_COUNT = 10_000;
 
 export interface SavedRecipe extends Recipe {
   revisionId: string;

@@ -18,7 +18,6 @@ interface CardProps {
   gap?: Spacing;
   padding?: Spacing;
   onPress?: () => void;
-  accessibilityLabel?: string;
   testID?: string;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -35,7 +34,6 @@ export function Card({
   gap = 'sm',
   padding,
   onPress,
-  accessibilityLabel,
   testID,
   style,
   children,
@@ -43,7 +41,6 @@ export function Card({
   const { colors } = useTheme();
   const styles = useStyles();
   const containerProps = {
-    'aria-label': accessibilityLabel,
     testID,
     style: [
       styles.card,

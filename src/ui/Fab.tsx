@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { GUTTER, OUTLINE_WIDTH, radii } from '@/theme';
 
 import { createStyles } from './createStyles';
-import { Icon, type IconComponent } from './Icon';
+import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const FAB_SIZE = 60;
@@ -16,16 +16,14 @@ interface FabProps {
   /** The accessible name. */
   label: string;
   onPress: () => void;
-  icon?: IconComponent;
-  testID?: string;
 }
 
 /** The floating action button; pass it to Screen's `fab`. */
-export function Fab({ label, onPress, icon = Plus, testID }: FabProps): ReactNode {
+export function Fab({ label, onPress }: FabProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable raised aria-label={label} testID={testID} onPress={onPress} style={styles.fab}>
-      <Icon icon={icon} size="large" tone="onFill" />
+    <Touchable raised aria-label={label} onPress={onPress} style={styles.fab}>
+      <Icon icon={Plus} size="large" tone="onFill" />
     </Touchable>
   );
 }

@@ -8,6 +8,7 @@ import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import type { Tone } from './tones';
 import { Touchable, type TouchableProps } from './Touchable';
+import { startsWithDigit } from './typography';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -55,7 +56,7 @@ export function ListRow({
       </View>
       {value ? (
         <Text
-          variant={/^\d/.test(value) ? 'number' : 'chip'}
+          variant={startsWithDigit(value) ? 'number' : 'chip'}
           tone={valueTone}
           align="right"
           style={styles.value}

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { GUTTER, spacing } from '@/theme';
 
 import { createStyles } from './createStyles';
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
 import { PageBody, type PageBodyProps } from './PageBody';
 import { Row } from './Row';
 import { Stack } from './Stack';
@@ -75,11 +75,6 @@ export function Screen({
       <PageBody {...bodyProps} isAboveTabBar={isTab} />
     </View>
   );
-}
-
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -19,6 +19,10 @@ export function hasMyanmarScript(text: string): boolean {
   return MYANMAR_RUN.test(text);
 }
 
+export function startsWithDigit(text: string): boolean {
+  return /^[\d\u1040-\u1049]/.test(text);
+}
+
 /** Splits `text` into alternating runs of Myanmar and other characters. */
 export function splitScriptRuns(text: string): string[] {
   return text.split(MYANMAR_RUN).filter((run) => run !== '');

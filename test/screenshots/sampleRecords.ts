@@ -2,7 +2,12 @@ import type { Language } from '@/lib/preferences';
 import type { PriceContent } from '@/lib/price';
 
 import { seedRecords } from '../e2e/support/records';
-import { createReferenceRecipe, POUND_CAKE_G, SHORTBREAD_G } from '../fixtures/referenceRecipe';
+import {
+  createReferenceRecipe,
+  MILK_BREAD_G,
+  POUND_CAKE_G,
+  SHORTBREAD_G,
+} from '../fixtures/referenceRecipe';
 import type { Device } from './fixtures';
 
 const NAMES = {
@@ -10,16 +15,6 @@ const NAMES = {
   my: ['အုန်းသီးပေါင်မုန့်', 'ထောပတ်ကွတ်ကီး', 'ထောပတ်ကိတ်', 'နို့ပေါင်မုန့်'],
 };
 
-const MILK_BREAD_G = {
-  bread_flour: 1000,
-  whole_milk: 550,
-  white_sugar: 140,
-  unsalted_butter: 100,
-  whole_egg: 100,
-  whole_milk_powder: 30,
-  salt: 16,
-  instant_yeast: 12,
-};
 const COCONUT_BUN_G = { bread_flour: 1000, coconut_milk: 700, white_sugar: 220, instant_yeast: 15 };
 
 const KILOGRAM_PRICES_MMK = {

@@ -6,7 +6,7 @@ import type {
   PrintRow,
   PrintSection,
 } from '@/features/print/printDocument';
-import { createWarnings, formatCost, formatLineWeight } from '@/features/print/recipeDocument';
+import { createWarnings, formatCost, formatLineWeight } from '@/features/print/documentParts';
 import type { BatchGroup } from '@/lib/batchSplit';
 import { resolveIngredientNames } from '@/lib/ingredientName';
 import { checkPreservatives } from '@/lib/preservativeCheck';

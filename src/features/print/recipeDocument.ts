@@ -1,16 +1,13 @@
 import { createEstimateTexts } from '@/features/estimates/estimateTexts';
-import { describeViolations } from '@/features/estimates/violationTexts';
-import { formatMoney } from '@/features/prices/priceTexts';
 import { createSellingSections } from '@/features/selling/sellingSection';
 import { calculateExactBakersPercents } from '@/lib/bakersPercent';
 import { calculateRecipeCost, type PricesByKey, type RecipeCost } from '@/lib/cost';
 import { estimateRecipe, type RecipeEstimates } from '@/lib/estimates';
 import { resolveIngredientNames } from '@/lib/ingredientName';
-import type { PreservativeCheck } from '@/lib/preservativeCheck';
-import { isPreservativeLine } from '@/lib/preservativeLine';
-import { calculateTotalWeight, type RecipeContent, type RecipeLine } from '@/lib/recipe';
-import { calculateUnitWeight, roundPreservativeWeight } from '@/lib/scaling';
+import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';
+import { calculateUnitWeight, FACTOR_DECIMALS } from '@/lib/scaling';
 
+import { createWarnings, formatCost, formatLineWeight } from './documentParts';
 import type { DocumentContext, PrintDocument, PrintFact, PrintSection } from './printDocument';
 
 export interface RecipeDocumentOptions {
@@ -18,21 +15,6 @@ export interface RecipeDocumentOptions {
   scaleFactor?: number;
   /** Without prices the document has no costs. */
   pricesByKey?: PricesByKey;
-}
-
-export function formatCost(amountMmk: number | null, { t, formatter }: DocumentContext): string {
-  if (amountMmk === null) return t('print.priceMissing');
-  return formatMoney(amountMmk, t, formatter);
-}
-
-/** A preservative is printed in grams and rounded down: other units round too coarsely. */
-export function formatLineWeight(
-  line: Pick<RecipeLine, 'ingredientRefId' | 'customName' | 'weightG'>,
-  { formatter, referenceData }: DocumentContext,
-): string {
-  return isPreservativeLine(line, referenceData.ingredientsById)
-    ? formatter.formatWeight(roundPreservativeWeight(line.weightG), 'g')
-    : formatter.formatWeight(line.weightG);
 }
 
 function createIngredientSection(
@@ -133,19 +115,6 @@ function createEstimateSection(
   return { heading: t('estimates.title'), facts, text };
 }
 
-export function createWarnings(
-  check: PreservativeCheck,
-  { t, formatter, language, referenceData }: DocumentContext,
-): string[] {
-  const violations = describeViolations(check, t, formatter, language);
-  if (check.uncheckedLines.length === 0) return violations;
-  const uncheckedText = createEstimateTexts(t, formatter).describeUncheckedLines(
-    check.uncheckedLines,
-    (line) => resolveIngredientNames(line, referenceData.ingredientsById, language).name,
-  );
-  return [...violations, uncheckedText];
-}
-
 export function createRecipeDocument(
   recipe: RecipeContent,
   context: DocumentContext,
@@ -157,7 +126,9 @@ export function createRecipeDocument(
 
   const subtitleParts: string[] = [t(`common.productType.${recipe.productType}`)];
   if (scaleFactor !== undefined && scaleFactor !== 1) {
-    subtitleParts.push(t('print.scaled', { factor: formatter.formatNumber(scaleFactor, 3) }));
+    subtitleParts.push(
+      t('print.scaled', { factor: formatter.formatNumber(scaleFactor, FACTOR_DECIMALS) }),
+    );
   }
 
   return {

@@ -12,12 +12,11 @@ import { MissingPricesNotice } from '@/features/prices/MissingPricesNotice';
 import { RecipeNotFound } from '@/features/recipes/RecipeNotFound';
 import { ReferencePlaceholder } from '@/features/reference/ReferencePlaceholder';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe, useRecipeActions } from '@/hooks/useRecipes';
 import { useReferenceData } from '@/hooks/useReferenceData';
-import { useTrySave } from '@/hooks/useTrySave';
+import { useSaveOnce } from '@/hooks/useSaveOnce';
 import { calculateRecipeCost } from '@/lib/cost';
 import { estimateRecipe } from '@/lib/estimates';
 import { RECIPE_LIMITS, type Recipe, type RecipeContent } from '@/lib/recipe';
@@ -56,12 +55,11 @@ function Reformulation({ recipe, data }: { recipe: Recipe; data: ReferenceData }
   const { formatNumber } = useFormatter();
   const prices = usePrices();
   const { createRecipe } = useRecipeActions();
-  const trySave = useTrySave();
+  const saveOnce = useSaveOnce();
   const showToast = useToast();
   const reformulation = useReformulation(recipe);
   const { adjustedRecipe, hasChanges } = reformulation;
   const allowLeave = useDiscardGuard(hasChanges);
-  const runUnlessDoubleTap = useDoubleTapGuard();
   const [isStorageOpen, setIsStorageOpen] = useState(false);
 
   function calculateFigures(content: RecipeContent): RecipeFigures {
@@ -75,7 +73,7 @@ function Reformulation({ recipe, data }: { recipe: Recipe; data: ReferenceData }
       return showToast({ tone: 'danger', message });
     }
     const name = appendSuffix(recipe.name, ` ${t('reformulate.suffix')}`, RECIPE_LIMITS.nameLength);
-    trySave(() => {
+    saveOnce(() => {
       const recipeId = createRecipe({ ...adjustedRecipe, name });
       allowLeave();
       router.replace(`/recipes/${recipeId}`);
@@ -112,11 +110,7 @@ function Reformulation({ recipe, data }: { recipe: Recipe; data: ReferenceData }
               message={t('reformulate.outOfRange', { measures })}
             />
           )}
-          <Button
-            label={t('scale.saveAsNew')}
-            disabled={!hasChanges}
-            onPress={() => runUnlessDoubleTap(saveAsNew)}
-          />
+          <Button label={t('scale.saveAsNew')} disabled={!hasChanges} onPress={saveAsNew} />
         </Stack>
       }
     >

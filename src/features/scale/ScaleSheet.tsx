@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
-import { useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DoseCard } from '@/features/estimates/preservative/DoseCard';
@@ -9,7 +9,7 @@ import { PrintRecipeButton } from '@/features/print/PrintRecipeButton';
 import { openWeighing } from '@/features/weighing/openWeighing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipeActions } from '@/hooks/useRecipes';
-import { useTrySave } from '@/hooks/useTrySave';
+import { useSaveOnce } from '@/hooks/useSaveOnce';
 import { RECIPE_LIMITS, type Recipe } from '@/lib/recipe';
 import { FACTOR_DECIMALS, type ScaleMode } from '@/lib/scaling';
 import { appendSuffix } from '@/lib/text';
@@ -40,9 +40,8 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber, formatWeight } = useFormatter();
   const { createRecipe } = useRecipeActions();
-  const trySave = useTrySave();
+  const saveOnce = useSaveOnce();
   const showToast = useToast();
-  const isSavedRef = useRef(false);
   const scaleForm = useScaleForm(recipe);
   const { form, mode, setMode, batch } = scaleForm;
 
@@ -54,12 +53,11 @@ export function ScaleSheet({ recipe, onClose }: ScaleSheetProps): ReactNode {
     });
 
   function saveAsNew(): void {
-    // A slow phone can deliver a second press before the sheet closes.
-    if (!batch || isSavedRef.current) return;
+    if (!batch) return;
     if (boundMessage) return showToast({ tone: 'danger', message: boundMessage });
     const suffix = ` ×${formatNumber(batch.factor, FACTOR_DECIMALS)}`;
     const name = appendSuffix(recipe.name, suffix, RECIPE_LIMITS.nameLength);
-    isSavedRef.current = trySave(() => {
+    saveOnce(() => {
       const recipeId = createRecipe({ ...batch.recipe, name });
       onClose();
       router.replace(`/recipes/${recipeId}`);

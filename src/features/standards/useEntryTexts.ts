@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
-import type { StandardEntry } from '@/lib/referenceData';
+import { LIMIT_DECIMALS, type StandardEntry } from '@/lib/referenceData';
 import { getCategoryName, getLimitPpm } from '@/lib/standardLookup';
 import { useSettings } from '@/runtime/hooks';
 
@@ -24,7 +24,7 @@ export function useEntryTexts(entry: StandardEntry): EntryTexts {
   const { language } = useSettings();
   const isBurmese = language === 'my';
   const limitPpm = getLimitPpm(entry);
-  const maxUseGPerKg = formatNumber(entry.maxUseGPerKg ?? 0, 4);
+  const maxUseGPerKg = formatNumber(entry.maxUseGPerKg ?? 0, LIMIT_DECIMALS);
 
   return {
     category: getCategoryName(entry, language),

@@ -1,6 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RecipeTiles } from '@/features/recipes/detail/RecipeTiles';
@@ -10,7 +10,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { useRecipeActions } from '@/hooks/useRecipes';
 import { useIngredients } from '@/hooks/useReferenceData';
-import { useTrySave } from '@/hooks/useTrySave';
+import { useSaveOnce } from '@/hooks/useSaveOnce';
 import { calculateBakersPercent, calculateFlourWeight } from '@/lib/bakersPercent';
 import type { RecipeLine } from '@/lib/recipe';
 import { useSettings } from '@/runtime/hooks';
@@ -36,16 +36,13 @@ function TemplatePreview({ template }: { template: RecipeTemplate }): ReactNode 
   const { language } = useSettings();
   const { status, retry, byId } = useIngredients();
   const { createRecipe } = useRecipeActions();
-  const trySave = useTrySave();
+  const saveOnce = useSaveOnce();
   const showToast = useToast();
-  const isAdded = useRef(false);
   const recipe = createRecipeFromTemplate(template, language, byId);
   const isReady = status === 'ready';
 
   function addRecipe(): void {
-    // A second tap can arrive before the screen closes.
-    if (isAdded.current) return;
-    isAdded.current = trySave(() => {
+    saveOnce(() => {
       const recipeId = createRecipe(recipe);
       router.dismissTo('/');
       router.push(`/recipes/${recipeId}`);

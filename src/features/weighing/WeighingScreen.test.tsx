@@ -156,6 +156,18 @@ test('full storage is reported, and the item stays checked', async () => {
   expect(screen.getByText('1 of 2 weighed')).toBeOnTheScreen();
 });
 
+test('Finish keeps the checked items when full storage refuses the planned batch', async () => {
+  const { user } = await openBatch({ batchKey: 'first' });
+  await weighItems('Bread flour', 'Water');
+  jest.spyOn(user.storage, 'set').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+
+  await pressButton('Finish');
+
+  expect(listLabels({ checked: true })).toHaveLength(2);
+});
+
 test('the screen is kept awake only while the view is open', async () => {
   const { services } = await openBatch();
   expect(services.keepAwake.isActive()).toBe(true);

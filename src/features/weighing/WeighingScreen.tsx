@@ -23,7 +23,8 @@ import { ListGroup } from '@/ui/ListGroup';
 import { Notice } from '@/ui/Notice';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Row } from '@/ui/Row';
-import { navigateBack, Screen } from '@/ui/Screen';
+import { navigateBack } from '@/ui/navigateBack';
+import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useConfirm } from '@/ui/useConfirm';
 
@@ -96,7 +97,7 @@ function Weighing({ recipe, batch }: { recipe: RecipeContent; batch: WeighingBat
 
   function finishWeighing(): void {
     const { batchKey } = batch;
-    if (batchKey !== undefined) trySave(() => plan.markWeighed(batchKey));
+    if (batchKey !== undefined && !trySave(() => plan.markWeighed(batchKey))) return;
     navigateBack();
     clearProgress();
   }

@@ -1,7 +1,8 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 
 import type { EditorRecords } from '@/api/editor';
-import { STANDARD_STATUSES } from '@/lib/referenceData';
+import { LIMIT_DECIMALS, STANDARD_STATUSES } from '@/lib/referenceData';
+import { getCategoryName } from '@/lib/standardLookup';
 
 import { CONTENT_LIMITS, type CollectionDefinition } from './types';
 
@@ -55,11 +56,11 @@ export const standards: CollectionDefinition<EditorRecords['standards']> = {
     ],
   ],
   summarize(entry, { t, formatter, language }) {
-    const categoryName = language === 'my' ? entry.foodCategoryMy : entry.foodCategory;
+    const categoryName = getCategoryName(entry, language);
     const limitText =
       entry.maxUseGPerKg === null
         ? t(`standards.status.${entry.status}`)
-        : `${formatter.formatNumber(entry.maxUseGPerKg, 3)} g/kg`;
+        : `${formatter.formatNumber(entry.maxUseGPerKg, LIMIT_DECIMALS)} g/kg`;
     return {
       title: entry.additive,
       subtitle: `${entry.standard} · ${entry.foodCategoryCode} ${categoryName}`,

@@ -3,12 +3,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describePack } from '@/features/prices/priceTexts';
+import { usePriceItems } from '@/features/prices/usePriceItems';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePrices } from '@/hooks/usePrices';
-import { getIngredientKey, parseIngredientKey } from '@/lib/ingredientKey';
+import { getIngredientKey } from '@/lib/ingredientKey';
 import type { IngredientPrice } from '@/lib/price';
-import { createSearchMatcher, joinSearchKeys } from '@/lib/search';
+import { createSearchMatcher } from '@/lib/search';
 import type { LineFormValues } from '@/state/recipeDraftStore';
 import { Icon } from '@/ui/Icon';
 import { List } from '@/ui/List';
@@ -37,14 +38,9 @@ export function CostSourceSheet({ line, onChange, onClose }: CostSourceSheetProp
     name: t('recipes.line.ownPrice'),
     price: prices.get(ownKey),
   };
-  const otherSources = [...prices.values()]
-    .filter((price) => price.ingredientKey !== ownKey)
-    .map((price) => {
-      const identity = parseIngredientKey(price.ingredientKey, price.customName);
-      const { name, secondaryName = '' } = getNames(identity);
-      const searchKey = joinSearchKeys([name, secondaryName]);
-      return { priceKey: price.ingredientKey, name, price, searchKey };
-    });
+  const otherSources = usePriceItems()
+    .filter(({ price }) => price.ingredientKey !== ownKey)
+    .map((item) => ({ ...item, priceKey: item.price.ingredientKey }));
   const matchesQuery = createSearchMatcher(query);
 
   function describePrice(price: IngredientPrice | undefined): string {

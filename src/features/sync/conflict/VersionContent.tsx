@@ -10,6 +10,7 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { startsWithDigit } from '@/ui/typography';
 
 import { useVersionRows, type VersionRow } from './useVersionRows';
 
@@ -78,7 +79,7 @@ function ComparisonRow({ row, children }: { row: VersionRow; children?: ReactNod
           <Text style={styles.shrink}>{row.label}</Text>
         </Row>
         <Text
-          variant={/^\d/.test(value) ? 'number' : 'bodyStrong'}
+          variant={startsWithDigit(value) ? 'number' : 'bodyStrong'}
           align="right"
           style={styles.value}
         >
