@@ -1,8 +1,8 @@
 import { render } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createI18n } from '@/i18n/createI18n';
+import { TranslationProvider } from '@/i18n/useTranslation';
 import { ThemeProvider } from '@/ui/ThemeProvider';
 import { UiProvider } from '@/ui/UiProvider';
 
@@ -17,11 +17,11 @@ export function renderUi(element, { colorScheme = 'light', language = 'en', font
   return render(element, {
     wrapper: ({ children }) => (
       <SafeAreaProvider initialMetrics={METRICS}>
-        <I18nextProvider i18n={i18n}>
+        <TranslationProvider i18n={i18n} language={language}>
           <ThemeProvider colorScheme={colorScheme} fontScale={fontScale}>
             <UiProvider>{children}</UiProvider>
           </ThemeProvider>
-        </I18nextProvider>
+        </TranslationProvider>
       </SafeAreaProvider>
     ),
   });

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { describeApiError } from '@/api/apiError';
 import type { errors } from '@/i18n/en';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SaveError } from '@/state/records/errors';
 
 /** Returns the function that turns a failed request or save into a sentence for the user. */

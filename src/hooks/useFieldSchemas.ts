@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { createFieldSchemas, type FieldSchemas } from './fieldSchemas';
 import { useFormatter } from './useFormatter';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { radii, spacing } from '@/theme';
 
 import { Button } from './Button';

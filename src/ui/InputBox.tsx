@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, type TextInputProps } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { fontFamilies, MIN_TOUCH_SIZE, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
 import { createStyles } from './createStyles';

@@ -1,8 +1,8 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { GUTTER, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
 import { createStyles } from './createStyles';

@@ -1,5 +1,6 @@
 import { createContext } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useRequiredContext } from './useRequiredContext';
 

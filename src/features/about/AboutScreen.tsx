@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import Scale from 'lucide-react-native/icons/scale';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DisclaimerLine } from '@/features/estimates/DisclaimerLine';
 import { translateCitation } from '@/features/standards/translateCitation';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStandards } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useServices } from '@/runtime/hooks';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';

@@ -1,7 +1,7 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { useAppRuntime } from '@/runtime/hooks';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describeApiError } from '@/api/apiError';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { formatPhoneNumber } from '@/lib/phoneNumber';
 import { normalizeSignInCode } from '@/lib/signInCode';
 import { useAppRuntime } from '@/runtime/hooks';

@@ -3,8 +3,8 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { Card } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
 import { Mascot } from '@/ui/Mascot';

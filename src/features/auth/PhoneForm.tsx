@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import Joi from 'joi';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { createFieldError, createFormResolver } from '@/hooks/fieldSchemas';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { normalizePhoneNumber } from '@/lib/phoneNumber';
 import { Button } from '@/ui/Button';
 import { FormTextField } from '@/ui/FormTextField';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';

@@ -1,7 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { useStore } from 'zustand';
 
 import { LANGUAGE_OPTIONS } from '@/features/settings/languageOptions';
 import { useUpdateSettings } from '@/features/settings/useUpdateSettings';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useAppRuntime, useSettings } from '@/runtime/hooks';
 import { GUTTER, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 import { ChipGroup } from '@/ui/ChipGroup';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '@/hooks/useFormatter';
 import { useUnsyncedCount } from '@/hooks/useUnsyncedCount';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useAppRuntime } from '@/runtime/hooks';
 import { useConfirm } from '@/ui/useConfirm';
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection } from '@/api/editor';
 import { ReviewQueueCard } from '@/features/questions/review/ReviewQueueCard';
+import { useTranslation } from '@/i18n/useTranslation';
 import { IconTile } from '@/ui/IconTile';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';

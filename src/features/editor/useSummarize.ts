@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import type { EditorCollection, EditorRecord } from '@/api/editor';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useSettings } from '@/runtime/hooks';
 
 import { getDefinition } from './collections/definitions';

@@ -1,9 +1,9 @@
 import chroma from 'chroma-js/light';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   AMBER_MAX_AW,
   AMBER_MIN_AW,

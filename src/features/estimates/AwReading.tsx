@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MIN_AW, type AvailableWaterActivity } from '@/lib/waterActivity';
 import { Badge } from '@/ui/Badge';
 import { Row } from '@/ui/Row';

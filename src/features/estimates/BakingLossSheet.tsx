@@ -1,11 +1,11 @@
 import Joi from 'joi';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateBakingLoss } from '@/lib/bakingLoss';
 import { parseValidNumber } from '@/lib/numberInput';
 import { calculateTotalWeight, RECIPE_LIMITS, type Recipe } from '@/lib/recipe';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecipeEstimates } from '@/lib/estimates';
 import type { Recipe } from '@/lib/recipe';
 import { Button } from '@/ui/Button';

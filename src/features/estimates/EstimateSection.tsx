@@ -3,11 +3,11 @@ import Flame from 'lucide-react-native/icons/flame';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReferenceData } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { estimateRecipe } from '@/lib/estimates';
 import { isViolation } from '@/lib/preservativeCheck';
 import type { Recipe } from '@/lib/recipe';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecipeEstimates } from '@/lib/estimates';
 import { SHELF_LIFE_FACTORS, type AvailableShelfLife } from '@/lib/shelfLife';
 import { BarChart } from '@/ui/BarChart';

@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { openBookSection } from '@/features/learn/openBookSection';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getBookSection } from '@/lib/bookSections';
 import type { Suggestion } from '@/lib/suggestions';
 import { Button } from '@/ui/Button';

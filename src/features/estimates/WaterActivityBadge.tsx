@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIngredients } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { resolveComposition } from '@/lib/composition';
 import type { RecipeLine } from '@/lib/recipe';
 import { assessWaterActivity } from '@/lib/waterActivity';

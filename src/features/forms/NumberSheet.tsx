@@ -1,10 +1,10 @@
 import Joi from 'joi';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { createFormResolver, type NumberFieldRules } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui/Button';
 import { FormNumberField } from '@/ui/FormNumberField';
 import { Row } from '@/ui/Row';

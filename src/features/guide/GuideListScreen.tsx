@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReferencePlaceholder } from '@/features/reference/ReferencePlaceholder';
+import { useTranslation } from '@/i18n/useTranslation';
 import { createSearchMatcher, joinSearchKeys } from '@/lib/search';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup } from '@/ui/ListGroup';

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { ReferencePlaceholder } from '@/features/reference/ReferencePlaceholder';
+import { useTranslation } from '@/i18n/useTranslation';
 import { resolveServerImage } from '@/lib/markdownLinks';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
 import { EmptyState } from '@/ui/EmptyState';

@@ -1,9 +1,9 @@
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { sumBy } from '@/lib/sumBy';
 import { useUserRuntime } from '@/runtime/hooks';
 import { Button } from '@/ui/Button';

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { useUserRuntime } from '@/runtime/hooks';
 import { Card } from '@/ui/Card';
 import { Mascot } from '@/ui/Mascot';

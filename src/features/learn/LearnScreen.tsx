@@ -4,10 +4,10 @@ import Download from 'lucide-react-native/icons/download';
 import Percent from 'lucide-react-native/icons/percent';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AdaptiveRow } from '@/features/forms/AdaptiveRow';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ErrorState } from '@/ui/ErrorState';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useUserRuntime } from '@/runtime/hooks';
 import { useConfirm } from '@/ui/useConfirm';
 

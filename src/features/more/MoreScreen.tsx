@@ -9,9 +9,9 @@ import SettingsIcon from 'lucide-react-native/icons/settings';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ToolRows } from '@/features/tools/ToolRows';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useProfile } from '@/runtime/hooks';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';

@@ -2,13 +2,13 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useEstimateTexts } from '@/features/estimates/useEstimateTexts';
 import { openWeighing } from '@/features/weighing/openWeighing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReferenceData } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { BatchGroup } from '@/lib/batchSplit';
 import { useUserRuntime } from '@/runtime/hooks';
 import { createBatchKey } from '@/state/planStore';

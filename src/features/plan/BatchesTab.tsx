@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { ProductionPlan } from '@/lib/productionPlan';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';

@@ -1,11 +1,11 @@
 import CookingPot from 'lucide-react-native/icons/cooking-pot';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NumberSheet } from '@/features/forms/NumberSheet';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTrySave } from '@/hooks/useTrySave';
+import { useTranslation } from '@/i18n/useTranslation';
 import { PLAN_LIMITS } from '@/lib/productionPlan';
 import { roundUp } from '@/lib/rounding';
 import { convertFromGrams, convertToGrams, SYSTEM_UNITS } from '@/lib/units';

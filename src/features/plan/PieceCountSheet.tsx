@@ -1,11 +1,11 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { NumberSheet } from '@/features/forms/NumberSheet';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipe } from '@/hooks/useRecipes';
 import { useTrySave } from '@/hooks/useTrySave';
+import { useTranslation } from '@/i18n/useTranslation';
 import { PLAN_LIMITS, type PlanEntry } from '@/lib/productionPlan';
 import { useUserRuntime } from '@/runtime/hooks';
 import { IconButton } from '@/ui/IconButton';

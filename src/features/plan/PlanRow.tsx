@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ListRow } from '@/ui/ListRow';
 
 import { PieceCountSheet } from './PieceCountSheet';

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PrintSheet } from '@/features/print/PrintSheet';
 import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
 import { useRecipeSummaries } from '@/hooks/useRecipes';
 import { useReferenceData } from '@/hooks/useReferenceData';
 import { useTrySave } from '@/hooks/useTrySave';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { PlanEntry } from '@/lib/productionPlan';
 import { useUserRuntime } from '@/runtime/hooks';
 import { Button } from '@/ui/Button';

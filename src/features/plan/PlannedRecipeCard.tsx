@@ -1,10 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PreservativeWarning } from '@/features/estimates/preservative/PreservativeWarning';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReferenceData } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { countBatches, listBatches } from '@/lib/batchSplit';
 import { checkPreservatives } from '@/lib/preservativeCheck';
 import type { PlannedRecipe } from '@/lib/productionPlan';

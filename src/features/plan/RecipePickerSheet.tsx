@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { filterRecipes } from '@/features/recipes/list/filterRecipes';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipeSummaries } from '@/hooks/useRecipes';
+import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui/EmptyState';
 import { List } from '@/ui/List';
 import { ListRow } from '@/ui/ListRow';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MissingPricesNotice } from '@/features/prices/MissingPricesNotice';
 import { formatMoney } from '@/features/prices/priceTexts';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { useIngredients } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { parseIngredientKey } from '@/lib/ingredientKey';
 import { isPreservativeLine } from '@/lib/preservativeLine';
 import type { ProductionPlan } from '@/lib/productionPlan';

@@ -1,8 +1,8 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { openBookSection } from '@/features/learn/openBookSection';
+import { useTranslation } from '@/i18n/useTranslation';
 import { TOPIC_SECTIONS, type AnswerGrade, type Exercise } from '@/lib/exercises';
 import { Card } from '@/ui/Card';
 import { ListGroup } from '@/ui/ListGroup';

@@ -1,12 +1,12 @@
 import Joi from 'joi';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { DisclaimerLine } from '@/features/estimates/DisclaimerLine';
 import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   EXERCISE_TOPICS,
   generateExercise,

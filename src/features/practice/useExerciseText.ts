@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Exercise } from '@/lib/exercises';
 
 const MAX_VALUE_DECIMALS = 2;

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describeMargin } from '@/features/selling/sellingTexts';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getUnitCostChange, type CostChange } from '@/lib/priceImpact';
 import { truncateToCodePoints } from '@/lib/text';
 import { IconButton } from '@/ui/IconButton';

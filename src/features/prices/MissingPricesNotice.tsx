@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePrices } from '@/hooks/usePrices';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { IngredientIdentity } from '@/lib/ingredientKey';
 import type { RecipeLine } from '@/lib/recipe';
 import { Card } from '@/ui/Card';

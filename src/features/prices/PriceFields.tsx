@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { AdaptiveRow } from '@/features/forms/AdaptiveRow';
+import { useTranslation } from '@/i18n/useTranslation';
 import { PACK_UNITS } from '@/lib/price';
 import { FormChipGroup } from '@/ui/FormChipGroup';
 import { FormNumberField } from '@/ui/FormNumberField';

@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
@@ -9,6 +8,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePriceActions, usePrices } from '@/hooks/usePrices';
 import { useTrySave } from '@/hooks/useTrySave';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { PricesByKey } from '@/lib/cost';
 import { getIngredientKey, type IngredientIdentity } from '@/lib/ingredientKey';
 import type { PriceContent } from '@/lib/price';

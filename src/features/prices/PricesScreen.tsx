@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IngredientPicker } from '@/features/recipes/picker/IngredientPicker';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { IngredientIdentity } from '@/lib/ingredientKey';
 import { createSearchMatcher } from '@/lib/search';
 import { EmptyState } from '@/ui/EmptyState';

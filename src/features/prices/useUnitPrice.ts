@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateLineCost, type PackPrice } from '@/lib/cost';
 import { convertToGrams, SYSTEM_UNITS, type WeightUnit } from '@/lib/units';
 import { useSettings } from '@/runtime/hooks';

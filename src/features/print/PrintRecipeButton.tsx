@@ -1,8 +1,8 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePrices } from '@/hooks/usePrices';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecipeContent } from '@/lib/recipe';
 import { IconButton } from '@/ui/IconButton';
 

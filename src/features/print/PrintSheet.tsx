@@ -3,11 +3,11 @@ import FileText from 'lucide-react-native/icons/file-text';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReferenceData } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useServices, useSettings } from '@/runtime/hooks';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';

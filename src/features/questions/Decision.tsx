@@ -1,9 +1,9 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Question } from '@/api/questions';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';

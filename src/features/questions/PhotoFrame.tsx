@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { OUTLINE_WIDTH, radii } from '@/theme';
 import { createStyles } from '@/ui/createStyles';
 import { ImageViewer } from '@/ui/ImageViewer';

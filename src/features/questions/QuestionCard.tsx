@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import BellDot from 'lucide-react-native/icons/bell-dot';
 import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuestionScope, QuestionSummary } from '@/api/questions';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';

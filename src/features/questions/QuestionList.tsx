@@ -1,8 +1,8 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuestionScope } from '@/api/questions';
 import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import { List } from '@/ui/List';
 import { ListSkeleton } from '@/ui/ListSkeleton';

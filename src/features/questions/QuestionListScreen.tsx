@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { EmptyState } from '@/ui/EmptyState';
 import { Fab } from '@/ui/Fab';
 import { Notice } from '@/ui/Notice';

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuestionStatus } from '@/api/questions';
 import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Card } from '@/ui/Card';
 import { Mascot } from '@/ui/Mascot';
 import { Row } from '@/ui/Row';

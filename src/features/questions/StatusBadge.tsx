@@ -4,9 +4,9 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Send from 'lucide-react-native/icons/send';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuestionScope, QuestionStatus } from '@/api/questions';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Badge } from '@/ui/Badge';
 
 export const STATUS_STYLES = {

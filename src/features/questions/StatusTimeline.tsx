@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Question } from '@/api/questions';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { OUTLINE_WIDTH, radii, spacing } from '@/theme';
 import { Card } from '@/ui/Card';
 import { createStyles } from '@/ui/createStyles';

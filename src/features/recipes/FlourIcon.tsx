@@ -1,7 +1,7 @@
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { Icon } from '@/ui/Icon';
 
 export function FlourIcon(): ReactNode {

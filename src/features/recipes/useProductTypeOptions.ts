@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import { PRODUCT_TYPES, type ProductType } from '@/lib/recipe';
 import type { ChipOption } from '@/ui/ChipGroup';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ReferenceDownload } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Mascot } from '@/ui/Mascot';
 import { Notice } from '@/ui/Notice';

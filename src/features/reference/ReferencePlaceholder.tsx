@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { ReferenceDownload } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ErrorState } from '@/ui/ErrorState';
 import { ListSkeleton } from '@/ui/ListSkeleton';
 

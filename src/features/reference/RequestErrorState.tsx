@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describeApiError } from '@/api/apiError';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { ErrorState } from '@/ui/ErrorState';
 
 export interface RequestErrorStateProps {

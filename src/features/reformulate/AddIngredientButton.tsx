@@ -1,8 +1,8 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { IngredientRef } from '@/lib/ingredient';
 import { ADJUSTMENT_KINDS, getIngredientKind } from '@/lib/reformulation';
 import { Button } from '@/ui/Button';

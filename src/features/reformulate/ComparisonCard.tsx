@@ -1,10 +1,10 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useEstimateTexts } from '@/features/estimates/useEstimateTexts';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecipeCost } from '@/lib/cost';
 import type { RecipeEstimates } from '@/lib/estimates';
 import { roundHalfUp } from '@/lib/rounding';

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DisclaimerLine } from '@/features/estimates/DisclaimerLine';
 import { EstimateNotices } from '@/features/estimates/EstimateNotices';
@@ -17,6 +16,7 @@ import { usePrices } from '@/hooks/usePrices';
 import { useRecipe, useRecipeActions } from '@/hooks/useRecipes';
 import { useReferenceData } from '@/hooks/useReferenceData';
 import { useSaveOnce } from '@/hooks/useSaveOnce';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateRecipeCost } from '@/lib/cost';
 import { estimateRecipe } from '@/lib/estimates';
 import { RECIPE_LIMITS, type Recipe, type RecipeContent } from '@/lib/recipe';

@@ -1,12 +1,12 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { NumberSheet } from '@/features/forms/NumberSheet';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateBakersPercent, calculateFlourWeight } from '@/lib/bakersPercent';
 import { RECIPE_LIMITS, type RecipeLine } from '@/lib/recipe';
 import { calculateStepWeight, stepWeight } from '@/lib/reformulation';

@@ -1,7 +1,7 @@
 import Scale from 'lucide-react-native/icons/scale';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Recipe } from '@/lib/recipe';
 import { Button } from '@/ui/Button';
 

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DoseCard } from '@/features/estimates/preservative/DoseCard';
 import { PreservativeWarning } from '@/features/estimates/preservative/PreservativeWarning';
@@ -10,6 +9,7 @@ import { openWeighing } from '@/features/weighing/openWeighing';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipeActions } from '@/hooks/useRecipes';
 import { useSaveOnce } from '@/hooks/useSaveOnce';
+import { useTranslation } from '@/i18n/useTranslation';
 import { RECIPE_LIMITS, type Recipe } from '@/lib/recipe';
 import { FACTOR_DECIMALS, type ScaleMode } from '@/lib/scaling';
 import { appendSuffix } from '@/lib/text';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getIngredientKey } from '@/lib/ingredientKey';
 import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';
 import { FormChipGroup } from '@/ui/FormChipGroup';

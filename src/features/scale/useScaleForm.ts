@@ -1,12 +1,12 @@
 import Joi from 'joi';
 import { useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredients } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getIngredientKey } from '@/lib/ingredientKey';
 import { parseValidNumber, type NumberRules } from '@/lib/numberInput';
 import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';

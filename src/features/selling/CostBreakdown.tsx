@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePrices } from '@/hooks/usePrices';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateRecipeCost } from '@/lib/cost';
 import type { FullCost } from '@/lib/profit';
 import type { RecipeContent } from '@/lib/recipe';

@@ -1,10 +1,10 @@
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '@/features/prices/priceTexts';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrices } from '@/hooks/usePrices';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateFullCost, calculateProfit } from '@/lib/profit';
 import type { Recipe } from '@/lib/recipe';
 import { ListRow } from '@/ui/ListRow';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useSaveFields } from '@/features/estimates/useSaveFields';
 import { MissingPricesNotice } from '@/features/prices/MissingPricesNotice';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrices } from '@/hooks/usePrices';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateFullCost } from '@/lib/profit';
 import type { Recipe } from '@/lib/recipe';
 import { Button } from '@/ui/Button';

@@ -3,11 +3,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSignOut } from '@/features/auth/useSignOut';
 import { DeleteAccountRow } from '@/features/sync/DeleteAccountRow';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { formatPhoneNumber } from '@/lib/phoneNumber';
 import { UNIT_SYSTEMS } from '@/lib/preferences';
 import { useProfile, useSettings } from '@/runtime/hooks';

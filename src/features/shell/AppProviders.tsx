@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
+import { TranslationProvider } from '@/i18n/useTranslation';
 import type { AppRuntime } from '@/runtime/createAppRuntime';
 import { AppRuntimeContext } from '@/runtime/hooks';
 import { ThemeProvider } from '@/ui/ThemeProvider';
@@ -14,19 +14,20 @@ interface AppProvidersProps {
 
 export function AppProviders({ runtime, children }: AppProvidersProps): ReactNode {
   const theme = useStore(runtime.settings, (settings) => settings.theme);
+  const language = useStore(runtime.settings, (settings) => settings.language);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const { fontScale } = useWindowDimensions();
 
   return (
     <AppRuntimeContext value={runtime}>
-      <I18nextProvider i18n={runtime.i18n}>
+      <TranslationProvider i18n={runtime.i18n} language={language}>
         <ThemeProvider
           colorScheme={theme === 'system' ? systemScheme : theme}
           fontScale={fontScale}
         >
           {children}
         </ThemeProvider>
-      </I18nextProvider>
+      </TranslationProvider>
     </AppRuntimeContext>
   );
 }

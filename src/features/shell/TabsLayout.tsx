@@ -4,10 +4,10 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Menu from 'lucide-react-native/icons/menu';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useUnreadCount } from '@/features/questions/queries';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { TabBar } from '@/ui/TabBar';
 import { useTheme } from '@/ui/ThemeProvider';
 

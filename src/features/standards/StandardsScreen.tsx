@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ReferencePlaceholder } from '@/features/reference/ReferencePlaceholder';
 import { usePreservatives, useStandards } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { StandardEntry } from '@/lib/referenceData';
 import { getCategoryName } from '@/lib/standardLookup';
 import { useSettings } from '@/runtime/hooks';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { LIMIT_DECIMALS, type StandardEntry } from '@/lib/referenceData';
 import { getCategoryName, getLimitPpm } from '@/lib/standardLookup';
 import { useSettings } from '@/runtime/hooks';

@@ -4,9 +4,9 @@ import Milk from 'lucide-react-native/icons/milk';
 import Package from 'lucide-react-native/icons/package';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Supplier } from '@/api/types';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { SupplierCategory } from '@/lib/content';
 import { Badge, type BadgeTone } from '@/ui/Badge';
 import type { IconComponent } from '@/ui/Icon';

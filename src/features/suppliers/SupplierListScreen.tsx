@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SUPPLIER_CATEGORIES } from '@/lib/content';
 import { useProfile } from '@/runtime/hooks';
 import { Chip } from '@/ui/Chip';

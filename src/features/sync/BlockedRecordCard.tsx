@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { usePriceName } from '@/features/prices/usePriceName';
 import { useRecipe } from '@/hooks/useRecipes';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useUserRuntime } from '@/runtime/hooks';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';

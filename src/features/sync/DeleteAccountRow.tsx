@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describeApiError } from '@/api/apiError';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useAppRuntime, useUserRuntime } from '@/runtime/hooks';
 import { ListRow } from '@/ui/ListRow';
 import { useConfirm } from '@/ui/useConfirm';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useUserRuntime } from '@/runtime/hooks';
 import { spacing } from '@/theme';
 import { Card } from '@/ui/Card';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { SavedRecipe } from '@/state/recipeStore';
 import { Notice } from '@/ui/Notice';
 

@@ -1,8 +1,8 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { spacing } from '@/theme';
 import type { SyncStatus } from '@/sync/syncStatus';
 import { Button } from '@/ui/Button';

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const KNOWN_CODES = ['recipe_limit', 'price_limit', 'row_limit', 'payload_too_large'] as const;
 

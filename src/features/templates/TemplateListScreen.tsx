@@ -7,8 +7,8 @@ import Cookie from 'lucide-react-native/icons/cookie';
 import Croissant from 'lucide-react-native/icons/croissant';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { ProductType } from '@/lib/recipe';
 import { useSettings } from '@/runtime/hooks';
 import { Card } from '@/ui/Card';

@@ -1,7 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RecipeTiles } from '@/features/recipes/detail/RecipeTiles';
 import { MethodSteps } from '@/features/recipes/method/MethodSteps';
@@ -11,6 +10,7 @@ import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { useRecipeActions } from '@/hooks/useRecipes';
 import { useIngredients } from '@/hooks/useReferenceData';
 import { useSaveOnce } from '@/hooks/useSaveOnce';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateBakersPercent, calculateFlourWeight } from '@/lib/bakersPercent';
 import type { RecipeLine } from '@/lib/recipe';
 import { useSettings } from '@/runtime/hooks';

@@ -3,8 +3,8 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';
 

@@ -1,9 +1,9 @@
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MAX_WATER_TEMP_C, type WaterPlan } from '@/lib/waterTemperature';
 import { Icon } from '@/ui/Icon';
 import { ResultCard } from '@/ui/ResultCard';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { convertToGrams, splitWeight, WEIGHT_UNITS, type WeightUnit } from '@/lib/units';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { FormNumberField } from '@/ui/FormNumberField';

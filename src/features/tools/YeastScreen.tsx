@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { RECIPE_LIMITS } from '@/lib/recipe';
 import { convertToGrams } from '@/lib/units';
 import { convertYeast, YEAST_TYPES, type YeastType } from '@/lib/yeast';

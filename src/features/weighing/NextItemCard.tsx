@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { Card } from '@/ui/Card';
 import { Mascot } from '@/ui/Mascot';
 import { ResultCard } from '@/ui/ResultCard';

@@ -1,9 +1,9 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { Fragment, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { FACTOR_DECIMALS } from '@/lib/scaling';
 import { useUserRuntime } from '@/runtime/hooks';
 import { Divider } from '@/ui/Divider';

@@ -2,7 +2,6 @@ import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PreservativeWarning } from '@/features/estimates/preservative/PreservativeWarning';
 import { RecipeTiles } from '@/features/recipes/detail/RecipeTiles';
@@ -12,6 +11,7 @@ import { useFormatter } from '@/hooks/useFormatter';
 import { useRecipe } from '@/hooks/useRecipes';
 import { useIngredients } from '@/hooks/useReferenceData';
 import { useTrySave } from '@/hooks/useTrySave';
+import { useTranslation } from '@/i18n/useTranslation';
 import { parseValidNumber } from '@/lib/numberInput';
 import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';
 import { FACTOR_DECIMALS, scaleLines, scaleYieldCount } from '@/lib/scaling';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { useEstimateTexts } from '@/features/estimates/useEstimateTexts';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { useIngredients, useReferenceData } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { WeightParts } from '@/lib/format';
 import { getIngredientKey } from '@/lib/ingredientKey';
 import { calculateDoseG } from '@/lib/preservativeDose';

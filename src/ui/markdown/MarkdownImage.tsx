@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { use, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { ImageSource } from '@/lib/markdownLinks';
 import { OUTLINE_WIDTH, radii, spacing } from '@/theme';
 

@@ -1,9 +1,9 @@
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text as NativeText } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { classifyLink } from '@/lib/markdownLinks';
 
 import { useTheme } from '../ThemeProvider';

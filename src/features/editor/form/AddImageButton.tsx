@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { uploadChapterImage } from '@/api/editor';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
 import { MAX_PHOTO_EDGE_PX } from '@/services/photoPicker';
 import { Button } from '@/ui/Button';

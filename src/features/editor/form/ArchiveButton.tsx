@@ -1,10 +1,10 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection, EditorRecord } from '@/api/editor';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { useTranslation } from '@/i18n/useTranslation';
 import { IconButton } from '@/ui/IconButton';
 import { useConfirm } from '@/ui/useConfirm';
 import { useToast } from '@/ui/useToast';

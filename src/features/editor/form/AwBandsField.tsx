@@ -2,9 +2,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useFieldArray, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';

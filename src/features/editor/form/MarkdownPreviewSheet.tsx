@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { splitSections } from '@/lib/markdown';
 import { resolveServerImage } from '@/lib/markdownLinks';
 import { useServices } from '@/runtime/hooks';

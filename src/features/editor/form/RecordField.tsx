@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { FormChipGroup } from '@/ui/FormChipGroup';
 import { FormNumberField } from '@/ui/FormNumberField';
 import { FormSelectField } from '@/ui/FormSelectField';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { describeApiError } from '@/api/apiError';
 import type { EditorCollection, EditorRecord } from '@/api/editor';
@@ -9,6 +8,7 @@ import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';

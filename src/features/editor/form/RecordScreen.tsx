@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection } from '@/api/editor';
 import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
 import { Screen } from '@/ui/Screen';
 

@@ -2,12 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection } from '@/api/editor';
 import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { createSearchMatcher, joinSearchKeys } from '@/lib/search';
 import { ChipGroup } from '@/ui/ChipGroup';
 import { EmptyState } from '@/ui/EmptyState';

@@ -1,11 +1,11 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { EditorCollection } from '@/api/editor';
 import { useErrorToast } from '@/hooks/useErrorToast';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui/Button';
 import { IconButton } from '@/ui/IconButton';
 import { ListGroup } from '@/ui/ListGroup';

@@ -1,8 +1,8 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useReferenceData } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecipeContent } from '@/lib/recipe';
 import { ListGroup } from '@/ui/ListGroup';
 import { ListRow } from '@/ui/ListRow';

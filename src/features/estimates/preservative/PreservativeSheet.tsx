@@ -1,9 +1,9 @@
 import { router, useIsFocused } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { checkPreservatives, isViolation } from '@/lib/preservativeCheck';
 import type { Recipe } from '@/lib/recipe';
 import type { ReferenceData } from '@/lib/referenceData';

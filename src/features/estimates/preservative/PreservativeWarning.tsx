@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useReferenceData } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { checkPreservatives, isViolation } from '@/lib/preservativeCheck';
 import type { RecipeContent } from '@/lib/recipe';
 import { useSettings } from '@/runtime/hooks';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { MarkdownSection } from '@/lib/markdown';
 import type { ImageSource } from '@/lib/markdownLinks';
 import type { ReadingAnchor } from '@/lib/readingAnchor';

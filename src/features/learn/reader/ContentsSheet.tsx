@@ -1,8 +1,8 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { MarkdownSection } from '@/lib/markdown';
 import { getSectionSlug } from '@/lib/readingAnchor';
 import { useUserRuntime } from '@/runtime/hooks';

@@ -2,10 +2,10 @@ import { useLocalSearchParams } from 'expo-router';
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
 import ListIcon from 'lucide-react-native/icons/list';
 import { useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RequestErrorState } from '@/features/reference/RequestErrorState';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { splitSections, type MarkdownSection } from '@/lib/markdown';
 import type { ReadingAnchor } from '@/lib/readingAnchor';
 import { useUserRuntime } from '@/runtime/hooks';

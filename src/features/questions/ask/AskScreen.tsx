@@ -3,11 +3,11 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { QUESTION_LENGTH, type QuestionTopic } from '@/api/questions';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { countCodePoints } from '@/lib/text';
 import { convertZawgyi } from '@/lib/zawgyi';
 import { useUserRuntime } from '@/runtime/hooks';

@@ -3,10 +3,10 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
 import { MAX_PHOTO_EDGE_PX, type PhotoResult, type PhotoSource } from '@/services/photoPicker';
 import { spacing } from '@/theme';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { QuestionQuota } from '@/api/questions';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Mascot } from '@/ui/Mascot';
 import { Notice } from '@/ui/Notice';
 

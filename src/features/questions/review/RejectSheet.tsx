@@ -1,11 +1,11 @@
 import Joi from 'joi';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { MAX_REASON_LENGTH } from '@/api/questions';
 import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { FormTextField } from '@/ui/FormTextField';

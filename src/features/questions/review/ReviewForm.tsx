@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Save from 'lucide-react-native/icons/save';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isDecided, type ReviewQuestion } from '@/api/questions';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Field } from '@/ui/Field';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Mascot } from '@/ui/Mascot';

@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QueryPlaceholder } from '@/features/reference/QueryPlaceholder';
+import { useTranslation } from '@/i18n/useTranslation';
 import { Screen } from '@/ui/Screen';
 
 import { useReviewQuestion } from '../queries';

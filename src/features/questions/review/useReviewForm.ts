@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import Joi from 'joi';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import {
   isDecided,
@@ -15,6 +14,7 @@ import {
 import { useDraftGuard } from '@/features/editor/useDraftGuard';
 import { createFormResolver } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useUserRuntime } from '@/runtime/hooks';
 import { useConfirm } from '@/ui/useConfirm';
 import { useToast } from '@/ui/useToast';

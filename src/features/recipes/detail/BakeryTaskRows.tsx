@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PlanRow } from '@/features/plan/PlanRow';
 import { SellingRow } from '@/features/selling/SellingRow';
 import { WeighingRows } from '@/features/weighing/WeighingRows';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { SavedRecipe } from '@/state/recipeStore';
 import { ListGroup } from '@/ui/ListGroup';
 

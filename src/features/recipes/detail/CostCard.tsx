@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecipeCost } from '@/lib/cost';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { Badge } from '@/ui/Badge';

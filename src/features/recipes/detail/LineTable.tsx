@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { useLineUnit } from '@/hooks/useLineUnit';
 import { useProgressiveList } from '@/hooks/useProgressiveList';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateExactBakersPercents } from '@/lib/bakersPercent';
 import type { RecipeCost } from '@/lib/cost';
 import type { RecipeLine } from '@/lib/recipe';

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EstimateSection } from '@/features/estimates/EstimateSection';
 import { DoseCard } from '@/features/estimates/preservative/DoseCard';
@@ -16,6 +15,7 @@ import { RecipeSyncNotice } from '@/features/sync/RecipeSyncNotice';
 import { ScaleButton } from '@/features/scale/ScaleButton';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe } from '@/hooks/useRecipes';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateRecipeCost } from '@/lib/cost';
 import type { RecipeLine } from '@/lib/recipe';
 import type { SavedRecipe } from '@/state/recipeStore';

@@ -3,10 +3,10 @@ import Copy from 'lucide-react-native/icons/copy';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useRecipeActions } from '@/hooks/useRecipes';
 import { useTrySave } from '@/hooks/useTrySave';
+import { useTranslation } from '@/i18n/useTranslation';
 import { RECIPE_LIMITS, type Recipe } from '@/lib/recipe';
 import { appendSuffix } from '@/lib/text';
 import { useUserRuntime } from '@/runtime/hooks';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateTotalWeight, type RecipeContent } from '@/lib/recipe';
 import { calculateUnitWeight } from '@/lib/scaling';
 import { Row } from '@/ui/Row';

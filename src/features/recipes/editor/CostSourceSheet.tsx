@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { describePack } from '@/features/prices/priceTexts';
 import { usePriceItems } from '@/features/prices/usePriceItems';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePrices } from '@/hooks/usePrices';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getIngredientKey } from '@/lib/ingredientKey';
 import type { IngredientPrice } from '@/lib/price';
 import { createSearchMatcher } from '@/lib/search';

@@ -2,12 +2,12 @@ import Joi from 'joi';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { createFieldError, createFormResolver, type FieldSchemas } from '@/hooks/fieldSchemas';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredients } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { RECIPE_LIMITS, type RecipeLine } from '@/lib/recipe';
 import { isBlank } from '@/lib/text';
 import { Button } from '@/ui/Button';

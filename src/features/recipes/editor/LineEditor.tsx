@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { useProgressiveList } from '@/hooks/useProgressiveList';
 import { useIngredients } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { RECIPE_LIMITS } from '@/lib/recipe';
 import { SYSTEM_UNITS } from '@/lib/units';
 import { useServices, useSettings } from '@/runtime/hooks';

@@ -6,11 +6,11 @@ import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
 import Wheat from 'lucide-react-native/icons/wheat';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { usePriceName } from '@/features/prices/usePriceName';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { LineFormValues } from '@/state/recipeDraftStore';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListGroup';

@@ -1,10 +1,10 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { WeightUnit } from '@/lib/units';
 import type { LineFormValues } from '@/state/recipeDraftStore';
 import { spacing } from '@/theme';

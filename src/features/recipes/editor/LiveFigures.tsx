@@ -1,9 +1,9 @@
 import { createContext, type ReactNode, use, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredients } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateBakersPercent, calculateFlourWeight } from '@/lib/bakersPercent';
 import { calculateTotalWeight } from '@/lib/recipe';
 import type { WeightUnit } from '@/lib/units';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { PERCENT_BASES, type PercentBasis, sumPercents } from '@/lib/percentFormula';
 import { roundHalfUp } from '@/lib/rounding';
 import { ChipGroup } from '@/ui/ChipGroup';

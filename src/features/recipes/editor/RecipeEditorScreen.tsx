@@ -2,9 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import { type ReactNode, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { useUserRuntime } from '@/runtime/hooks';
 import { NEW_RECIPE_KEY } from '@/state/recipeDraftStore';
 import { Button } from '@/ui/Button';

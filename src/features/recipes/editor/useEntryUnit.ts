@@ -1,9 +1,9 @@
 import { useRef } from 'react';
 import { type UseFieldArrayReplace, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredients } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateFlourWeight } from '@/lib/bakersPercent';
 import type { PercentBasis } from '@/lib/percentFormula';
 import { isBlank } from '@/lib/text';

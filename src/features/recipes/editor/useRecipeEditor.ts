@@ -2,7 +2,6 @@ import { useNavigation } from 'expo-router';
 import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { type Resolver, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { createFormResolver } from '@/hooks/fieldSchemas';
@@ -11,6 +10,7 @@ import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredients } from '@/hooks/useReferenceData';
 import { useTrySave } from '@/hooks/useTrySave';
+import { useTranslation } from '@/i18n/useTranslation';
 import { RECIPE_LIMITS } from '@/lib/recipe';
 import { useUserRuntime } from '@/runtime/hooks';
 import { NEW_RECIPE_KEY, type RecipeFormValues } from '@/state/recipeDraftStore';

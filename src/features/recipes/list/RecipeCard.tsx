@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { WaterActivityBadge } from '@/features/estimates/WaterActivityBadge';
@@ -8,6 +7,7 @@ import { RecipeSyncLabel } from '@/features/sync/RecipeSyncLabel';
 import { useFormatter } from '@/hooks/useFormatter';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe } from '@/hooks/useRecipes';
+import { useTranslation } from '@/i18n/useTranslation';
 import { calculateRecipeCost } from '@/lib/cost';
 import { calculateTotalWeight, type ProductType } from '@/lib/recipe';
 import { spacing } from '@/theme';

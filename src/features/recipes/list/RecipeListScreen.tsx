@@ -4,7 +4,6 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DisclaimerLine } from '@/features/estimates/DisclaimerLine';
 import { DownloadProgress } from '@/features/sync/DownloadProgress';
@@ -13,6 +12,7 @@ import { useIsAwaitingFirstPull } from '@/features/sync/useIsAwaitingFirstPull';
 import { useManualSync } from '@/features/sync/useManualSync';
 import { useFocusedValue } from '@/hooks/useFocusedValue';
 import { useRecipeSummaries } from '@/hooks/useRecipes';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { ProductType } from '@/lib/recipe';
 import type { RecipeSummary } from '@/state/recipeSummaries';
 import { spacing } from '@/theme';

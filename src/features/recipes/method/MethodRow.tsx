@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Recipe } from '@/lib/recipe';
 import { Button } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';

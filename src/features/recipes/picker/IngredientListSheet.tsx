@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ReferenceDataNotice } from '@/features/reference/ReferenceDataNotice';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { RECIPE_LIMITS } from '@/lib/recipe';
 import { countCodePoints, isBlank } from '@/lib/text';
 import { spacing } from '@/theme';

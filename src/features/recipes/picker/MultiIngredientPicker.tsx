@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
+import { useTranslation } from '@/i18n/useTranslation';
 import { getIngredientKey } from '@/lib/ingredientKey';
 import { RECIPE_LIMITS } from '@/lib/recipe';
 import { Badge } from '@/ui/Badge';

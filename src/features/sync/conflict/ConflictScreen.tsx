@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { compareRecipes } from '@/lib/recipeDiff';
 import { useUserRuntime } from '@/runtime/hooks';
 import type { RecipeConflict } from '@/state/recipeConflicts';

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecipeVersion } from '@/state/recipeConflicts';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';

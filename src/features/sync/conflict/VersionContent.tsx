@@ -1,7 +1,7 @@
 import Diff from 'lucide-react-native/icons/diff';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecipeContent } from '@/lib/recipe';
 import type { RecipeComparison } from '@/lib/recipeDiff';
 import { radii, spacing } from '@/theme';

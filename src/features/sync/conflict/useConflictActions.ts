@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTrySave } from '@/hooks/useTrySave';
+import { useTranslation } from '@/i18n/useTranslation';
 import { RECIPE_LIMITS } from '@/lib/recipe';
 import { appendSuffix } from '@/lib/text';
 import { useUserRuntime } from '@/runtime/hooks';

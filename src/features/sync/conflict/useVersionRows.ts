@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { usePriceName } from '@/features/prices/usePriceName';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredientNames } from '@/hooks/useIngredientNames';
 import { usePreservatives } from '@/hooks/useReferenceData';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { RecipeContent, RecipeLine } from '@/lib/recipe';
 import type { LineComparison, RecipeComparison } from '@/lib/recipeDiff';
 
