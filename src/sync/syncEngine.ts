@@ -58,6 +58,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
   let shouldRetryRejected = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function runRound(signal: AbortSignal): Promise<void> {
     const context = { api, storage, stores, link, signal };
@@ -94,9 +95,14 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
 
   function requestRound(): Promise<void> {
     isRoundRequested = true;
-    // Starting in a microtask keeps the scan of the queue out of the save that requested it.
     currentRun ??= Promise.resolve().then(runRequestedRounds);
     return currentRun;
+  }
+
+  /** Starts in a later task, so that the screen shows the save before the queue is scanned. */
+  function requestRoundAfterSave(): void {
+    clearTimeout(saveTimer);
+    saveTimer = setTimeout(requestRound);
   }
 
   function retryInForeground(): void {
@@ -118,8 +124,8 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
       }),
       ...Object.values(stores).map((store) =>
         store.state.subscribe((state, previous) => {
-          const hasSaved = state.saveCount !== previous.saveCount;
-          if (hasSaved || state.quarantineCount !== previous.quarantineCount) void requestRound();
+          if (state.saveCount !== previous.saveCount) requestRoundAfterSave();
+          if (state.quarantineCount !== previous.quarantineCount) void requestRound();
         }),
       ),
     ];
@@ -127,6 +133,7 @@ export function createSyncEngine(options: SyncEngineOptions): SyncEngine {
     return () => {
       controller.abort();
       clearTimeout(retryTimer);
+      clearTimeout(saveTimer);
       subscriptions.forEach((unsubscribe) => unsubscribe());
     };
   }
