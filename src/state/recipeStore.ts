@@ -46,6 +46,8 @@ export interface RecipeStore extends RecipeActions {
   records: RecordStore<RecipeContent, IndexedFields>;
   /** The lines that a change left equal keep their identity, so their rows need no render. */
   getRecipe(id: string): SavedRecipe | undefined;
+  /** For rendering from a summary: a changed recipe has a new summary, so this needs no subscription. */
+  getSummarizedRecipe(summary: RecipeSummary): SavedRecipe | undefined;
   /** Latest change first. A summary keeps its identity until its recipe changes. */
   getSummaries(): readonly RecipeSummary[];
 }
@@ -97,6 +99,7 @@ export function createRecipeStore(dependencies: RecordStoreDependencies): Recipe
   return {
     records,
     getRecipe,
+    getSummarizedRecipe: ({ id }) => getRecipe(id),
     getSummaries: trackSummaries(records.state),
     createRecipe(content) {
       const id = dependencies.createId();

@@ -4,6 +4,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useDeferredValue } from 'react';
 
 import { getOutageRefetchInterval } from '@/api/queryClient';
 import {
@@ -87,7 +88,10 @@ export function useQuestionQuota(): QuestionQuota | undefined {
 /** Counts the answers and rejections that the user has not opened; 0 while it is unknown. */
 export function useUnreadCount(): number {
   const { api } = useUserRuntime();
+  // The tab bar calls this at start-up, where the request must not delay the first screen.
+  const hasRendered = useDeferredValue(true, false);
   const query = useQuery({
+    enabled: hasRendered,
     queryKey: ['questions', 'unread'],
     queryFn: () => fetchUnreadCount(api),
   });

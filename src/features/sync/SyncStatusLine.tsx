@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useFocusedValue } from '@/hooks/useFocusedValue';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/i18n/useTranslation';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
@@ -14,7 +15,8 @@ import { useSyncStatus } from './useSyncStatus';
 export function SyncStatusLine({ recipeCount }: { recipeCount: number }): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { status, conflictCount, rejectedCount } = useSyncStatus();
+  const { status: currentStatus, conflictCount, rejectedCount } = useSyncStatus();
+  const status = useFocusedValue(currentStatus);
   const label =
     status === 'synced' && recipeCount === 0
       ? t('sync.state.synced')

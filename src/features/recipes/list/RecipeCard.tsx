@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { WaterActivityBadge } from '@/features/estimates/WaterActivityBadge';
 import { RecipeSyncLabel } from '@/features/sync/RecipeSyncLabel';
 import { useFormatter } from '@/hooks/useFormatter';
-import { usePrices } from '@/hooks/usePrices';
-import { useRecipe } from '@/hooks/useRecipes';
 import { useTranslation } from '@/i18n/useTranslation';
-import { calculateRecipeCost } from '@/lib/cost';
+import { calculateRecipeCost, type PricesByKey } from '@/lib/cost';
 import { calculateTotalWeight, type ProductType } from '@/lib/recipe';
+import { useUserRuntime } from '@/runtime/hooks';
+import type { RecipeSummary } from '@/state/recipeSummaries';
 import { spacing } from '@/theme';
 import { Badge } from '@/ui/Badge';
 import { Card } from '@/ui/Card';
@@ -25,12 +25,16 @@ const STRIPE_COLORS = {
   other: 'fieldBorder',
 } as const satisfies Record<ProductType, string>;
 
+interface RecipeCardProps {
+  summary: RecipeSummary;
+  prices: PricesByKey;
+}
+
 /** Reads its own recipe, so that the list parses only the recipes of mounted rows. */
-export function RecipeCard({ recipeId }: { recipeId: string }): ReactNode {
+export function RecipeCard({ summary, prices }: RecipeCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatKyat, formatNumber, formatWeightParts } = useFormatter();
-  const recipe = useRecipe(recipeId);
-  const prices = usePrices();
+  const recipe = useUserRuntime().recipes.getSummarizedRecipe(summary);
   if (!recipe) return null;
 
   const { unitCostMmk, missingPriceCount } = calculateRecipeCost(recipe, prices);

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { useFocusedValue } from '@/hooks/useFocusedValue';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useUserRuntime } from '@/runtime/hooks';
@@ -17,7 +18,7 @@ export function RecipeListNotices(): ReactNode {
   const { formatNumber } = useFormatter();
   const { recipeDrafts } = useUserRuntime();
   const { damagedCount, dismissReport } = useDamageReport();
-  const draftsByKey = useStore(recipeDrafts.state, (state) => state.drafts);
+  const draftsByKey = useFocusedValue(useStore(recipeDrafts.state, (state) => state.drafts));
   const drafts = Object.values(draftsByKey).filter((draft) => draft !== undefined);
   if (damagedCount === 0 && drafts.length === 0) return null;
 

@@ -11,8 +11,10 @@ import { SyncStatusLine } from '@/features/sync/SyncStatusLine';
 import { useIsAwaitingFirstPull } from '@/features/sync/useIsAwaitingFirstPull';
 import { useManualSync } from '@/features/sync/useManualSync';
 import { useFocusedValue } from '@/hooks/useFocusedValue';
+import { usePrices } from '@/hooks/usePrices';
 import { useRecipeSummaries } from '@/hooks/useRecipes';
 import { useTranslation } from '@/i18n/useTranslation';
+import type { PricesByKey } from '@/lib/cost';
 import type { ProductType } from '@/lib/recipe';
 import type { RecipeSummary } from '@/state/recipeSummaries';
 import { spacing } from '@/theme';
@@ -32,27 +34,41 @@ import { RecipeListNotices } from './RecipeListNotices';
 
 /** FlashList lays out every item of its data, mounted or not, so it receives them in pages. */
 const PAGE_SIZE = 200;
+/** About one screenful, which the default of 2 would take three layout passes to fill. */
+const FIRST_BATCH_SIZE = 5;
 
 function openNewRecipe(): void {
   router.push('/recipes/new');
 }
 
 export function RecipeListScreen(): ReactNode {
-  const { t } = useTranslation();
   const summaries = useFocusedValue(useRecipeSummaries());
+  const prices = useFocusedValue(usePrices());
+  return <RecipeList summaries={summaries} prices={prices} />;
+}
+
+interface RecipeListProps {
+  summaries: readonly RecipeSummary[];
+  prices: PricesByKey;
+}
+
+function RecipeList({ summaries, prices }: RecipeListProps): ReactNode {
+  const { t } = useTranslation();
   const productTypeOptions = useProductTypeOptions();
   const [query, setQuery] = useState('');
   const [productType, setProductType] = useState<ProductType | null>(null);
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
-  const matchingSummaries = filterRecipes(summaries, query, productType);
-  const hasRecipes = summaries.length > 0;
-  const hasMatches = matchingSummaries.length > 0;
-  const isLoading = useIsAwaitingFirstPull() && !hasRecipes;
+  const isAwaitingFirstPull = useIsAwaitingFirstPull();
   const refreshProps = useManualSync();
   const listRef = useRef<FlashListRef<RecipeSummary>>(null);
 
   // The results of a new filter start at the top.
   useLayoutEffect(() => listRef.current?.scrollToTop({ animated: false }), [productType, query]);
+
+  const matchingSummaries = filterRecipes(summaries, query, productType);
+  const hasRecipes = summaries.length > 0;
+  const hasMatches = matchingSummaries.length > 0;
+  const isLoading = isAwaitingFirstPull && !hasRecipes;
 
   function showNextPage(): void {
     if (rowLimit < matchingSummaries.length) setRowLimit(rowLimit + PAGE_SIZE);
@@ -124,11 +140,12 @@ export function RecipeListScreen(): ReactNode {
       <List
         ref={listRef}
         hasFab={hasMatches}
+        overrideProps={{ initialDrawBatchSize: FIRST_BATCH_SIZE }}
         data={matchingSummaries.slice(0, rowLimit)}
         onEndReached={showNextPage}
         onEndReachedThreshold={10}
         keyExtractor={(summary) => summary.id}
-        renderItem={({ item }) => <RecipeCard recipeId={item.id} />}
+        renderItem={({ item }) => <RecipeCard summary={item} prices={prices} />}
         ListHeaderComponent={
           <>
             <DownloadProgress />
