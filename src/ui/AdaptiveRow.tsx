@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Row } from '@/ui/Row';
+import { Row } from './Row';
 
 /** Holds a one-word button or a number field at a `fontScale` of 1. */
 const MIN_CHILD_WIDTH = 130;

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from './ThemeProvider';
 import { TONE_COLORS, type Tone } from './tones';
@@ -24,15 +24,21 @@ export function Icon({
   label,
 }: IconProps): ReactNode {
   const { colors } = useTheme();
-  const hasLabel = label !== undefined;
+  const glyph = (
+    <Glyph
+      aria-hidden
+      size={SIZES[size]}
+      color={colors[TONE_COLORS[tone]]}
+      strokeWidth={2.2}
+      style={styles.glyph}
+    />
+  );
+  if (label === undefined) return glyph;
   return (
-    <View
-      accessible={hasLabel}
-      aria-hidden={!hasLabel}
-      aria-label={label}
-      role={hasLabel ? 'img' : undefined}
-    >
-      <Glyph size={SIZES[size]} color={colors[TONE_COLORS[tone]]} strokeWidth={2.2} />
+    <View accessible aria-label={label} role="img">
+      {glyph}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ glyph: { flexShrink: 0 } });

@@ -5,9 +5,9 @@ import Percent from 'lucide-react-native/icons/percent';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 
-import { AdaptiveRow } from '@/features/forms/AdaptiveRow';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/i18n/useTranslation';
+import { AdaptiveRow } from '@/ui/AdaptiveRow';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ErrorState } from '@/ui/ErrorState';

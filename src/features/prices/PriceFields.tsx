@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
-import { AdaptiveRow } from '@/features/forms/AdaptiveRow';
 import { useTranslation } from '@/i18n/useTranslation';
 import { PACK_UNITS } from '@/lib/price';
+import { AdaptiveRow } from '@/ui/AdaptiveRow';
 import { FormChipGroup } from '@/ui/FormChipGroup';
 import { FormNumberField } from '@/ui/FormNumberField';
 import { ResultCard } from '@/ui/ResultCard';

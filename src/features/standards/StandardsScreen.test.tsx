@@ -76,7 +76,7 @@ test('a row opens its source', async () => {
 test('in Burmese the category and the basis are Burmese', async () => {
   await renderApp({ url: '/standards', settings: { language: 'my' } });
 
-  await typeText('ဆေးအမည် သို့မဟုတ် INS နံပါတ်', 'INS 202');
+  await typeText('အမည် သို့မဟုတ် INS', 'INS 202');
 
   expect(getRow('ပေါင်မုန့်')).toHaveTextContent(/Sorbic acid အဖြစ် တွက်သည်/);
 });

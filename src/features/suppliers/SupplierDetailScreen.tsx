@@ -5,12 +5,12 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 
-import { AdaptiveRow } from '@/features/forms/AdaptiveRow';
 import type { Supplier } from '@/api/types';
 import { RequestErrorState } from '@/features/reference/RequestErrorState';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/i18n/useTranslation';
 import { formatPhoneNumber, normalizePhoneNumber } from '@/lib/phoneNumber';
+import { AdaptiveRow } from '@/ui/AdaptiveRow';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';

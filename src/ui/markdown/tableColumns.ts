@@ -1,3 +1,5 @@
+import { hasMyanmarScript } from '../typography';
+
 export interface TableColumn {
   /** In ems: the width below which a number or a Latin word would break. */
   minWidthEm: number;
@@ -7,8 +9,9 @@ export interface TableColumn {
 }
 
 const LATIN_CHARACTER_EM = 0.58;
-/** Holds the widest Burmese syllable; a line can break between syllables. */
 const MIN_COLUMN_EM = 3;
+/** Holds a common Burmese word, which the line breaker keeps whole. */
+const MIN_BURMESE_COLUMN_EM = 4.5;
 const LATIN_WORD = /[!-~°]+/g;
 const NUMERIC_CELL = /^[\d.,%+\-–— ]*(g|kg|ppm|°C)?$/;
 const ZERO_WIDTH_MARK = /[\u102D-\u1030\u1032\u1036\u1037\u1039\u103A\u103D\u103E]/g;
@@ -17,8 +20,9 @@ function measureColumn(cells: string[]): TableColumn {
   const words = cells.flatMap((cell) => cell.match(LATIN_WORD) ?? []);
   const wordWidthsEm = words.map((word) => word.length * LATIN_CHARACTER_EM);
   const lengths = cells.map((cell) => cell.replace(ZERO_WIDTH_MARK, '').length);
+  const isBurmese = cells.slice(1).some(hasMyanmarScript);
   return {
-    minWidthEm: Math.max(MIN_COLUMN_EM, ...wordWidthsEm),
+    minWidthEm: Math.max(isBurmese ? MIN_BURMESE_COLUMN_EM : MIN_COLUMN_EM, ...wordWidthsEm),
     weight: Math.max(1, ...lengths),
     isNumeric: cells.slice(1).every((cell) => NUMERIC_CELL.test(cell)),
   };

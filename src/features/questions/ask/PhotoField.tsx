@@ -10,11 +10,11 @@ import { useTranslation } from '@/i18n/useTranslation';
 import { useServices, useUserRuntime } from '@/runtime/hooks';
 import { MAX_PHOTO_EDGE_PX, type PhotoResult, type PhotoSource } from '@/services/photoPicker';
 import { spacing } from '@/theme';
+import { AdaptiveRow } from '@/ui/AdaptiveRow';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
-import { Row } from '@/ui/Row';
 
 import { PhotoFrame } from '../PhotoFrame';
 
@@ -52,7 +52,7 @@ export function PhotoField({ disabled }: { disabled: boolean }): ReactNode {
             </View>
           </View>
         ) : (
-          <Row gap="md" align="stretch">
+          <AdaptiveRow>
             {(['camera', 'library'] as const).map((source) => (
               <Button
                 key={source}
@@ -65,7 +65,7 @@ export function PhotoField({ disabled }: { disabled: boolean }): ReactNode {
                 onPress={() => void pickPhoto(source)}
               />
             ))}
-          </Row>
+          </AdaptiveRow>
         )}
       </Field>
       {lastStatus === 'denied' && (
