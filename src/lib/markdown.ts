@@ -61,7 +61,7 @@ export function splitSections(source: string): MarkdownSection[] {
     const text = tokens.map(getPlainText).filter(Boolean).join(' ');
     if (opening.tag === 'h2') {
       const id = opening.attrGet('id');
-      const isUsable = id !== null && sections.every(({ slug }) => slug !== id);
+      const isUsable = typeof id === 'string' && sections.every(({ slug }) => slug !== id);
       section = { slug: isUsable ? id : `section-${sections.length}`, title: text, blocks: [] };
       sections.push(section);
     }
