@@ -21,6 +21,16 @@ function createStorageWithRecipes(recipeCount, fields = {}) {
 }
 
 describe('saving', () => {
+  it('keeps the identity of the lines that it left equal', () => {
+    const store = openStore();
+    const id = store.createRecipe(buildRecipeContent());
+    const { lines } = store.getRecipe(id);
+
+    store.updateRecipe(id, { name: 'Renamed' });
+
+    expect(store.getRecipe(id).lines).toBe(lines);
+  });
+
   it('keeps a recipe across a restart', () => {
     const storage = createMemoryStorage();
     const id = openStore(storage).createRecipe(buildRecipeContent());

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildRecipe } from '@test/fixtures/recipes';
 import { buildPriceContent } from '@test/fixtures/records';
-import { pressButton, pressControl, typeText } from '@test/interactions';
+import { pressButton, pressControl, pressText, typeText } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 
 function createTwoRecipes({ recipes }) {
@@ -33,6 +33,17 @@ test('a card shows the total weight and marks a cost with unpriced lines', async
   });
 
   expect(screen.getByTestId('recipe-card')).toHaveTextContent(/1,600 g10 pcs300\+ MMK each/);
+});
+
+test('a recipe that changed while the list was covered is current after going back', async () => {
+  const { user } = await renderApp({ prepare: createTwoRecipes });
+  const { id } = user.recipes.getSummaries().find(({ name }) => name === 'Milk bread');
+  await pressText('Milk bread');
+  act(() => user.recipes.updateRecipe(id, { yieldCount: 24 }));
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /Milk bread/ })).toHaveTextContent(/24 pcs/);
 });
 
 test('the disclaimer follows the cards, which show an aW estimate', async () => {
@@ -104,16 +115,16 @@ describe('a truncated recipe', () => {
 });
 
 test('with 5,000 recipes only the visible rows are mounted and read', async () => {
-  let getRecipe;
+  let getSummarizedRecipe;
   await renderApp({
     prepare: ({ recipes }) => {
       for (let index = 0; index < 5000; index++) {
         recipes.createRecipe(buildRecipe({ name: `Recipe ${index}` }));
       }
-      getRecipe = jest.spyOn(recipes, 'getRecipe');
+      getSummarizedRecipe = jest.spyOn(recipes, 'getSummarizedRecipe');
     },
   });
 
   expect(screen.getAllByTestId('recipe-card').length).toBeLessThan(20);
-  expect(new Set(getRecipe.mock.calls.flat()).size).toBeLessThan(20);
+  expect(new Set(getSummarizedRecipe.mock.calls.flat()).size).toBeLessThan(20);
 });
