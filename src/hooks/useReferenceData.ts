@@ -14,8 +14,8 @@ import { memoizeByIdentity } from '@/state/records/memoize';
 import type { CollectionName, ReferenceRecords } from '@/state/referenceStore';
 
 export interface ReferenceDownload {
-  /** `ready` from the first successful download on, also offline. */
-  status: 'loading' | 'error' | 'ready';
+  /** `ready` from the first successful download on, also offline. `error` is a server error. */
+  status: 'loading' | 'offline' | 'error' | 'ready';
   retry: () => void;
 }
 
@@ -80,6 +80,7 @@ export function useReferenceData(): ReferenceDownload & { data: ReferenceData | 
   const statuses = [ingredients, preservatives, standards, shelfLifeRules].map(
     (collection) => collection.status,
   );
+  if (statuses.includes('offline')) return { status: 'offline', retry, data: null };
   if (statuses.includes('error')) return { status: 'error', retry, data: null };
   if (statuses.includes('loading')) return { status: 'loading', retry, data: null };
 

@@ -1,3 +1,5 @@
+import { AxiosError } from 'axios';
+
 import { createMemoryStorage } from '@test/services/memoryStorage';
 
 import { createReferenceStore } from './referenceStore';
@@ -13,7 +15,7 @@ function createServer(items = SALT, currentEtag = 'etag-1') {
 }
 
 function createUnreachableServer() {
-  return jest.fn().mockRejectedValue(new Error('Network Error'));
+  return jest.fn().mockRejectedValue(new AxiosError('Network Error'));
 }
 
 async function createFilledStorage() {
@@ -28,8 +30,17 @@ test('a collection is loading until its first download ends', () => {
   expect(store.getCollection('ingredients')).toEqual({ status: 'loading' });
 });
 
-test('a failed first download is an error', async () => {
+test('a first download without a response is offline', async () => {
   const store = createReferenceStore(createMemoryStorage(), createUnreachableServer());
+
+  await store.refresh();
+
+  expect(store.getCollection('ingredients')).toEqual({ status: 'offline' });
+});
+
+test('a first download that the server answers with 503 is an error', async () => {
+  const error = Object.assign(new AxiosError(), { response: { status: 503, headers: {} } });
+  const store = createReferenceStore(createMemoryStorage(), jest.fn().mockRejectedValue(error));
 
   await store.refresh();
 

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { describeApiError } from '@/api/apiError';
 import type { ChapterSummary } from '@/api/types';
 import type { GuidePage } from '@/lib/content';
 import type { IngredientRef } from '@/lib/ingredient';
@@ -27,7 +28,7 @@ const COLLECTION_NAMES: readonly CollectionName[] = [
 ];
 
 export type CollectionState<Item> =
-  { status: 'loading' } | { status: 'error' } | { status: 'ready'; items: readonly Item[] };
+  { status: 'loading' | 'offline' | 'error' } | { status: 'ready'; items: readonly Item[] };
 
 export type CollectionResponse =
   { status: 'not_modified' } | { status: 'modified'; items: unknown[]; etag: string | undefined };
@@ -88,7 +89,10 @@ export function createReferenceStore(
   }
 
   async function downloadCollection(name: CollectionName): Promise<void> {
-    if (downloads.getState()[name]?.status === 'error') downloads.setState({ [name]: LOADING });
+    const previousStatus = downloads.getState()[name]?.status;
+    if (previousStatus === 'offline' || previousStatus === 'error') {
+      downloads.setState({ [name]: LOADING });
+    }
     try {
       let response = await fetchCollection(name, storage.getString(`${KEY_PREFIX}/${name}/etag`));
       if (response.status === 'not_modified' && getState(name).status !== 'ready') {
@@ -99,8 +103,9 @@ export function createReferenceStore(
         downloads.setState({ [name]: { status: 'ready', items: response.items } });
         writeStoredCopy(name, response.items, response.etag);
       }
-    } catch {
-      if (getState(name).status !== 'ready') downloads.setState({ [name]: { status: 'error' } });
+    } catch (error) {
+      const status = describeApiError(error).code === 'offline' ? 'offline' : 'error';
+      if (getState(name).status !== 'ready') downloads.setState({ [name]: { status } });
     }
   }
 

@@ -5,14 +5,13 @@ import Percent from 'lucide-react-native/icons/percent';
 import Search from 'lucide-react-native/icons/search';
 import { useState, type ReactNode } from 'react';
 
+import { ReferencePlaceholder } from '@/features/reference/ReferencePlaceholder';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useTranslation } from '@/i18n/useTranslation';
 import { AdaptiveRow } from '@/ui/AdaptiveRow';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-import { ErrorState } from '@/ui/ErrorState';
 import { IconButton } from '@/ui/IconButton';
-import { ListSkeleton } from '@/ui/ListSkeleton';
 import { Screen } from '@/ui/Screen';
 import { Sheet } from '@/ui/Sheet';
 
@@ -74,15 +73,7 @@ export function LearnScreen(): ReactNode {
           onPress={() => router.push('/standards')}
         />
       </AdaptiveRow>
-      {status === 'loading' && <ListSkeleton />}
-      {status === 'error' && (
-        <ErrorState
-          variant="offline"
-          title={t('common.offline')}
-          message={t('learn.listOffline')}
-          onRetry={retry}
-        />
-      )}
+      <ReferencePlaceholder status={status} retry={retry} offlineMessage={t('learn.listOffline')} />
       {status === 'ready' && !hasChapters && (
         <EmptyState title={t('learn.emptyTitle')} message={t('learn.emptyMessage')} />
       )}

@@ -11,12 +11,13 @@ export function ReferenceDataNotice({ status, retry }: ReferenceDownload): React
   const { t } = useTranslation();
   if (status === 'ready') return null;
   if (status === 'loading') return <ListSkeleton />;
+  const isOffline = status === 'offline';
   return (
     <Notice
       tone="warning"
-      leading={<Mascot expression="asleep" size={52} />}
+      leading={<Mascot expression={isOffline ? 'asleep' : 'worried'} size={52} />}
       title={t('reference.notDownloadedTitle')}
-      message={t('reference.notDownloadedMessage')}
+      message={t(isOffline ? 'reference.notDownloadedMessage' : 'errors.service_unavailable')}
       action={{ label: t('common.retry'), onPress: retry }}
     />
   );
