@@ -65,7 +65,13 @@ export function PrintSheet({ subtitle, createDocument, onClose }: PrintSheetProp
   const pendingOutput = sending.isPending ? sending.variables.output : null;
 
   return (
-    <Sheet visible title={t('print.title')} subtitle={subtitle} onClose={onClose}>
+    <Sheet
+      visible
+      title={t('print.title')}
+      subtitle={subtitle}
+      onClose={onClose}
+      footer={sending.isError && <Notice tone="danger" message={t('print.failed')} />}
+    >
       {referenceData ? (
         <>
           <ListGroup>
@@ -91,7 +97,6 @@ export function PrintSheet({ subtitle, createDocument, onClose }: PrintSheetProp
               />
             ))}
           </ListGroup>
-          {sending.isError && <Notice tone="danger" message={t('print.failed')} />}
         </>
       ) : (
         <ReferenceDataNotice status={status} retry={retry} />

@@ -38,6 +38,15 @@ export function PhotoField({ disabled }: { disabled: boolean }): ReactNode {
 
   return (
     <>
+      {/* Above the buttons, because they end the form and a notice below them would be off screen. */}
+      {lastStatus === 'denied' && (
+        <Notice
+          tone="warning"
+          message={t('questions.photo.denied')}
+          action={{ label: t('questions.photo.openSettings'), onPress: () => void openSettings() }}
+        />
+      )}
+      {lastStatus === 'failed' && <Notice tone="warning" message={t('questions.photo.failed')} />}
       <Field label={t('questions.photo.optionalLabel')} hint={t('questions.photo.privacy')}>
         {base64 ? (
           <View>
@@ -68,14 +77,6 @@ export function PhotoField({ disabled }: { disabled: boolean }): ReactNode {
           </AdaptiveRow>
         )}
       </Field>
-      {lastStatus === 'denied' && (
-        <Notice
-          tone="warning"
-          message={t('questions.photo.denied')}
-          action={{ label: t('questions.photo.openSettings'), onPress: () => void openSettings() }}
-        />
-      )}
-      {lastStatus === 'failed' && <Notice tone="warning" message={t('questions.photo.failed')} />}
     </>
   );
 }
