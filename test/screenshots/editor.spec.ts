@@ -91,3 +91,14 @@ test('an archived record', async ({ page, device, t, capture }) => {
   await expect(page.getByText(t('editor.archive.notice'))).toBeVisible();
   await capture('editor-form-archived');
 });
+
+test('a restored draft', async ({ page, device, t, capture }) => {
+  await device.signIn({ role: 'editor', path: '/editor/ingredients/honey' });
+  await page.getByLabel(t('editor.fields.nameEn')).fill('Wild honey');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Wild honey'));
+
+  await page.reload();
+
+  await expect(page.getByText(t('editor.form.draftRestored'))).toBeVisible();
+  await capture('editor-form-restored');
+});

@@ -49,6 +49,21 @@ test('learn tab, downloads and search', async ({ page, device, t, capture }) => 
   await capture('reader-offline');
 });
 
+test('an outdated chapter', async ({ page, device, t, capture }) => {
+  const { api } = await device.signIn({ path: '/learn' });
+  const chapterCard = page.getByTestId('chapter-flour');
+  await chapterCard.getByRole('button').last().click();
+  await expect(chapterCard).not.toContainText(/kB|%/);
+  const chapters: { version: number }[] = await (await api.get('/chapters')).json();
+  const editedChapters = chapters.map((chapter) => ({ ...chapter, version: chapter.version + 1 }));
+  await serveJson(device, '/chapters', editedChapters);
+
+  await page.reload();
+
+  await chapterCard.getByText(t('learn.downloads.newVersion')).scrollIntoViewIfNeeded();
+  await capture('learn-outdated');
+});
+
 test('no chapters and no guide pages', async ({ page, device, t, capture }) => {
   await serveJson(device, '/chapters', []);
   await serveJson(device, '/guide', []);

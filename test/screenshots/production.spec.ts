@@ -101,6 +101,20 @@ test('plan warnings and printout', async ({ page, t, device, language, capture }
   await printout.pdf({ path: `screenshots/${project.name}/plan.pdf`, preferCSSPageSize: true });
 });
 
+test('an unchecked preservative in the plan', async ({ page, t, device, capture }) => {
+  const cake = createReferenceRecipe(POUND_CAKE_G, { productType: 'butter_cake', yieldCount: 4 });
+  cake.lines.push({ id: 'custom', customName: 'E282', weightG: 2, isFlour: false });
+  const { profile } = await device.signIn({ path: null });
+  await seedRecords(page, profile.id, { recipes: [cake] });
+  await page.goto('/plan');
+  await pressButton(page, t('plan.addRecipe'));
+  await page.getByTestId('plan-recipe-choice').click();
+  await submitNumber(page, t, t('plan.pieceCount'), '12');
+
+  await page.getByTestId('unchecked-preservatives').scrollIntoViewIfNeeded();
+  await capture('plan-unchecked-preservative');
+});
+
 test('many batches and a deleted recipe', async ({ page, t, device, language, capture }) => {
   const { breadId } = await signInWithSampleRecords(device, language);
   await page.goto('/plan');

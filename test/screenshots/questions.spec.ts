@@ -106,3 +106,27 @@ test('an empty review queue', async ({ page, device, capture, t }) => {
   await expect(page.getByText(t('review.empty.title'))).toBeVisible();
   await capture('review-queue-empty');
 });
+
+test('a refused camera permission', async ({ page, device, capture, t }) => {
+  await device.signIn({ path: '/questions/ask' });
+  // The web picker needs no permission, so its file input throws the error of Android's picker.
+  await page.evaluate(() => {
+    HTMLInputElement.prototype.dispatchEvent = () => {
+      throw Object.assign(new Error(), { code: 'ERR_USER_REJECTED_PERMISSIONS' });
+    };
+  });
+
+  await page.getByRole('button', { name: t('questions.photo.camera') }).click();
+
+  await expect(page.getByText(t('questions.photo.denied'))).toBeInViewport();
+  await capture('questions-ask-camera-denied');
+});
+
+test('a question in Zawgyi', async ({ page, device, capture, t }) => {
+  await device.signIn({ path: '/questions/ask' });
+
+  await page.getByLabel(t('questions.ask.text')).fill('ေပါင္မုန္႔ ဘာေၾကာင့္ မပြတာလဲ');
+
+  await page.getByText(t('questions.ask.zawgyi')).scrollIntoViewIfNeeded();
+  await capture('questions-ask-zawgyi', { height: 1000 });
+});

@@ -31,6 +31,7 @@ for (const { name, path, apiPath } of SCREENS) {
     await serveError(device, apiPath);
     await page.reload();
     await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
+    await expect(page.getByText(t('errors.service_unavailable'))).toBeVisible();
     await capture(`${name}-error`);
   });
 }
@@ -61,6 +62,10 @@ test('no reference data', async ({ page, device, t, capture }) => {
   await page.goto(`${page.url()}/reformulate`);
   await expect(page.getByText(t('common.offline'))).toBeVisible();
   await capture('reformulate-no-reference');
+
+  await page.goto('/standards');
+  await expect(page.getByText(t('common.offline'))).toBeVisible();
+  await capture('standards-offline');
 
   await page.goto('/recipes/new');
   await page.getByRole('button', { name: t('recipes.editor.addIngredients') }).click();

@@ -1,6 +1,8 @@
-import { navigateBack } from '../e2e/recipeSteps';
-import { test } from './fixtures';
+import { getWeightField, navigateBack, saveRecipe } from '../e2e/recipeSteps';
+import { expect, test } from './fixtures';
 import { signInWithSampleRecords } from './sampleRecords';
+
+const FLOUR_NAMES = { en: 'Bread flour', my: 'ပေါင်မုန့်ဂျုံ' };
 
 test('templates, method and weighing', async ({ page, t, device, capture }) => {
   await device.signIn();
@@ -32,6 +34,20 @@ test('templates, method and weighing', async ({ page, t, device, capture }) => {
   await page.getByRole('button', { name: t('method.edit') }).click();
   await page.getByLabel(t('method.label')).waitFor();
   await capture('method-editor');
+});
+
+test('a recipe that changed during weighing', async ({ page, t, device, language, capture }) => {
+  const { breadId } = await signInWithSampleRecords(device, language);
+  await page.goto(`/recipes/${breadId}/weigh`);
+  await page.getByTestId('weighing-line').first().click();
+  await page.goto(`/recipes/${breadId}/edit`);
+  await getWeightField(page, t, FLOUR_NAMES[language]).fill('1100');
+  await saveRecipe(page, t);
+
+  await page.goto(`/recipes/${breadId}/weigh`);
+
+  await expect(page.getByText(t('weighing.recipeChanged'))).toBeVisible();
+  await capture('weighing-recipe-changed');
 });
 
 test('percent view and scale modes', async ({ page, t, device, language, capture }) => {
