@@ -1,3 +1,4 @@
+import { useFocusEffect } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
@@ -6,6 +7,8 @@ import { GUTTER, OUTLINE_WIDTH, radii } from '@/theme';
 import { createStyles } from './createStyles';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
+import { useRequiredContext } from './useRequiredContext';
+import { ToastContext } from './useToast';
 
 const FAB_SIZE = 60;
 
@@ -21,6 +24,8 @@ interface FabProps {
 /** The floating action button; pass it to Screen's `fab`. */
 export function Fab({ label, onPress }: FabProps): ReactNode {
   const styles = useStyles();
+  useFocusEffect(useRequiredContext(ToastContext).registerFab);
+
   return (
     <Touchable raised aria-label={label} onPress={onPress} style={styles.fab}>
       <Icon icon={Plus} size="large" tone="onFill" />

@@ -16,25 +16,30 @@ import { Touchable } from './Touchable';
 import { useKeyboardHeight } from './useKeyboardHeight';
 import type { ToastOptions } from './useToast';
 
-/** Keeps the toast above a Footer, or above the TabBar and a Fab. */
-const BOTTOM_BAR_CLEARANCE = TAB_BAR_MIN_HEIGHT + FAB_CLEARANCE;
-/** With the keyboard open, only a Footer is in the way. */
-const FOOTER_CLEARANCE = 98;
+/** Keeps the toast above a Footer or the TabBar. */
+const BOTTOM_BAR_CLEARANCE = 98;
 
 const FADE_IN = {
   animationName: { from: { opacity: 0 }, to: { opacity: 1 } },
   animationDuration: durationsMs.fade,
 };
 
+interface ToastProps extends ToastOptions {
+  isAboveFab: boolean;
+  onDismiss: () => void;
+}
+
 export function Toast({
   message,
   tone = 'success',
   action,
+  isAboveFab,
   onDismiss,
-}: ToastOptions & { onDismiss: () => void }): ReactNode {
+}: ToastProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
+  const clearance = isAboveFab ? TAB_BAR_MIN_HEIGHT + FAB_CLEARANCE : BOTTOM_BAR_CLEARANCE;
   const isDanger = tone === 'danger';
   const textTone = isDanger ? 'onDanger' : 'onInverse';
 
@@ -47,7 +52,7 @@ export function Toast({
         styles.toast,
         FADE_IN,
         {
-          bottom: Math.max(insets.bottom + BOTTOM_BAR_CLEARANCE, keyboardHeight + FOOTER_CLEARANCE),
+          bottom: Math.max(insets.bottom + clearance, keyboardHeight + BOTTOM_BAR_CLEARANCE),
           backgroundColor: isDanger ? colors.danger : colors.inverse,
         },
       ]}
@@ -88,7 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.button,
   },
-  message: { pointerEvents: 'none' },
+  message: { paddingVertical: spacing.xs, pointerEvents: 'none' },
   action: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   actionLabel: { textDecorationLine: 'underline' },
 });

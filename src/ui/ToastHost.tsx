@@ -9,11 +9,16 @@ const LONG_DURATION_MS = 7000;
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<ToastOptions | null>(null);
+  const [fabCount, setFabCount] = useState(0);
 
   const actions = useMemo<ToastActions>(
     () => ({
       showToast: setToast,
       dismissActionToast: () => setToast((current) => (current?.action ? null : current)),
+      registerFab() {
+        setFabCount((count) => count + 1);
+        return () => setFabCount((count) => count - 1);
+      },
     }),
     [],
   );
@@ -29,7 +34,14 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <ToastContext value={actions}>
       {children}
-      {toast && <Toast key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+      {toast && (
+        <Toast
+          key={toast.message}
+          {...toast}
+          isAboveFab={fabCount > 0}
+          onDismiss={() => setToast(null)}
+        />
+      )}
     </ToastContext>
   );
 }

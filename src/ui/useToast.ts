@@ -14,6 +14,8 @@ export interface ToastActions {
   showToast: ShowToast;
   /** Hides the current toast if it has an action. */
   dismissActionToast: () => void;
+  /** Keeps toasts above a Fab until the returned function is called. */
+  registerFab: () => () => void;
 }
 
 export const ToastContext = createContext<ToastActions | null>(null);

@@ -159,6 +159,25 @@ describe('the list', () => {
     expect(screen.getByText('Bread flour')).toBeOnTheScreen();
   });
 
+  test('the Undo toast lies above the add button', async () => {
+    const prices = [FLOUR_PRICE, { ...FLOUR_PRICE, ingredientKey: 'ref:salt' }];
+    await renderApp({ url: '/prices', prepare: (user) => prices.forEach(user.prices.savePrice) });
+    await pressText('Bread flour');
+
+    await pressButton('Remove this price');
+
+    expect(screen.getByTestId('toast')).toHaveStyle({ bottom: 166 });
+  });
+
+  test('without the add button, the Undo toast lies lower', async () => {
+    await renderPrices();
+    await pressText('Bread flour');
+
+    await pressButton('Remove this price');
+
+    expect(screen.getByTestId('toast')).toHaveStyle({ bottom: 98 });
+  });
+
   test('Undo restores a removed price', async () => {
     await renderPrices();
     await pressText('Bread flour');
