@@ -9,6 +9,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 /** A Burmese word cannot wrap, so a larger label would overflow its share of the row. */
 const SEGMENT_MAX_FONT_SCALE = 1.2;
+const CELL_MIN_WIDTHS = { 2: '45%', 3: '25%' } as const;
 
 export interface ChipProps {
   label: string;
@@ -20,6 +21,8 @@ export interface ChipProps {
   role?: 'button' | 'radio' | 'checkbox';
   /** Shares a row's width with its siblings. */
   flex?: boolean;
+  /** Grows to fill its row of a wrapping group that has at most this many chips per row. */
+  columnCount?: 2 | 3;
   onLayout?: TouchableProps['onLayout'];
   testID?: string;
 }
@@ -32,6 +35,7 @@ export function Chip({
   variant = 'accent',
   role = 'button',
   flex,
+  columnCount,
   onLayout,
   testID,
 }: ChipProps): ReactNode {
@@ -52,6 +56,8 @@ export function Chip({
         (selected || variant === 'ink') && styles.outlined,
         selected && styles[variant],
         flex && styles.flex,
+        columnCount && [styles.cell, { minWidth: CELL_MIN_WIDTHS[columnCount] }],
+        columnCount && selected && styles.selectedCell,
       ]}
     >
       {icon && <Icon icon={icon} size="small" tone={tone} />}
@@ -86,5 +92,8 @@ const useStyles = createStyles(({ colors }) => ({
   accent: { backgroundColor: colors.accent },
   ink: { backgroundColor: colors.inverse },
   flex: { flex: 1, paddingHorizontal: spacing.xs },
+  cell: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  // Offsets the thicker border, so that a selection does not change where the rows wrap.
+  selectedCell: { paddingHorizontal: spacing.sm - 1 },
   label: { flexShrink: 1 },
 }));

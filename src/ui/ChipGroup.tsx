@@ -18,8 +18,11 @@ export interface ChipGroupProps<Value> extends FieldProps {
   options: readonly ChipOption<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  /** `scroll` extends through the gutter to the screen's edges; `segmented` has equal widths. */
-  layout?: 'scroll' | 'segmented' | 'wrap';
+  /**
+   * `scroll` extends through the gutter to the screen's edges; `segmented` has equal widths; `grid`
+   * wraps into full rows of two or three.
+   */
+  layout?: 'scroll' | 'segmented' | 'wrap' | 'grid';
   variant?: ChipProps['variant'];
   accessibilityLabel?: string;
 }
@@ -36,6 +39,7 @@ export function ChipGroup<Value extends string | number | null>({
 }: ChipGroupProps<Value>): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth } = useWindowDimensions();
+  const columnCount = options.length % 3 === 0 ? 3 : 2;
 
   function scrollChipIntoView({ nativeEvent: { layout: chip } }: LayoutChangeEvent): void {
     const overflow = chip.x + chip.width + 2 * GUTTER - windowWidth;
@@ -47,7 +51,7 @@ export function ChipGroup<Value extends string | number | null>({
       role="radiogroup"
       aria-label={accessibilityLabel ?? fieldProps.label}
       align="stretch"
-      wrap={layout === 'wrap'}
+      wrap={layout === 'wrap' || layout === 'grid'}
     >
       {options.map((option) => (
         <Chip
@@ -58,6 +62,7 @@ export function ChipGroup<Value extends string | number | null>({
           variant={variant}
           selected={option.value === value}
           flex={layout === 'segmented'}
+          columnCount={layout === 'grid' ? columnCount : undefined}
           onLayout={option.value === value ? scrollChipIntoView : undefined}
           onPress={() => onChange(option.value)}
         />

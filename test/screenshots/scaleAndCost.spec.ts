@@ -15,6 +15,8 @@ test('prices', async ({ page, t, device, language, capture }) => {
   const { cakeId } = await signInWithSampleRecords(device, language);
   await page.goto('/prices');
   await page.getByTestId('price-card').first().waitFor();
+  // The cards show fallback names until the ingredients are stored.
+  await page.waitForFunction(() => Object.keys(localStorage).join().includes('ingredients/items'));
   await capture('prices');
   await page.getByRole('searchbox').fill('zzz');
   await capture('prices-no-results');

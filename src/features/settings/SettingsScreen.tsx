@@ -49,7 +49,7 @@ export function SettingsScreen(): ReactNode {
         <ChipGroup
           label={t('settings.units')}
           hint={t('settings.unitsExample', { weight: formatWeight(EXAMPLE_WEIGHT_G) })}
-          layout="wrap"
+          layout="grid"
           options={UNIT_SYSTEMS.map((value) => ({
             value,
             label: t(`settings.unitSystem.${value}`),

@@ -86,7 +86,7 @@ export function AskScreen(): ReactNode {
       <FormChipGroup
         control={control}
         name="topic"
-        layout="wrap"
+        layout="grid"
         label={t('questions.ask.topic')}
         options={TOPICS.map((value) => ({ value, label: t(`questions.topics.${value}`) }))}
       />

@@ -84,7 +84,7 @@ function RecipeEditor({ source }: { source: EditorSource }): ReactNode {
       <FormChipGroup
         control={control}
         name="productType"
-        layout="wrap"
+        layout="grid"
         accessibilityLabel={t('recipes.productType')}
         options={productTypeOptions}
       />
