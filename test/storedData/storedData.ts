@@ -52,6 +52,7 @@ export async function readAppState(runtime) {
     recipeDrafts: user.recipeDrafts.state.getState(),
     questionDraft: user.questionDraft.fields.getState(),
     questionPhoto: user.questionDraft.photo.getState(),
+    editorDrafts: ['chapters/flour', 'review/question-1'].map(user.editorDrafts.getDraft),
     reading: user.reading.state.getState(),
     weighing: user.weighing.state.getState(),
     plan: user.plan.state.getState(),
