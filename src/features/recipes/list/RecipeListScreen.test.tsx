@@ -126,5 +126,5 @@ test('with 5,000 recipes only the visible rows are mounted and read', async () =
   });
 
   expect(screen.getAllByTestId('recipe-card').length).toBeLessThan(20);
-  expect(new Set(getSummarizedRecipe.mock.calls.flat()).size).toBeLessThan(20);
+  expect(new Set(getSummarizedRecipe.mock.calls.map(([{ id }]) => id)).size).toBeLessThan(20);
 });
