@@ -34,6 +34,8 @@ import { RecipeListNotices } from './RecipeListNotices';
 
 /** FlashList lays out every item of its data, mounted or not, so it receives them in pages. */
 const PAGE_SIZE = 200;
+/** About one screenful, which the default of 2 would take three layout passes to fill. */
+const FIRST_BATCH_SIZE = 5;
 
 function openNewRecipe(): void {
   router.push('/recipes/new');
@@ -138,6 +140,7 @@ function RecipeList({ summaries, prices }: RecipeListProps): ReactNode {
       <List
         ref={listRef}
         hasFab={hasMatches}
+        overrideProps={{ initialDrawBatchSize: FIRST_BATCH_SIZE }}
         data={matchingSummaries.slice(0, rowLimit)}
         onEndReached={showNextPage}
         onEndReachedThreshold={10}
