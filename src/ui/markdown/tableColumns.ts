@@ -20,11 +20,13 @@ function measureColumn(cells: string[]): TableColumn {
   const words = cells.flatMap((cell) => cell.match(LATIN_WORD) ?? []);
   const wordWidthsEm = words.map((word) => word.length * LATIN_CHARACTER_EM);
   const lengths = cells.map((cell) => cell.replace(ZERO_WIDTH_MARK, '').length);
-  const isBurmese = cells.slice(1).some(hasMyanmarScript);
+  // A column of figures stays narrow although a few of them have a Burmese qualifier.
+  const bodyCells = cells.slice(1);
+  const isBurmese = bodyCells.filter(hasMyanmarScript).length > bodyCells.length / 2;
   return {
     minWidthEm: Math.max(isBurmese ? MIN_BURMESE_COLUMN_EM : MIN_COLUMN_EM, ...wordWidthsEm),
     weight: Math.max(1, ...lengths),
-    isNumeric: cells.slice(1).every((cell) => NUMERIC_CELL.test(cell)),
+    isNumeric: bodyCells.every((cell) => NUMERIC_CELL.test(cell)),
   };
 }
 
