@@ -9,7 +9,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFieldSchemas } from '@/hooks/useFieldSchemas';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useIngredients } from '@/hooks/useReferenceData';
-import { useTrySave } from '@/hooks/useTrySave';
+import { useSaveOnce } from '@/hooks/useSaveOnce';
 import { useTranslation } from '@/i18n/useTranslation';
 import { RECIPE_LIMITS } from '@/lib/recipe';
 import { useUserRuntime } from '@/runtime/hooks';
@@ -64,7 +64,7 @@ export function useRecipeEditor({ baseRecipe, draftValues }: EditorSource): Reci
   const navigation = useNavigation();
   const formatter = useFormatter();
   const resolver = useRecipeResolver();
-  const trySave = useTrySave();
+  const saveOnce = useSaveOnce();
   const draftKey = baseRecipe?.id ?? NEW_RECIPE_KEY;
 
   const [savedValues] = useState(() => createFormValues(baseRecipe, formatter));
@@ -104,9 +104,7 @@ export function useRecipeEditor({ baseRecipe, draftValues }: EditorSource): Reci
   }
 
   function saveAndLeave(editedFields: EditedFields): void {
-    // A second tap on Save finds the draft removed, and must not create a second recipe.
-    if (!baseRecipe && !recipeDrafts.state.getState().drafts[draftKey]) return;
-    trySave(() => {
+    saveOnce(() => {
       const recipeId = writeRecipe(editedFields);
       removeDraft();
       allowLeave();
