@@ -1,8 +1,12 @@
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 
+import { createObjectGuard, parseGuarded } from './records/guards';
+
 const KEY_PREFIX = 'editor-draft/v1';
 /** A chapter can take hundreds of kilobytes, which is too much to write on each keystroke. */
 const WRITE_DELAY_MS = 500;
+
+const isObject = createObjectGuard({});
 
 /** The unsaved forms of editor mode, one storage value for each `draftKey`. */
 export interface EditorDraftStore {
@@ -32,11 +36,7 @@ export function createEditorDraftStore(storage: KeyValueStorage): EditorDraftSto
   return {
     getDraft(draftKey) {
       const json = unwrittenDrafts.get(draftKey) ?? storage.getString(`${KEY_PREFIX}/${draftKey}`);
-      try {
-        return json === undefined ? undefined : JSON.parse(json);
-      } catch {
-        return undefined;
-      }
+      return json === undefined ? undefined : parseGuarded(json, isObject);
     },
     setDraft(draftKey, draftJson) {
       unwrittenDrafts.set(draftKey, draftJson);
