@@ -27,8 +27,8 @@ function listRangeSamples() {
   );
 }
 
-test.each(['0', '+95', '+950', '0095'])(
-  'normalizePhoneNumber agrees with libphonenumber on every range after %s',
+test.each(['', '0', '95', '+95', '+950', '0095'])(
+  'normalizePhoneNumber agrees with libphonenumber on every range after the prefix %j',
   (prefix) => {
     const texts = listRangeSamples().map((sample) => prefix + sample);
 
