@@ -14,6 +14,9 @@ from montsaya.questions.chat_completions import ChatCompletionsDrafter, ChatComp
 from montsaya.request_logging import configure_logging
 from montsaya.settings import Settings
 
+# gunicorn stops when a worker exits with this code. After code 1 it would respawn workers forever.
+APP_LOAD_ERROR_EXIT_CODE = 4
+
 
 class ProductionSettings(Settings, KannelSettings, ChatCompletionsSettings):
     """The core settings and those of every adapter, so that one run reports every problem."""
@@ -24,7 +27,8 @@ def load_settings() -> ProductionSettings:
         return ProductionSettings()
     except ValidationError as error:
         problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
-        sys.exit("\n".join(["Missing or invalid environment variables:", *problems]))
+        print("Missing or invalid environment variables:", *problems, sep="\n", file=sys.stderr)
+        sys.exit(APP_LOAD_ERROR_EXIT_CODE)
 
 
 configure_logging()

@@ -29,7 +29,7 @@ def run_python(source, environment):
 def test_start_names_every_missing_setting():
     result = run_python("import montsaya.production", {"REDIS_URL": "redis://localhost"})
 
-    assert result.returncode == 1
+    assert result.returncode == 4
     assert {line.partition(":")[0] for line in result.stderr.splitlines()[1:]} == {
         "DATABASE_URL",
         "SECRET_KEY",
@@ -44,6 +44,22 @@ def test_start_refuses_a_short_key_without_printing_it():
 
     assert "SECRET_KEY: Value should have at least 32" in result.stderr
     assert "too-short" not in result.stderr
+
+
+def test_gunicorn_exits_when_a_setting_is_missing():
+    options = ["--worker-class=gevent", "--no-control-socket", "--bind=127.0.0.1:0"]
+
+    result = subprocess.run(
+        [sys.executable, "-m", "gunicorn", *options, "montsaya.production:app"],
+        cwd=SERVER_DIRECTORY,
+        env={},
+        capture_output=True,
+        text=True,
+        timeout=90,
+    )
+
+    assert result.returncode != 0
+    assert "DATABASE_URL: Field required" in result.stderr
 
 
 def test_deployment_guide_lists_every_setting_once():
