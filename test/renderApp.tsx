@@ -41,6 +41,8 @@ export async function renderApp({
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
   });
+  // The first step loads the fonts and mounts the routes; the second runs their idle tasks.
+  await advanceTime();
   await advanceTime();
   return { services, runtime, user, getPathname: view.getPathname, unmount: view.unmount };
 }

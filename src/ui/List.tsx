@@ -1,11 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER, spacing } from '@/theme';
 
 import { Divider } from './Divider';
 import { FAB_CLEARANCE } from './Fab';
+import { useIsIdleSince } from './useIsIdleSince';
 
 interface ListProps<Item> extends FlashListProps<Item> {
   /** `gap` separates cards; `divider` separates rows. */
@@ -30,12 +31,12 @@ export function List<Item>({
   hasFab,
   ...listProps
 }: ListProps<Item>): ReactNode {
-  // New data fills the viewport first; the rows beyond it follow in a background render.
-  const isDataNew = useDeferredValue(listProps.data) !== listProps.data;
+  // New data fills the viewport first; the rows beyond it follow after that frame.
+  const isIdle = useIsIdleSince(listProps.data);
 
   return (
     <FlashList
-      drawDistance={isDataNew ? 0 : DRAW_DISTANCE}
+      drawDistance={isIdle ? DRAW_DISTANCE : 0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // The default anchors the first visible item, which hides an item inserted above it.

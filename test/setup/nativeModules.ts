@@ -19,3 +19,9 @@ jest.mock('react-native-reanimated/mock', () => ({
   __esModule: true,
   useReducedMotion: () => false,
 }));
+
+// React Native installs these globals from a native module.
+Object.assign(globalThis, {
+  requestIdleCallback: (callback) => setTimeout(callback),
+  cancelIdleCallback: (handle) => clearTimeout(handle),
+});

@@ -4,7 +4,6 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useDeferredValue } from 'react';
 
 import { getOutageRefetchInterval } from '@/api/queryClient';
 import {
@@ -22,6 +21,7 @@ import {
   type ReviewQuestion,
 } from '@/api/questions';
 import { useUserRuntime } from '@/runtime/hooks';
+import { useIsIdleSince } from '@/ui/useIsIdleSince';
 
 /** Covers a socket that cannot connect, or an event that was lost. */
 const OPEN_QUESTION_POLL_INTERVAL_MS = 60_000;
@@ -89,9 +89,9 @@ export function useQuestionQuota(): QuestionQuota | undefined {
 export function useUnreadCount(): number {
   const { api } = useUserRuntime();
   // The tab bar calls this at start-up, where the request must not delay the first screen.
-  const hasRendered = useDeferredValue(true, false);
+  const isIdle = useIsIdleSince(api);
   const query = useQuery({
-    enabled: hasRendered,
+    enabled: isIdle,
     queryKey: ['questions', 'unread'],
     queryFn: () => fetchUnreadCount(api),
   });

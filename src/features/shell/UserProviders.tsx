@@ -4,7 +4,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { createQueryClient } from '@/api/queryClient';
 import type { UserRuntime } from '@/runtime/createUserRuntime';
 import { useAppRuntime, UserRuntimeContext } from '@/runtime/hooks';
-import { DeferredContent } from '@/ui/DeferredContent';
+import type { Unsubscribe } from '@/services/services';
+import { scheduleIdleTask } from '@/ui/scheduleIdleTask';
 
 interface UserProvidersProps {
   user: UserRuntime | null;
@@ -18,15 +19,26 @@ export function UserProviders({ user, children }: UserProvidersProps): ReactNode
     <UserRuntimeContext value={user}>
       <QueryClientProvider client={user?.queryClient ?? signedOutQueryClient}>
         {children}
-        <DeferredContent>{user && <BackgroundWork user={user} />}</DeferredContent>
+        {user && <BackgroundWork user={user} />}
       </QueryClientProvider>
     </UserRuntimeContext>
   );
 }
 
-/** Mounted after the first screen has rendered, so that sync and downloads do not delay it. */
+/** Starts after the first screen is shown, so that sync and downloads do not delay it. */
 function BackgroundWork({ user }: { user: UserRuntime }): null {
   const runtime = useAppRuntime();
-  useEffect(() => runtime.startUser(user), [runtime, user]);
+
+  useEffect(() => {
+    let stopUser: Unsubscribe | undefined;
+    const cancelStart = scheduleIdleTask(() => {
+      stopUser = runtime.startUser(user);
+    });
+    return () => {
+      cancelStart();
+      stopUser?.();
+    };
+  }, [runtime, user]);
+
   return null;
 }
