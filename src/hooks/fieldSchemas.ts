@@ -31,6 +31,11 @@ export interface FieldSchemas {
 
 const BOUND_DECIMALS = 2;
 
+/** Evaluates Joi's module, which would otherwise add a third to the opening of the first form. */
+export function prepareValidation(): void {
+  Joi.any();
+}
+
 /**
  * Yields the schema's converted values, or the first error of each field. Metro resolves the
  * package's own `joiResolver` to CommonJS, which bundles a second copy of react-hook-form.

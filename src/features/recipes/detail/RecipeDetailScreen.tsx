@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { EstimateSection } from '@/features/estimates/EstimateSection';
 import { DoseCard } from '@/features/estimates/preservative/DoseCard';
@@ -13,6 +13,7 @@ import { PrintRecipeButton } from '@/features/print/PrintRecipeButton';
 import { RecipeSyncLabel } from '@/features/sync/RecipeSyncLabel';
 import { RecipeSyncNotice } from '@/features/sync/RecipeSyncNotice';
 import { ScaleButton } from '@/features/scale/ScaleButton';
+import { prepareValidation } from '@/hooks/fieldSchemas';
 import { usePrices } from '@/hooks/usePrices';
 import { useRecipe } from '@/hooks/useRecipes';
 import { useTranslation } from '@/i18n/useTranslation';
@@ -22,6 +23,7 @@ import type { SavedRecipe } from '@/state/recipeStore';
 import { DeferredContent } from '@/ui/DeferredContent';
 import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Row';
+import { scheduleIdleTask } from '@/ui/scheduleIdleTask';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 
@@ -45,6 +47,9 @@ function RecipeDetail({ recipe }: { recipe: SavedRecipe }): ReactNode {
   const cost = calculateRecipeCost({ lines, yieldCount }, prices);
   const { changes, comparePrices, dismissChanges } = useCostChanges();
   const [linesToPrice, setLinesToPrice] = useState<RecipeLine[]>([]);
+
+  // Edit, Scale and the prices all open a form. The closure delays the import until the task runs.
+  useEffect(() => scheduleIdleTask(() => prepareValidation()), []);
 
   return (
     <Screen
