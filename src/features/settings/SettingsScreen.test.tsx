@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { NavigationBar } from 'expo-navigation-bar';
 
 import { buildRecipe } from '@test/fixtures/recipes';
 import { pressButton, pressText } from '@test/interactions';
@@ -30,6 +31,14 @@ test('the theme survives a restart', async () => {
   const { runtime } = await renderApp({ services });
 
   expect(runtime.settings.getState().theme).toBe('dark');
+});
+
+test('the dark theme gives the system navigation bar light buttons', async () => {
+  await renderApp({ url: '/settings' });
+
+  await pressText('Dark');
+
+  expect(screen.UNSAFE_getByType(NavigationBar).props.style).toBe('light');
 });
 
 describe('on a full disk', () => {

@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { Stack } from 'expo-router';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -17,7 +18,7 @@ export function RootLayout(): ReactNode {
   const { currentUser, session } = useAppRuntime();
   const user = useStore(currentUser);
   const hasAccepted = useStore(session, ({ profile }) => Boolean(profile?.disclaimerAcceptedAt));
-  const { colorScheme } = useTheme();
+  const systemBarStyle = useTheme().colorScheme === 'dark' ? 'light' : 'dark';
   const stackOptions = useStackOptions();
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const isReady = areFontsLoaded || fontError !== null;
@@ -32,7 +33,8 @@ export function RootLayout(): ReactNode {
   return (
     <UserProviders key={user?.userId} user={user}>
       <UiProvider>
-        <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
+        <StatusBar style={systemBarStyle} />
+        <NavigationBar style={systemBarStyle} />
         <Stack screenOptions={stackOptions}>
           <Stack.Protected guard={user !== null && hasAccepted}>
             <Stack.Screen name="(app)" />
