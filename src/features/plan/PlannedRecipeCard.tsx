@@ -3,12 +3,9 @@ import { useState, type ReactNode } from 'react';
 
 import { PreservativeWarning } from '@/features/estimates/preservative/PreservativeWarning';
 import { useFormatter } from '@/hooks/useFormatter';
-import { useReferenceData } from '@/hooks/useReferenceData';
 import { useTranslation } from '@/i18n/useTranslation';
 import { countBatches, listBatches } from '@/lib/batchSplit';
-import { checkPreservatives } from '@/lib/preservativeCheck';
 import type { PlannedRecipe } from '@/lib/productionPlan';
-import type { RecipeContent } from '@/lib/recipe';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
@@ -55,7 +52,9 @@ export function PlannedRecipeCard({ plannedRecipe, onEdit }: PlannedRecipeCardPr
           onPress={onEdit}
         />
       </Row>
-      {checkedBatch && <PreservativeNotices batch={checkedBatch} />}
+      {checkedBatch && (
+        <PreservativeWarning recipe={checkedBatch} noLimitMessage={t('plan.noPreservativeLimit')} />
+      )}
       {exceedsCapacity && <Notice tone="warning" message={t('plan.capacity.exceeded')} />}
       <Stack gap="none">
         {listBatches(groups, MAX_INLINE_BATCHES).map((batch, index) => (
@@ -85,18 +84,5 @@ export function PlannedRecipeCard({ plannedRecipe, onEdit }: PlannedRecipeCardPr
         </Sheet>
       )}
     </Card>
-  );
-}
-
-function PreservativeNotices({ batch }: { batch: RecipeContent }): ReactNode {
-  const { t } = useTranslation();
-  const { data } = useReferenceData();
-  const hasNoLimit = data !== null && checkPreservatives(batch, data).status === 'no_reference';
-
-  return (
-    <>
-      <PreservativeWarning recipe={batch} />
-      {hasNoLimit && <Notice tone="warning" message={t('plan.noPreservativeLimit')} />}
-    </>
   );
 }

@@ -13,6 +13,8 @@ import { UncheckedLinesNotice } from './UncheckedLinesNotice';
 
 interface PreservativeWarningProps {
   recipe: RecipeContent;
+  /** Shown when the app holds no limit for the recipe's preservative. */
+  noLimitMessage?: string;
   onReview?: () => void;
   onEditRecipe?: () => void;
 }
@@ -20,6 +22,7 @@ interface PreservativeWarningProps {
 /** Shown only while the recipe's preservatives are over the limit, not permitted or unchecked. */
 export function PreservativeWarning({
   recipe,
+  noLimitMessage,
   onReview,
   onEditRecipe,
 }: PreservativeWarningProps): ReactNode {
@@ -42,6 +45,9 @@ export function PreservativeWarning({
         />
       )}
       <UncheckedLinesNotice lines={check.uncheckedLines} onEditRecipe={onEditRecipe} />
+      {noLimitMessage && check.status === 'no_reference' && (
+        <Notice tone="warning" message={noLimitMessage} />
+      )}
     </>
   );
 }
