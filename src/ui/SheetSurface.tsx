@@ -10,8 +10,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { durationsMs, OUTLINE_WIDTH, radii } from '@/theme';
+import { durationsMs, radii } from '@/theme';
 
+import { getBottomPanelStyle } from './bottomPanelStyle';
 import { createStyles } from './createStyles';
 
 const SPRING = { damping: 40, stiffness: 420, mass: 1, overshootClamping: true };
@@ -84,15 +85,9 @@ export function SheetSurface({
 
 const useStyles = createStyles(({ colors }) => ({
   surface: {
+    ...getBottomPanelStyle(colors, radii.sheet),
     flexShrink: 1,
-    // The side outlines lie beyond the screen's edges.
-    marginHorizontal: -OUTLINE_WIDTH,
     backgroundColor: colors.background,
-    borderWidth: OUTLINE_WIDTH,
-    borderBottomWidth: 0,
-    borderColor: colors.outline,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
   },
   full: { flex: 1 },
 }));

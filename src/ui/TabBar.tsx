@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { durationsMs, OUTLINE_WIDTH, radii, spacing } from '@/theme';
 
+import { getBottomPanelStyle } from './bottomPanelStyle';
 import { createStyles } from './createStyles';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -102,17 +103,12 @@ export function TabBar<Key extends string>({
 const useStyles = createStyles(({ colors }) => ({
   background: { backgroundColor: colors.background, overflow: 'hidden' },
   bar: {
+    // The outline sets the dark theme's bar off from the cards.
+    ...getBottomPanelStyle(colors, radii.result),
     minHeight: TAB_BAR_MIN_HEIGHT,
     paddingTop: spacing.sm,
-    // The outline sets the dark theme's bar off from the cards. Its sides lie beyond the screen.
-    marginHorizontal: -OUTLINE_WIDTH,
-    borderWidth: OUTLINE_WIDTH,
-    borderBottomWidth: 0,
-    borderColor: colors.outline,
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.tabBar,
-    borderTopLeftRadius: radii.result,
-    borderTopRightRadius: radii.result,
   },
   tabs: { flexDirection: 'row' },
   tab: { flex: 1, alignItems: 'center', gap: spacing.xxs },

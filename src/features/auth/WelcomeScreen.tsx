@@ -10,8 +10,9 @@ import { LANGUAGE_OPTIONS } from '@/features/settings/languageOptions';
 import { useUpdateSettings } from '@/features/settings/useUpdateSettings';
 import { useTranslation } from '@/i18n/useTranslation';
 import { useAppRuntime, useSettings } from '@/runtime/hooks';
-import { GUTTER, OUTLINE_WIDTH, radii, spacing } from '@/theme';
+import { GUTTER, radii, spacing } from '@/theme';
 import { ChipGroup } from '@/ui/ChipGroup';
+import { getBottomPanelStyle } from '@/ui/bottomPanelStyle';
 import { createStyles } from '@/ui/createStyles';
 import { Mascot } from '@/ui/Mascot';
 import { Notice } from '@/ui/Notice';
@@ -77,14 +78,8 @@ const useStyles = createStyles(({ colors }) => ({
   hero: { flexGrow: 1, padding: GUTTER },
   brand: { flexGrow: 1, padding: spacing.md },
   panel: {
-    // The side borders lie off screen, so only the top edge and its corners are outlined.
-    marginHorizontal: -OUTLINE_WIDTH,
+    ...getBottomPanelStyle(colors, radii.sheet),
     padding: GUTTER,
     backgroundColor: colors.background,
-    borderColor: colors.outline,
-    borderWidth: OUTLINE_WIDTH,
-    borderBottomWidth: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
   },
 }));
