@@ -16,18 +16,19 @@ print(response.status_code, "dev" in sys.modules)
 """
 
 
-def run_python(source, environment):
+def run_python(arguments, environment):
     return subprocess.run(
-        [sys.executable, "-c", source],
+        [sys.executable, *arguments],
         cwd=SERVER_DIRECTORY,
         env=environment,
         capture_output=True,
         text=True,
+        timeout=90,
     )
 
 
 def test_start_names_every_missing_setting():
-    result = run_python("import montsaya.production", {"REDIS_URL": "redis://localhost"})
+    result = run_python(["-c", "import montsaya.production"], {"REDIS_URL": "redis://localhost"})
 
     assert result.returncode == 4
     assert {line.partition(":")[0] for line in result.stderr.splitlines()[1:]} == {
@@ -40,7 +41,7 @@ def test_start_names_every_missing_setting():
 
 
 def test_start_refuses_a_short_key_without_printing_it():
-    result = run_python("import montsaya.production", {"SECRET_KEY": "too-short"})
+    result = run_python(["-c", "import montsaya.production"], {"SECRET_KEY": "too-short"})
 
     assert "SECRET_KEY: Value should have at least 32" in result.stderr
     assert "too-short" not in result.stderr
@@ -49,14 +50,7 @@ def test_start_refuses_a_short_key_without_printing_it():
 def test_gunicorn_exits_when_a_setting_is_missing():
     options = ["--worker-class=gevent", "--no-control-socket", "--bind=127.0.0.1:0"]
 
-    result = subprocess.run(
-        [sys.executable, "-m", "gunicorn", *options, "montsaya.production:app"],
-        cwd=SERVER_DIRECTORY,
-        env={},
-        capture_output=True,
-        text=True,
-        timeout=90,
-    )
+    result = run_python(["-m", "gunicorn", *options, "montsaya.production:app"], {})
 
     assert result.returncode != 0
     assert "DATABASE_URL: Field required" in result.stderr
@@ -75,7 +69,9 @@ def test_deployment_guide_lists_every_setting_once():
 
 def test_codes_go_through_kannel_without_development_code(app, settings):
     with run_http_stub(202, "0: Accepted for delivery") as gateway:
-        result = run_python(REQUEST_CODE, create_production_environment(settings, gateway.url))
+        result = run_python(
+            ["-c", REQUEST_CODE], create_production_environment(settings, gateway.url)
+        )
 
     assert result.stdout == "200 False\n"
     assert gateway.requests[0].headers["X-Kannel-To"] == "+959791234567"
